@@ -1,0 +1,4 @@
+export * from './fields';
+export * from './notifications';
+export * from './schemas';
+export * from './types';

@@ -1,0 +1,31 @@
+import type { FieldIssues } from '../input';
+
+export type ErrorCode =
+  | 'VALIDATION_FAILED'
+  | 'UNAUTHENTICATED'
+  | 'FORBIDDEN'
+  | 'NOT_FOUND'
+  | 'PAYLOAD_TOO_LARGE'
+  | 'UNSUPPORTED_MEDIA_TYPE'
+  | 'RATE_LIMITED'
+  | 'SERVICE_UNAVAILABLE'
+  | 'INTERNAL_ERROR'
+  | 'INVALID_CREDENTIALS'
+  | 'IDENTIFIER_TAKEN'
+  | 'QUOTA_EXCEEDED'
+  | 'QUOTA_BELOW_APPROVED_COUNT'
+  | 'REQUEST_ALREADY_EXISTS'
+  | 'REQUEST_STATUS_CONFLICT'
+  | 'TOUR_NOT_PUBLISHED'
+  | 'TOUR_FINISHED'
+  | 'PROGRAMME_OUTSIDE_TOUR'
+  | 'ITEM_LIMIT_EXCEEDED'
+  | 'STAFF_PHONE_REQUIRED'
+  | 'STAFF_HAS_REQUEST';
+
+export interface ErrorBody {
+  code: ErrorCode;
+  /** Technical English for developers. The app shows its own translation of `code`. */
+  message: string;
+  fields?: FieldIssues;
+}

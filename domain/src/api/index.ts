@@ -1,0 +1,4 @@
+export * from './errors';
+export * from './page';
+export * from './pushRoute';
+export * from './socketEvents';

@@ -1,0 +1,12 @@
+import type { Announcement } from '../content';
+import type { JoinRequest } from '../requests';
+import type { ErrorBody } from './errors';
+
+/** Sent after the database commit. */
+export type Acknowledgement<Data> = { ok: true; data: Data } | { ok: false; error: ErrorBody };
+
+export interface ServerToClientEvents {
+  'announcement:new': (announcement: Announcement) => void;
+  'tour:updated': (event: { tourId: string }) => void;
+  'request:updated': (request: JoinRequest) => void;
+}

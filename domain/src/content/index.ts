@@ -1,0 +1,4 @@
+export * from './hotels';
+export * from './programme';
+export * from './schemas';
+export * from './types';

@@ -1,0 +1,3 @@
+export * from './requestStatus';
+export * from './schemas';
+export * from './types';

@@ -1,0 +1,6 @@
+export * from './activeTour';
+export * from './permissions';
+export * from './schemas';
+export * from './seats';
+export * from './tourStatus';
+export * from './types';
