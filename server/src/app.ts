@@ -1,0 +1,67 @@
+import compress from '@fastify/compress';
+import jwt from '@fastify/jwt';
+import { LIMITS } from '@qafila/domain';
+import Fastify, { type FastifyInstance } from 'fastify';
+
+import type { ServerContext, ServerDependencies } from './context';
+import { createAccessTokens } from './features/auth/accessTokens';
+import { registerFeatures } from './features/registerFeatures';
+import { startJobWorker } from './jobs/startJobWorker';
+import { registerAuthentication } from './plugins/authentication';
+import { registerErrorHandler, sendError } from './plugins/errorHandler';
+import { registerResponseHeaders } from './plugins/responseHeaders';
+import { registerValidation } from './plugins/validation';
+import { createAttemptLimiter } from './rateLimits';
+import { createRealtime } from './realtime/createRealtime';
+import { logSerializers } from './logSerializers';
+
+/** Large enough for a whole fleet of phones that reconnects after a restart. */
+const LISTEN_BACKLOG = 4096;
+
+export interface Server {
+  app: FastifyInstance;
+  context: ServerContext;
+}
+
+/** `extendApp` adds an entry point's own plugins and routes, outside the API's authentication scope. */
+export async function createServer(
+  { jwtSecret, logger, ...dependencies }: ServerDependencies,
+  extendApp?: (server: Server) => Promise<void>,
+): Promise<Server> {
+  const app = Fastify({
+    logger: { ...logger, serializers: logSerializers },
+    bodyLimit: LIMITS.jsonBytes,
+    trustProxy: 'loopback, uniquelocal',
+    frameworkErrors: sendError,
+  });
+  await app.register(jwt, { secret: jwtSecret });
+  await app.register(compress, { encodings: ['gzip'], globalDecompression: false });
+
+  const { pool } = dependencies;
+  pool.on('error', (error) => app.log.warn({ err: error }, 'Idle database connection failed'));
+  app.addHook('onClose', () => pool.end());
+
+  const accessTokens = createAccessTokens(app.jwt);
+  const realtime = createRealtime(app, pool, accessTokens);
+  const context = { ...dependencies, logger: app.log, accessTokens, attemptLimiter: createAttemptLimiter(), realtime };
+
+  registerErrorHandler(app);
+  await extendApp?.({ app, context });
+  await app.register(async (scope) => {
+    registerResponseHeaders(scope);
+    registerAuthentication(scope, context);
+    await registerFeatures(registerValidation(scope), context);
+  });
+  return { app, context };
+}
+
+/** Listens, processes background jobs, and drains on SIGTERM or SIGINT. Returns the listening address. */
+export async function startServer(
+  { app, context }: Server,
+  { host, port }: { host: string; port: number },
+): Promise<string> {
+  const jobWorker = await startJobWorker(context);
+  app.addHook('onClose', () => jobWorker.stop());
+  for (const signal of ['SIGTERM', 'SIGINT']) process.once(signal, () => void app.close());
+  return app.listen({ host, port, backlog: LISTEN_BACKLOG });
+}

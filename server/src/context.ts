@@ -1,0 +1,26 @@
+import type { FastifyBaseLogger, FastifyLoggerOptions } from 'fastify';
+import type { Pool } from 'pg';
+
+import type { AccessTokens } from './features/auth/accessTokens';
+import type { PushSender } from './push/PushSender';
+import type { AttemptLimiter } from './rateLimits';
+import type { Realtime } from './realtime/createRealtime';
+
+/** What an entry point hands to createServer. */
+export interface ServerDependencies {
+  /** The server ends the pool when it closes. */
+  pool: Pool;
+  jwtSecret: string;
+  /** Null when no push gateway is configured. */
+  pushSender: PushSender | null;
+  getCurrentTime: () => Date;
+  logger: Pick<FastifyLoggerOptions, 'level' | 'stream'>;
+}
+
+/** The first parameter of every service and job. */
+export interface ServerContext extends Omit<ServerDependencies, 'jwtSecret' | 'logger'> {
+  logger: FastifyBaseLogger;
+  accessTokens: AccessTokens;
+  attemptLimiter: AttemptLimiter;
+  realtime: Realtime;
+}

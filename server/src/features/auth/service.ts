@@ -1,0 +1,63 @@
+import {
+  isEmailIdentifier,
+  type AuthResponse,
+  type AuthTokens,
+  type LoginInput,
+  type SignupInput,
+  type User,
+} from '@qafila/domain';
+
+import type { ServerContext } from '../../context';
+import { ApiError, UnauthenticatedError } from '../../errors';
+import { findCredentials, insertUser } from '../account/queries';
+import type { Actor } from './Actor';
+import { generateRefreshToken, hashPassword, hashToken, verifyPassword } from './secrets';
+import { deleteExpiredSessions, deleteSession, insertSession, renewSession } from './sessionQueries';
+
+export async function createSession(context: ServerContext, user: User): Promise<AuthResponse> {
+  const refreshToken = generateRefreshToken();
+  const session = await insertSession(context.pool, user.id, hashToken(refreshToken), context.getCurrentTime());
+  return { accessToken: context.accessTokens.signToken(session.id), refreshToken, user };
+}
+
+export async function signUpPilgrim(context: ServerContext, input: SignupInput): Promise<AuthResponse> {
+  const isEmail = isEmailIdentifier(input.identifier);
+  const user = await insertUser(context.pool, {
+    fullName: input.fullName,
+    email: isEmail ? input.identifier : null,
+    phone: isEmail ? null : input.identifier,
+    passwordHash: await hashPassword(input.password),
+    role: 'pilgrim',
+    agencyId: null,
+    locale: input.locale,
+  });
+  return createSession(context, user);
+}
+
+export async function logInUser(context: ServerContext, { identifier, password }: LoginInput): Promise<AuthResponse> {
+  const credentials = await findCredentials(context.pool, identifier);
+  const user = await context.attemptLimiter.runAttempt(`login:${identifier}`, async () => {
+    const isPasswordValid = await verifyPassword(credentials?.passwordHash, password);
+    if (!credentials || !isPasswordValid) {
+      throw new ApiError(401, 'INVALID_CREDENTIALS', 'identifier and password do not match an account');
+    }
+    return credentials.user;
+  });
+  return createSession(context, user);
+}
+
+/** The refresh token is not rotated, so a refresh whose response was lost can be repeated. */
+export async function refreshSession(context: ServerContext, refreshToken: string): Promise<AuthTokens> {
+  const session = await renewSession(context.pool, hashToken(refreshToken), context.getCurrentTime());
+  if (!session) throw new UnauthenticatedError('refreshToken is unknown or expired');
+  return { accessToken: context.accessTokens.signToken(session.id), refreshToken };
+}
+
+export async function endSession({ pool, realtime }: ServerContext, actor: Actor): Promise<void> {
+  await deleteSession(pool, actor.sessionId);
+  await realtime.syncUserAccess([actor.userId]);
+}
+
+export function purgeExpiredSessions({ pool, getCurrentTime }: ServerContext): Promise<void> {
+  return deleteExpiredSessions(pool, getCurrentTime());
+}

@@ -1,0 +1,54 @@
+import { executeStatement, queryOptionalRow, queryRow, type DatabaseClient } from '../../db/query';
+import type { Actor } from './Actor';
+
+const SESSION_IDLE_TIMEOUT = `interval '180 days'`;
+
+export function findActor(client: DatabaseClient, sessionId: string): Promise<Actor | undefined> {
+  return queryOptionalRow(
+    client,
+    `SELECT users.id AS "userId", sessions.id AS "sessionId", users.role, users.agency_id AS "agencyId"
+     FROM sessions JOIN users ON users.id = sessions.user_id
+     WHERE sessions.id = $1`,
+    [sessionId],
+  );
+}
+
+export function insertSession(
+  client: DatabaseClient,
+  userId: string,
+  refreshTokenHash: Buffer,
+  now: Date,
+): Promise<{ id: string }> {
+  return queryRow(
+    client,
+    'INSERT INTO sessions (user_id, refresh_token_hash, refreshed_at) VALUES ($1, $2, $3) RETURNING id',
+    [userId, refreshTokenHash, now],
+  );
+}
+
+/** Restarts the idle timeout. Returns undefined for an unknown or expired token. */
+export function renewSession(
+  client: DatabaseClient,
+  refreshTokenHash: Buffer,
+  now: Date,
+): Promise<{ id: string } | undefined> {
+  return queryOptionalRow(
+    client,
+    `UPDATE sessions SET refreshed_at = $2
+     WHERE refresh_token_hash = $1 AND refreshed_at > $2::timestamptz - ${SESSION_IDLE_TIMEOUT}
+     RETURNING id`,
+    [refreshTokenHash, now],
+  );
+}
+
+export async function deleteSession(client: DatabaseClient, sessionId: string): Promise<void> {
+  await executeStatement(client, 'DELETE FROM sessions WHERE id = $1', [sessionId]);
+}
+
+export async function deleteExpiredSessions(client: DatabaseClient, now: Date): Promise<void> {
+  await executeStatement(
+    client,
+    `DELETE FROM sessions WHERE refreshed_at <= $1::timestamptz - ${SESSION_IDLE_TIMEOUT}`,
+    [now],
+  );
+}

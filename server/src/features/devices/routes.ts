@@ -1,0 +1,12 @@
+import { deviceSchema } from '@qafila/domain';
+
+import type { ServerContext } from '../../context';
+import type { ApiApp } from '../../plugins/validation';
+import { registerDevice } from './service';
+
+export function registerDeviceRoutes(app: ApiApp, context: ServerContext): void {
+  app.put('/me/device', { schema: { body: deviceSchema } }, async ({ actor, body }, reply) => {
+    await registerDevice(context, actor, body);
+    return reply.code(204).send();
+  });
+}

@@ -1,0 +1,42 @@
+import type { Membership, StoredTourStatus } from '@qafila/domain';
+
+import { queryOptionalRow, queryRows, type DatabaseClient } from '../../db/query';
+
+export interface TourAccess {
+  storedStatus: StoredTourStatus;
+  revision: number;
+  /** Null when the user is not a member. */
+  membership: Membership | null;
+}
+
+export function findTourAccess(
+  client: DatabaseClient,
+  tourId: string,
+  userId: string,
+): Promise<TourAccess | undefined> {
+  return queryOptionalRow(
+    client,
+    `SELECT status AS "storedStatus", revision,
+       (SELECT json_build_object('role', role, 'canReviewDocs', can_review_docs)
+        FROM tour_members WHERE tour_id = $1 AND user_id = $2 LIMIT 1) AS membership
+     FROM tours WHERE id = $1`,
+    [tourId, userId],
+  );
+}
+
+export function listMemberships(client: DatabaseClient, userId: string): Promise<(Membership & { tourId: string })[]> {
+  return queryRows(
+    client,
+    'SELECT tour_id AS "tourId", role, can_review_docs AS "canReviewDocs" FROM tour_members WHERE user_id = $1',
+    [userId],
+  );
+}
+
+export async function listMemberIds(client: DatabaseClient, tourId: string): Promise<string[]> {
+  const rows = await queryRows<{ userId: string }>(
+    client,
+    'SELECT user_id AS "userId" FROM tour_members WHERE tour_id = $1',
+    [tourId],
+  );
+  return rows.map(({ userId }) => userId);
+}

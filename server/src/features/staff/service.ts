@@ -1,0 +1,57 @@
+import { isBlockingRequest, type StaffAssignmentInput, type Tour, type TourStaff, type User } from '@qafila/domain';
+
+import type { ServerContext } from '../../context';
+import type { DatabaseClient } from '../../db/query';
+import { runInTransaction } from '../../db/runInTransaction';
+import { ConflictError, NotFoundError } from '../../errors';
+import { getUserRoom } from '../../realtime/rooms';
+import { getUser } from '../account/queries';
+import type { Actor } from '../auth/Actor';
+import { assertTourPermission } from '../membership/service';
+import { listUserRequests } from '../requests/queries';
+import { incrementRevision, lockTour } from '../tours/queries';
+import { emitTourUpdated } from '../tours/service';
+import type { Stored } from '../tours/storedTour';
+import { deleteStaffAssignment, upsertStaffAssignment, type TourUserIds } from './queries';
+
+async function getAssignableUser(client: DatabaseClient, tour: Stored<Tour>, userId: string): Promise<User> {
+  const user = await getUser(client, userId);
+  if (user.agencyId !== tour.agencyId) throw new NotFoundError('User', userId);
+  if (!user.phone) throw new ConflictError('STAFF_PHONE_REQUIRED', `userId=${userId} has no phone`);
+
+  const requests = await listUserRequests(client, userId);
+  if (requests.some((request) => request.tourId === tour.id && isBlockingRequest(request))) {
+    throw new ConflictError('STAFF_HAS_REQUEST', `userId=${userId} has a join request for tourId=${tour.id}`);
+  }
+  return user;
+}
+
+export async function assignStaff(
+  context: ServerContext,
+  actor: Actor,
+  ids: TourUserIds,
+  input: StaffAssignmentInput,
+): Promise<TourStaff> {
+  const user = await runInTransaction(context.pool, async (client) => {
+    await assertTourPermission(client, actor, ids.tourId, 'manageTour');
+    const assignedUser = await getAssignableUser(client, await lockTour(client, ids.tourId), ids.userId);
+    await upsertStaffAssignment(client, ids, input);
+    await incrementRevision(client, ids.tourId);
+    return assignedUser;
+  });
+  await context.realtime.syncUserAccess([user.id]);
+  emitTourUpdated(context, ids.tourId);
+  return { userId: user.id, fullName: user.fullName, phone: user.phone, ...input };
+}
+
+export async function unassignStaff(context: ServerContext, actor: Actor, ids: TourUserIds): Promise<void> {
+  await runInTransaction(context.pool, async (client) => {
+    await assertTourPermission(client, actor, ids.tourId, 'manageTour');
+    await incrementRevision(client, ids.tourId);
+    await deleteStaffAssignment(client, ids);
+  });
+  await context.realtime.syncUserAccess([ids.userId]);
+  emitTourUpdated(context, ids.tourId);
+  // The removed user has left the tour's room, and still has to learn of the removal.
+  context.realtime.io.to(getUserRoom(ids.userId)).emit('tour:updated', { tourId: ids.tourId });
+}

@@ -1,0 +1,15 @@
+import type { ServerContext } from '../context';
+import { purgeExpiredSessions } from '../features/auth/service';
+import { sendPush } from '../push/sendPush';
+
+export interface JobDefinition {
+  run: (context: ServerContext, payload: never) => Promise<void>;
+  /** Cron expression in UTC, for a job that runs on a schedule. */
+  schedule?: string;
+}
+
+/** Keyed by graphile-worker task identifier. */
+export const JOB_DEFINITIONS: Record<string, JobDefinition> = {
+  sendPush: { run: sendPush },
+  purgeExpiredSessions: { run: purgeExpiredSessions, schedule: '10 0 * * *' },
+};

@@ -1,0 +1,17 @@
+import { createServer, startServer } from './app';
+import { readServerConfig } from './config';
+import { createPool } from './db/createPool';
+import { runCommand } from './runCommand';
+import { createGorushSender } from './push/createGorushSender';
+
+await runCommand(async () => {
+  const config = readServerConfig(process.env);
+  const server = await createServer({
+    pool: createPool(config.databaseUrl),
+    jwtSecret: config.jwtSecret,
+    pushSender: config.pushGatewayUrl ? createGorushSender(config.pushGatewayUrl, config.iosBundleId) : null,
+    getCurrentTime: () => new Date(),
+    logger: { level: config.logLevel },
+  });
+  await startServer(server, config);
+});

@@ -1,0 +1,26 @@
+import type { FastifyInstance } from 'fastify';
+
+import type { ServerContext } from '../context';
+import { authenticateToken } from '../features/auth/accessTokens';
+import type { Actor } from '../features/auth/Actor';
+
+declare module 'fastify' {
+  interface FastifyRequest {
+    /** Not set on public routes. */
+    actor: Actor;
+  }
+
+  interface FastifyContextConfig {
+    isPublic?: boolean;
+  }
+}
+
+/** Requires a bearer token on every route, except those with `config: { isPublic: true }`. */
+export function registerAuthentication(app: FastifyInstance, { pool, accessTokens }: ServerContext): void {
+  app.decorateRequest('actor');
+  app.addHook('onRequest', async (request) => {
+    if (request.routeOptions.config.isPublic) return;
+    const token = request.headers.authorization?.replace(/^Bearer /i, '');
+    request.actor = await authenticateToken(pool, accessTokens, token);
+  });
+}

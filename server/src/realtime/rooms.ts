@@ -1,0 +1,29 @@
+import { hasTourPermission } from '@qafila/domain';
+
+import type { DatabaseClient } from '../db/query';
+import { listMemberships } from '../features/membership/queries';
+
+/** Every socket of one user. */
+export function getUserRoom(userId: string): string {
+  return `user:${userId}`;
+}
+
+/** Every member of a tour. */
+export function getTourRoom(tourId: string): string {
+  return `tour:${tourId}`;
+}
+
+/** A tour's assigned staff and its agency's admins. */
+export function getStaffRoom(tourId: string): string {
+  return `staff:${tourId}`;
+}
+
+export async function listAllowedRooms(client: DatabaseClient, userId: string): Promise<string[]> {
+  const memberships = await listMemberships(client, userId);
+  const staffMemberships = memberships.filter((membership) => hasTourPermission(membership, 'superviseMembers'));
+  return [
+    getUserRoom(userId),
+    ...memberships.map(({ tourId }) => getTourRoom(tourId)),
+    ...staffMemberships.map(({ tourId }) => getStaffRoom(tourId)),
+  ];
+}
