@@ -7,13 +7,13 @@ import type { ServerContext, ServerDependencies } from './context';
 import { createAccessTokens } from './features/auth/accessTokens';
 import { registerFeatures } from './features/registerFeatures';
 import { startJobWorker } from './jobs/startJobWorker';
+import { logSerializers } from './logSerializers';
 import { registerAuthentication } from './plugins/authentication';
 import { registerErrorHandler, sendError } from './plugins/errorHandler';
 import { registerResponseHeaders } from './plugins/responseHeaders';
 import { registerValidation } from './plugins/validation';
 import { createAttemptLimiter } from './rateLimits';
 import { createRealtime } from './realtime/createRealtime';
-import { logSerializers } from './logSerializers';
 
 /** Large enough for a whole fleet of phones that reconnects after a restart. */
 const LISTEN_BACKLOG = 4096;

@@ -1,8 +1,8 @@
 import { createServer, startServer } from './app';
 import { readServerConfig } from './config';
 import { createPool } from './db/createPool';
-import { runCommand } from './runCommand';
 import { createGorushSender } from './push/createGorushSender';
+import { runCommand } from './runCommand';
 
 await runCommand(async () => {
   const config = readServerConfig(process.env);

@@ -1,3 +1,4 @@
+export * from './holyCity';
 export * from './hotels';
 export * from './programme';
 export * from './schemas';

@@ -3,11 +3,11 @@ import type { FastifyInstance } from 'fastify';
 import type { Pool } from 'pg';
 import { Server, type DefaultEventsMap, type Socket } from 'socket.io';
 
+import { getUserRoom, listAllowedRooms } from './rooms';
 import { authenticateToken, type AccessTokens } from '../features/auth/accessTokens';
 import type { Actor } from '../features/auth/Actor';
 import { findActor } from '../features/auth/sessionQueries';
 import { convertToApiError, getErrorBody } from '../plugins/errorHandler';
-import { getUserRoom, listAllowedRooms } from './rooms';
 
 interface SocketData {
   actor: Actor;

@@ -1,12 +1,12 @@
 import type { NewAgencyInput, User } from '@qafila/domain';
 import type { Pool } from 'pg';
 
+import { insertAgency } from './queries';
 import { runInTransaction } from '../../db/runInTransaction';
 import { ForbiddenError } from '../../errors';
 import { insertUser } from '../account/queries';
 import type { Actor } from '../auth/Actor';
 import { hashPassword } from '../auth/secrets';
-import { insertAgency } from './queries';
 
 /** Creates an agency and returns its first admin. */
 export async function createAgency(pool: Pool, input: NewAgencyInput): Promise<User> {

@@ -1,5 +1,6 @@
 import type { Announcement, AnnouncementInput } from '@qafila/domain';
 
+import { insertAnnouncement, updateAnnouncement } from './queries';
 import type { ServerContext } from '../../context';
 import type { TourItemIds } from '../../plugins/validation';
 import { enqueuePush } from '../../push/enqueuePush';
@@ -8,7 +9,6 @@ import type { Actor } from '../auth/Actor';
 import { assertItemCapacity } from '../content/queries';
 import { changeTourContent } from '../content/service';
 import { listMemberIds } from '../membership/queries';
-import { insertAnnouncement, updateAnnouncement } from './queries';
 
 export async function addAnnouncement(
   context: ServerContext,

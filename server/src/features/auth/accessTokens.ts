@@ -1,9 +1,9 @@
 import type { JWT } from '@fastify/jwt';
 
-import type { DatabaseClient } from '../../db/query';
-import { UnauthenticatedError } from '../../errors';
 import type { Actor } from './Actor';
 import { findActor } from './sessionQueries';
+import type { DatabaseClient } from '../../db/query';
+import { UnauthenticatedError } from '../../errors';
 
 const ACCESS_TOKEN_LIFETIME = '1h';
 

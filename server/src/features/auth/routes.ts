@@ -1,10 +1,10 @@
 import { loginSchema, refreshTokenSchema, signupSchema } from '@qafila/domain';
 import type { FastifyRequest } from 'fastify';
 
+import { endSession, logInUser, refreshSession, signUpPilgrim } from './service';
 import type { ServerContext } from '../../context';
 import type { ApiApp } from '../../plugins/validation';
 import { createRateLimiter } from '../../rateLimits';
-import { endSession, logInUser, refreshSession, signUpPilgrim } from './service';
 
 /** A whole group shares one hotel's address, so this lets 500 people try four times each. */
 const PASSWORD_REQUESTS_PER_ADDRESS_PER_MINUTE = 2000;

@@ -7,12 +7,12 @@ import {
   type User,
 } from '@qafila/domain';
 
-import type { ServerContext } from '../../context';
-import { ApiError, UnauthenticatedError } from '../../errors';
-import { findCredentials, insertUser } from '../account/queries';
 import type { Actor } from './Actor';
 import { generateRefreshToken, hashPassword, hashToken, verifyPassword } from './secrets';
 import { deleteExpiredSessions, deleteSession, insertSession, renewSession } from './sessionQueries';
+import type { ServerContext } from '../../context';
+import { ApiError, UnauthenticatedError } from '../../errors';
+import { findCredentials, insertUser } from '../account/queries';
 
 export async function createSession(context: ServerContext, user: User): Promise<AuthResponse> {
   const refreshToken = generateRefreshToken();

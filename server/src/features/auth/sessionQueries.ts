@@ -1,5 +1,5 @@
-import { executeStatement, queryOptionalRow, queryRow, type DatabaseClient } from '../../db/query';
 import type { Actor } from './Actor';
+import { executeStatement, queryOptionalRow, queryRow, type DatabaseClient } from '../../db/query';
 
 const SESSION_IDLE_TIMEOUT = `interval '180 days'`;
 

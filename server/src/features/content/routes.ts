@@ -1,7 +1,7 @@
+import { createContentCache } from './createContentCache';
 import type { ServerContext } from '../../context';
 import { tourParams, type ApiApp } from '../../plugins/validation';
 import { assertTourPermission } from '../membership/service';
-import { createContentCache } from './createContentCache';
 
 function formatEtag(revision: number): string {
   return `"${revision}"`;

@@ -1,8 +1,8 @@
 import { deviceSchema } from '@qafila/domain';
 
+import { registerDevice } from './service';
 import type { ServerContext } from '../../context';
 import type { ApiApp } from '../../plugins/validation';
-import { registerDevice } from './service';
 
 export function registerDeviceRoutes(app: ApiApp, context: ServerContext): void {
   app.put('/me/device', { schema: { body: deviceSchema } }, async ({ actor, body }, reply) => {

@@ -1,9 +1,9 @@
 import { hasTourPermission, type Membership, type TourPermission } from '@qafila/domain';
 
+import { findTourAccess, type TourAccess } from './queries';
 import type { DatabaseClient } from '../../db/query';
 import { ForbiddenError, NotFoundError } from '../../errors';
 import type { Actor } from '../auth/Actor';
-import { findTourAccess, type TourAccess } from './queries';
 
 /** A draft is visible to its members only; any other tour to every signed-in user. */
 export async function assertTourVisible(

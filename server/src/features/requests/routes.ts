@@ -1,9 +1,9 @@
 import { createSinglePage, joinRequestSchema, optionalReasonSchema, requiredReasonSchema } from '@qafila/domain';
 
-import type { ServerContext } from '../../context';
-import { idParams, tourParams, type ApiApp } from '../../plugins/validation';
 import { decideJoinRequest } from './decideJoinRequest';
 import { createJoinRequest, getOwnRequests, getReceivedRequests } from './service';
+import type { ServerContext } from '../../context';
+import { idParams, tourParams, type ApiApp } from '../../plugins/validation';
 
 export function registerRequestRoutes(app: ApiApp, context: ServerContext): void {
   const decisionSchema = { params: idParams, body: optionalReasonSchema };

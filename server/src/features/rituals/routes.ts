@@ -1,9 +1,9 @@
 import { ritualSchema } from '@qafila/domain';
 
+import { addRitual, editRitual } from './service';
 import type { ServerContext } from '../../context';
 import { tourItemParams, tourParams, type ApiApp } from '../../plugins/validation';
 import { deleteContentItem } from '../content/service';
-import { addRitual, editRitual } from './service';
 
 export function registerRitualRoutes(app: ApiApp, context: ServerContext): void {
   app.post(

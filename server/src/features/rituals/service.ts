@@ -1,11 +1,11 @@
 import type { RitualContent, RitualInput } from '@qafila/domain';
 
+import { insertRitual, updateRitual } from './queries';
 import type { ServerContext } from '../../context';
 import type { TourItemIds } from '../../plugins/validation';
 import type { Actor } from '../auth/Actor';
 import { assertItemCapacity } from '../content/queries';
 import { changeTourContent } from '../content/service';
-import { insertRitual, updateRitual } from './queries';
 
 export function addRitual(
   context: ServerContext,

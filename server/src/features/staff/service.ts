@@ -1,5 +1,6 @@
 import { isBlockingRequest, type StaffAssignmentInput, type Tour, type TourStaff, type User } from '@qafila/domain';
 
+import { deleteStaffAssignment, upsertStaffAssignment, type TourUserIds } from './queries';
 import type { ServerContext } from '../../context';
 import type { DatabaseClient } from '../../db/query';
 import { runInTransaction } from '../../db/runInTransaction';
@@ -12,7 +13,6 @@ import { listUserRequests } from '../requests/queries';
 import { incrementRevision, lockTour } from '../tours/queries';
 import { emitTourUpdated } from '../tours/service';
 import type { Stored } from '../tours/storedTour';
-import { deleteStaffAssignment, upsertStaffAssignment, type TourUserIds } from './queries';
 
 async function getAssignableUser(client: DatabaseClient, tour: Stored<Tour>, userId: string): Promise<User> {
   const user = await getUser(client, userId);

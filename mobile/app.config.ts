@@ -1,0 +1,50 @@
+import type { ExpoConfig } from 'expo/config';
+
+import packageJson from './package.json';
+
+const APPLICATION_ID = 'app.qafila.mobile';
+const BRAND_COLOR = '#0369A1';
+const SPLASH_COLOR = '#1E3560';
+
+function getServerUrl(): string {
+  const serverUrl = process.env.QAFILA_SERVER_URL;
+  if (process.env.EAS_BUILD_PROFILE === 'production' && !serverUrl?.startsWith('https://')) {
+    throw new Error(`QAFILA_SERVER_URL=${serverUrl} must be an https URL in a production build`);
+  }
+  return serverUrl ?? 'http://localhost:3000';
+}
+
+const config: ExpoConfig = {
+  name: 'Qafila',
+  slug: 'qafila',
+  scheme: 'qafila',
+  version: packageJson.version,
+  platforms: ['ios', 'android'],
+  orientation: 'portrait',
+  userInterfaceStyle: 'automatic',
+  icon: './assets/images/icon.png',
+  ios: { bundleIdentifier: APPLICATION_ID },
+  android: {
+    package: APPLICATION_ID,
+    allowBackup: false,
+    adaptiveIcon: { foregroundImage: './assets/images/adaptive-icon.png', backgroundColor: BRAND_COLOR },
+  },
+  plugins: [
+    [
+      'expo-splash-screen',
+      { image: './assets/images/splash-icon.png', imageWidth: 200, backgroundColor: SPLASH_COLOR },
+    ],
+    [
+      'expo-notifications',
+      { icon: './assets/images/notification-icon.png', color: BRAND_COLOR, defaultChannel: 'default' },
+    ],
+    ['expo-secure-store', { faceIDPermission: false }],
+    'expo-font',
+    'expo-localization',
+    'expo-sqlite',
+    '@react-native-community/datetimepicker',
+  ],
+  extra: { serverUrl: getServerUrl(), isCrashReportingEnabled: false },
+};
+
+export default config;

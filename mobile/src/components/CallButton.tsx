@@ -1,0 +1,13 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { IconButton } from './IconButton';
+import { useExternalLinks } from '../hooks/useExternalLinks';
+
+export function CallButton({ name, phone }: { name: string; phone: string }): ReactElement {
+  const { t } = useTranslation();
+  const { callPhone } = useExternalLinks();
+  return (
+    <IconButton icon="call" variant="tonal" label={t('common.callPerson', { name })} onPress={() => callPhone(phone)} />
+  );
+}

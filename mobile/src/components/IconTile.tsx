@@ -1,0 +1,14 @@
+import { clsx } from 'clsx';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { Icon, type IconName } from './Icon';
+import { TONES, type Tone } from '../theme/tones';
+
+export function IconTile({ icon, tone = 'primary' }: { icon: IconName; tone?: Tone }): ReactElement {
+  return (
+    <View className={clsx('size-11 items-center justify-center rounded-tile', TONES[tone].className)}>
+      <Icon name={icon} color={TONES[tone].color} />
+    </View>
+  );
+}

@@ -1,0 +1,97 @@
+import { normalizeSearchText } from '@qafila/domain';
+import { clsx } from 'clsx';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { AppText } from '../AppText';
+import { SearchField } from '../forms/SearchField';
+import { Icon } from '../Icon';
+import { Touchable } from '../Touchable';
+import { Sheet } from './Sheet';
+
+const MAX_OPTION_COUNT_WITHOUT_SEARCH = 20;
+
+export interface Option<Value> {
+  value: Value;
+  label: string;
+  description?: string;
+}
+
+interface OptionListProps<Value> {
+  options: Option<Value>[];
+  selectedValue: Value | undefined;
+  onSelect: (value: Value) => void;
+}
+
+function OptionList<Value>({ options, selectedValue, onSelect }: OptionListProps<Value>): ReactElement {
+  const { t } = useTranslation();
+  const [searchText, setSearchText] = useState('');
+  const searchKey = normalizeSearchText(searchText);
+  const matchingOptions = options.filter(({ label, description = '' }) =>
+    normalizeSearchText(`${label} ${description}`).includes(searchKey),
+  );
+
+  return (
+    <>
+      {options.length > MAX_OPTION_COUNT_WITHOUT_SEARCH && <SearchField value={searchText} onChange={setSearchText} />}
+      {matchingOptions.length === 0 && (
+        <AppText color="textMuted" align="center" className="py-6">
+          {t('common.noSearchResults')}
+        </AppText>
+      )}
+      <View className="gap-1">
+        {matchingOptions.map(({ value, label, description }) => {
+          const isSelected = value === selectedValue;
+          return (
+            <Touchable
+              key={String(value)}
+              role="radio"
+              aria-checked={isSelected}
+              onPress={() => onSelect(value)}
+              className={clsx(
+                'min-h-14 flex-row items-center gap-3 rounded-input px-4 py-2',
+                isSelected ? 'bg-primaryContainer' : 'bg-surface',
+              )}
+            >
+              <View className="flex-1">
+                <AppText variant="item" color={isSelected ? 'primary' : 'text'}>
+                  {label}
+                </AppText>
+                {description ? (
+                  <AppText variant="secondary" color="textMuted">
+                    {description}
+                  </AppText>
+                ) : null}
+              </View>
+              <Icon
+                name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
+                size={24}
+                color={isSelected ? 'primary' : 'outline'}
+              />
+            </Touchable>
+          );
+        })}
+      </View>
+    </>
+  );
+}
+
+interface OptionSheetProps<Value> extends OptionListProps<Value> {
+  title: string;
+  onClose: () => void;
+}
+
+/** A single-choice list that closes on selection. A long list gets a search field. */
+export function OptionSheet<Value>({ title, onClose, onSelect, ...listProps }: OptionSheetProps<Value>): ReactElement {
+  function handleSelect(value: Value): void {
+    onSelect(value);
+    onClose();
+  }
+
+  return (
+    <Sheet title={title} onClose={onClose}>
+      <OptionList {...listProps} onSelect={handleSelect} />
+    </Sheet>
+  );
+}

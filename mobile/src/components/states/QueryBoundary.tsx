@@ -1,0 +1,32 @@
+import type { ReactElement, ReactNode } from 'react';
+
+import { hasErrorCode } from '../../services/api/ApiError';
+import { FadeIn } from '../FadeIn';
+import { ErrorState } from './ErrorState';
+import { ListSkeleton } from './Skeleton';
+
+const FILL_STYLE = { flex: 1 };
+
+export interface QueryState<Data> {
+  data: Data | undefined;
+  error: unknown;
+  refetch: () => Promise<unknown>;
+}
+
+interface QueryBoundaryProps<Data> {
+  query: QueryState<Data>;
+  skeleton?: ReactElement;
+  children: (data: Data) => ReactNode;
+}
+
+/** Renders cached data even when a refetch has failed, unless the server has withdrawn access to it. */
+export function QueryBoundary<Data>({
+  query,
+  skeleton = <ListSkeleton />,
+  children,
+}: QueryBoundaryProps<Data>): ReactElement {
+  if (query.data !== undefined && !hasErrorCode(query.error, 'FORBIDDEN', 'NOT_FOUND')) {
+    return <FadeIn style={FILL_STYLE}>{children(query.data)}</FadeIn>;
+  }
+  return query.error ? <ErrorState error={query.error} onRetry={() => void query.refetch()} /> : skeleton;
+}

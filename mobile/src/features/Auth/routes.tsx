@@ -1,0 +1,10 @@
+import { SignInScreen } from './screens/SignInScreen';
+import { SignUpScreen } from './screens/SignUpScreen';
+import { Stack } from '../../navigation/Stack';
+
+export const authRoutes = (
+  <>
+    <Stack.Screen name="SignIn" component={SignInScreen} />
+    <Stack.Screen name="SignUp" component={SignUpScreen} />
+  </>
+);

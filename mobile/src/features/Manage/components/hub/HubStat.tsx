@@ -1,0 +1,17 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { AppText } from '../../../../components';
+
+export function HubStat({ value, label }: { value: string; label: string }): ReactElement {
+  return (
+    <View accessible>
+      <AppText variant="title" color="onHero">
+        {value}
+      </AppText>
+      <AppText variant="secondary" color="onHero">
+        {label}
+      </AppText>
+    </View>
+  );
+}

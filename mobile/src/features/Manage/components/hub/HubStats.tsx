@@ -1,0 +1,24 @@
+import { getDayCount, getTourClock, type MemberTour } from '@qafila/domain';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { HubStat } from './HubStat';
+import { HeroCard } from '../../../../components';
+import { useCurrentTime } from '../../../../hooks/useCurrentTime';
+
+export function HubStats({ tour }: { tour: MemberTour }): ReactElement {
+  const { t } = useTranslation();
+  const { dayNumber } = getTourClock(tour, useCurrentTime());
+  const dayCount = getDayCount(tour);
+
+  return (
+    <HeroCard className="flex-row flex-wrap justify-between gap-x-3 gap-y-2 px-6 py-[18px]">
+      <HubStat value={`${tour.approvedCount}/${tour.quota}`} label={t('manage.hub.seatsTaken')} />
+      {dayNumber < 1 ? (
+        <HubStat value={String(1 - dayNumber)} label={t('manage.hub.daysToGo')} />
+      ) : (
+        <HubStat value={`${Math.min(dayNumber, dayCount)}/${dayCount}`} label={t('manage.hub.tourDay')} />
+      )}
+    </HeroCard>
+  );
+}

@@ -1,0 +1,4 @@
+export type RequestsRouteParams = {
+  MyRequests: undefined;
+  RequestsReview: { tourId: string };
+};

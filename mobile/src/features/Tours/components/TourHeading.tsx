@@ -1,0 +1,35 @@
+import type { TourSummary } from '@qafila/domain';
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { AppText, Cover, getTourCover } from '../../../components';
+import { useFormatters } from '../../../i18n/useFormatters';
+import { joinDetails } from '../../../utils/joinDetails';
+
+interface TourHeadingProps {
+  tour: TourSummary;
+  /** Follows the dates. */
+  detail?: string;
+  badge?: ReactNode;
+}
+
+/** The first row of a card about a tour: thumbnail, title, dates and a badge. */
+export function TourHeading({ tour, detail, badge }: TourHeadingProps): ReactElement {
+  const { formatDateRange } = useFormatters();
+  return (
+    <View className="flex-row gap-3">
+      <Cover name={getTourCover(tour.id)} className="size-12 rounded-tile" />
+      <View className="flex-1 gap-0.5">
+        <View className="flex-row items-start justify-between gap-2">
+          <AppText variant="item" className="flex-1">
+            {tour.title}
+          </AppText>
+          <View className="max-w-[55%]">{badge}</View>
+        </View>
+        <AppText variant="secondary" color="textMuted">
+          {joinDetails(formatDateRange(tour.startDate, tour.endDate), detail)}
+        </AppText>
+      </View>
+    </View>
+  );
+}

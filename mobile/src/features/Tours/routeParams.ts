@@ -1,0 +1,3 @@
+export type ToursRouteParams = {
+  TourDetail: { tourId: string };
+};

@@ -1,0 +1,50 @@
+import type { Announcement } from '@qafila/domain';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { AppText, Badge, Card, Icon, TextLink, type Action } from '../../../components';
+import { useFormatters } from '../../../i18n/useFormatters';
+import { joinDetails } from '../../../utils/joinDetails';
+
+interface AnnouncementCardProps {
+  announcement: Announcement;
+  now: Date;
+  isUnread: boolean;
+  maxLineCount?: number;
+  action?: Action;
+}
+
+export function AnnouncementCard({
+  announcement,
+  now,
+  isUnread,
+  maxLineCount,
+  action,
+}: AnnouncementCardProps): ReactElement {
+  const { t } = useTranslation();
+  const { formatTimeAgo } = useFormatters();
+
+  return (
+    <Card className="flex-row">
+      <View className="items-center gap-2">
+        <View className="size-10 items-center justify-center rounded-full bg-warningContainer">
+          <Icon name="megaphone" size={20} color="warning" />
+        </View>
+        {isUnread && <Badge tone="primary" label={t('trip.announcements.unread')} />}
+      </View>
+      <View className="flex-1 gap-1">
+        <AppText variant="item">{announcement.title}</AppText>
+        <AppText color="textMuted" numberOfLines={maxLineCount}>
+          {announcement.body}
+        </AppText>
+        <View className="flex-row items-center gap-3 pt-1">
+          <AppText variant="secondary" color="textMuted" className="flex-1">
+            {joinDetails(announcement.authorName, formatTimeAgo(announcement.createdAt, now))}
+          </AppText>
+          {action && <TextLink {...action} />}
+        </View>
+      </View>
+    </Card>
+  );
+}

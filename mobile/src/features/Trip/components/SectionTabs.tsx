@@ -1,0 +1,54 @@
+import { clsx } from 'clsx';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+
+import { AppText, Touchable } from '../../../components';
+import { TRIP_SECTIONS, type TripSection } from '../routeParams';
+
+interface SectionTabsProps {
+  selectedSection: TripSection;
+  onSelect: (section: TripSection) => void;
+}
+
+export function SectionTabs({ selectedSection, onSelect }: SectionTabsProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <View className="-mx-5 -mt-2">
+      <View className="absolute inset-x-5 bottom-0 h-px bg-divider" />
+      <ScrollView
+        horizontal
+        role="tablist"
+        showsHorizontalScrollIndicator={false}
+        contentContainerClassName="grow justify-between px-3.5"
+      >
+        {TRIP_SECTIONS.map((section) => {
+          const isSelected = section === selectedSection;
+          return (
+            <Touchable
+              key={section}
+              role="tab"
+              aria-selected={isSelected}
+              onPress={() => onSelect(section)}
+              className="min-h-12 min-w-12 justify-center px-[5px]"
+            >
+              <AppText
+                align="center"
+                color={isSelected ? 'primary' : 'textMuted'}
+                weight={isSelected ? 'semibold' : 'regular'}
+              >
+                {t(`trip.section.${section}`)}
+              </AppText>
+              <View
+                className={clsx(
+                  'absolute inset-x-1 bottom-0 h-[3px] rounded-full bg-primary',
+                  isSelected ? 'opacity-100' : 'opacity-0',
+                )}
+              />
+            </Touchable>
+          );
+        })}
+      </ScrollView>
+    </View>
+  );
+}

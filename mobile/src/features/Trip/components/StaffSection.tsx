@@ -1,0 +1,43 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { SectionProps } from './SectionProps';
+import { AppText, Avatar, CallButton, Card, ListGroup, ListRow } from '../../../components';
+import { useSession } from '../../../context/SessionContext';
+import { useFormatters } from '../../../i18n/useFormatters';
+import { AgencyContact } from '../../Tours/components/AgencyContact';
+
+export function StaffSection({ tour, content: { staff } }: SectionProps): ReactElement {
+  const { t } = useTranslation();
+  const { formatPhone } = useFormatters();
+  const session = useSession();
+
+  return (
+    <>
+      {staff.length === 0 && (
+        <ListGroup>
+          <ListRow icon="people" tone="neutral" title={t('trip.staff.empty')} subtitle={t('trip.staff.emptyHint')} />
+        </ListGroup>
+      )}
+      {staff.map(({ userId, fullName, phone, staffRole }) => (
+        <Card key={userId} className="flex-row items-center">
+          <Avatar name={fullName} />
+          <View className="flex-1">
+            <AppText variant="item">{fullName}</AppText>
+            <AppText variant="secondary" weight="semibold" color="primary">
+              {t(`common.role.${staffRole}`)}
+            </AppText>
+            {phone ? (
+              <AppText variant="secondary" color="textMuted" selectable>
+                {formatPhone(phone)}
+              </AppText>
+            ) : null}
+          </View>
+          {phone && userId !== session.userId ? <CallButton name={fullName} phone={phone} /> : null}
+        </Card>
+      ))}
+      <AgencyContact tour={tour} />
+    </>
+  );
+}

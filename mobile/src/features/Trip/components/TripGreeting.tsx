@@ -1,0 +1,27 @@
+import { getTourClock, type MemberTour } from '@qafila/domain';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { AppText } from '../../../components';
+import { useCurrentUser } from '../../../context/SessionContext';
+import { useCurrentTime } from '../../../hooks/useCurrentTime';
+import { useFormatters } from '../../../i18n/useFormatters';
+import { getFirstName } from '../../../utils/names';
+
+export function TripGreeting({ tour }: { tour: MemberTour }): ReactElement {
+  const { t } = useTranslation();
+  const { formatWeekdayDate } = useFormatters();
+  const user = useCurrentUser();
+  const { date } = getTourClock(tour, useCurrentTime());
+
+  return (
+    <>
+      <AppText variant="item" numberOfLines={2}>
+        {t('trip.greeting', { name: getFirstName(user.fullName) })}
+      </AppText>
+      <AppText variant="secondary" color="textMuted">
+        {formatWeekdayDate(date)}
+      </AppText>
+    </>
+  );
+}

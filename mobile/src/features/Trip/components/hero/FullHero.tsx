@@ -1,0 +1,35 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { AppText, HeroCard } from '../../../../components';
+import type { SectionProps } from '../SectionProps';
+import { getDayHeadline } from './getDayHeadline';
+import { HeroOrnament } from './HeroOrnament';
+import { TourSwitcher } from './TourSwitcher';
+
+export function FullHero({ tour, clock }: SectionProps): ReactElement {
+  const { t } = useTranslation();
+  const { title, suffix } = getDayHeadline(t, tour, clock.dayNumber);
+
+  return (
+    <HeroCard className="gap-2.5 px-5 py-[18px]">
+      <HeroOrnament />
+      <View>
+        <TourSwitcher tour={tour} />
+        <View className="flex-row flex-wrap items-center justify-between gap-x-3">
+          <View className="shrink flex-row flex-wrap items-baseline gap-x-1.5">
+            <AppText role="heading" variant={suffix ? 'display' : 'title'} color="onHero">
+              {title}
+            </AppText>
+            {suffix ? (
+              <AppText variant="item" weight="regular" color="onHero">
+                {suffix}
+              </AppText>
+            ) : null}
+          </View>
+        </View>
+      </View>
+    </HeroCard>
+  );
+}

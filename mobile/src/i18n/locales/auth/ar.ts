@@ -1,0 +1,15 @@
+import type { en } from './en';
+import type { Translation } from '../../Translation';
+
+export const ar: Translation<typeof en> = {
+  tagline: 'عمرتك مع رفقتك',
+  identifier: 'البريد الإلكتروني أو رقم الهاتف',
+  identifierHint: 'برقم الهاتف يستطيع مرشدك الاتصال بك.',
+  password: 'كلمة المرور',
+  fullName: 'الاسم الكامل',
+  fullNameHint: 'كما هو في جواز سفرك.',
+  signIn: 'تسجيل الدخول',
+  signUp: 'إنشاء الحساب',
+  createAccount: 'إنشاء حساب',
+  signUpSubtitle: 'حساب واحد يكفي لأسرتك كلها',
+};

@@ -1,0 +1,15 @@
+import type { en } from './en';
+import type { Translation } from '../../Translation';
+
+export const id: Translation<typeof en> = {
+  tagline: 'Umrah Anda, bersama-sama',
+  identifier: 'Email atau nomor telepon',
+  identifierHint: 'Dengan nomor telepon, pembimbing dapat menghubungi Anda.',
+  password: 'Kata sandi',
+  fullName: 'Nama lengkap',
+  fullNameHint: 'Sesuai paspor Anda.',
+  signIn: 'Masuk',
+  signUp: 'Daftar',
+  createAccount: 'Buat akun',
+  signUpSubtitle: 'Satu akun untuk seluruh keluarga',
+};

@@ -1,0 +1,15 @@
+import type { en } from './en';
+import type { Translation } from '../../Translation';
+
+export const tr: Translation<typeof en> = {
+  tagline: 'Umreniz, hep birlikte',
+  identifier: 'E-posta veya telefon numarası',
+  identifierHint: 'Telefon numaranızı girerseniz rehberiniz sizi arayabilir.',
+  password: 'Şifre',
+  fullName: 'Ad soyad',
+  fullNameHint: 'Pasaportunuzda yazdığı gibi.',
+  signIn: 'Giriş yap',
+  signUp: 'Kaydol',
+  createAccount: 'Hesap oluştur',
+  signUpSubtitle: 'Tek hesap tüm ailenize yeter',
+};

@@ -1,0 +1,22 @@
+import type { en } from './en';
+import type { Translation } from '../../Translation';
+
+export const ar: Translation<typeof en> = {
+  required: 'هذا الحقل مطلوب.',
+  invalid: 'القيمة غير صحيحة.',
+  invalidCharacters: 'يحتوي النص على رمز لا يمكن حفظه. أعد كتابته.',
+  invalidNumber: 'أدخل عددًا بالأرقام فقط.',
+  invalidDate: 'اختر تاريخًا صحيحًا.',
+  invalidTime: 'اختر وقتًا صحيحًا.',
+  invalidEmail: 'يبدو أن البريد الإلكتروني غير مكتمل.',
+  invalidPhone: 'أدخل رقم الهاتف كاملًا مع رمز الدولة.',
+  invalidIdentifier: 'أدخل بريدًا إلكترونيًا أو رقم هاتف مع رمز الدولة.',
+  tooShort: 'الحد الأدنى لعدد الأحرف {{limit}}.',
+  tooLong: 'الحد الأقصى لعدد الأحرف {{limit}}.',
+  tooSmall: 'أدخل {{limit}} أو أكثر.',
+  tooLarge: 'أدخل {{limit}} أو أقل.',
+  endBeforeStart: 'لا يمكن أن يسبق البداية.',
+  dateInPast: 'هذا التاريخ قد مضى.',
+  tourTooLong: 'أقصى مدة للرحلة {{limit}} يومًا.',
+  incompleteCoordinates: 'أدخل الرقمين معًا أو اتركهما فارغين.',
+};

@@ -1,0 +1,24 @@
+import type { Locale } from '@qafila/domain';
+
+import { account } from './locales/account';
+import { auth } from './locales/auth';
+import { common } from './locales/common';
+import { errors } from './locales/errors';
+import { manage } from './locales/manage';
+import { requests } from './locales/requests';
+import { tours } from './locales/tours';
+import { trip } from './locales/trip';
+import { validation } from './locales/validation';
+
+const NAMESPACES = { account, auth, common, errors, manage, requests, tours, trip, validation };
+
+/** Returns all user text of one language; a key's first segment is its namespace. */
+export function getTranslation(locale: Locale): Record<string, object> {
+  return Object.fromEntries(Object.entries(NAMESPACES).map(([name, languages]) => [name, languages[locale]]));
+}
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    resources: { translation: { [Name in keyof typeof NAMESPACES]: (typeof NAMESPACES)[Name]['en'] } };
+  }
+}

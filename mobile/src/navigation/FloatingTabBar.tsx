@@ -1,0 +1,82 @@
+import {
+  BottomTabBarHeightCallbackContext,
+  type BottomTabBarProps,
+  type BottomTabNavigationOptions,
+} from '@react-navigation/bottom-tabs';
+import { clsx } from 'clsx';
+import { use, type ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { AppText, Icon, Touchable } from '../components';
+import { SHADOWS } from '../theme/tokens';
+
+/** Five labels share the screen's width, so they grow less than other text. */
+const MAX_LABEL_SCALE = 1.2;
+
+type TabIconName = 'today' | 'airplane' | 'briefcase' | 'sync-circle' | 'chatbubbles' | 'map';
+
+export function createTabOptions(title: string, icon: TabIconName): BottomTabNavigationOptions {
+  return {
+    title,
+    tabBarIcon: ({ focused, size }) => (
+      <Icon name={focused ? icon : `${icon}-outline`} size={size} color={focused ? 'primary' : 'textMuted'} />
+    ),
+  };
+}
+
+export function FloatingTabBar({ state, descriptors, navigation, insets }: BottomTabBarProps): ReactElement {
+  const reportHeight = use(BottomTabBarHeightCallbackContext);
+
+  return (
+    <View
+      className="absolute inset-x-0 bottom-0 px-3"
+      style={{ paddingBottom: Math.max(insets.bottom, 12) }}
+      onLayout={(event) => reportHeight?.(event.nativeEvent.layout.height)}
+    >
+      <View
+        role="tablist"
+        className="flex-row rounded-full border border-divider bg-surface p-1.5"
+        style={SHADOWS.floating}
+      >
+        {state.routes.map((route, index) => {
+          const { title, tabBarIcon, tabBarBadge, tabBarAccessibilityLabel } = descriptors[route.key]?.options ?? {};
+          const isFocused = index === state.index;
+          return (
+            <Touchable
+              key={route.key}
+              role="tab"
+              aria-label={tabBarAccessibilityLabel ?? title}
+              aria-selected={isFocused}
+              onPress={() => navigation.navigate(route.name, route.params)}
+              className={clsx(
+                'min-h-14 min-w-12 shrink grow items-center justify-center rounded-full px-1.5',
+                isFocused ? 'bg-primaryContainer' : 'bg-surface',
+              )}
+            >
+              <View>
+                {tabBarIcon?.({ focused: isFocused, color: '', size: 24 })}
+                {tabBarBadge !== undefined && (
+                  <View className="absolute -top-1.5 start-3.5 w-6 rounded-full bg-heroAlert">
+                    <AppText variant="label" weight="bold" color="onHero" align="center" allowFontScaling={false}>
+                      {tabBarBadge}
+                    </AppText>
+                  </View>
+                )}
+              </View>
+              <AppText
+                variant="label"
+                weight={isFocused ? 'semibold' : 'regular'}
+                color={isFocused ? 'primary' : 'textMuted'}
+                numberOfLines={1}
+                adjustsFontSizeToFit
+                maxFontSizeMultiplier={MAX_LABEL_SCALE}
+              >
+                {title}
+              </AppText>
+            </Touchable>
+          );
+        })}
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,19 @@
+import { useProfileSync } from '../features/Account/hooks/useProfileSync';
+import { usePushNavigation } from '../features/Push/hooks/usePushNavigation';
+import { usePushRegistration } from '../features/Push/hooks/usePushRegistration';
+import { useRequestUpdates } from '../features/Requests/hooks/useRequestUpdates';
+import { useOfflineTourCache } from '../features/Trip/hooks/useOfflineTourCache';
+import { useTourUpdates } from '../features/Trip/hooks/useTourUpdates';
+import { useQueryCatchUp } from '../hooks/useQueryCatchUp';
+
+/** Work that runs for as long as a user is signed in, whatever the screen. */
+export function SessionTasks(): null {
+  useQueryCatchUp();
+  useProfileSync();
+  usePushRegistration();
+  usePushNavigation();
+  useTourUpdates();
+  useRequestUpdates();
+  useOfflineTourCache();
+  return null;
+}

@@ -1,0 +1,39 @@
+import { useIsRestoring } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+
+import { LaunchScreen } from './LaunchScreen';
+import { NavigationRoot } from './NavigationRoot';
+import { SessionTasks } from './SessionTasks';
+import { Stack } from './Stack';
+import { TabNavigator } from './TabNavigator';
+import { accountRoutes } from '../features/Account/routes';
+import { manageRoutes } from '../features/Manage/routes';
+import { requestsRoutes } from '../features/Requests/routes';
+import { toursRoutes } from '../features/Tours/routes';
+import { useMemberToursQuery } from '../features/Trip/hooks/tripQueries';
+import { tripRoutes } from '../features/Trip/routes';
+
+const routes = (
+  <>
+    <Stack.Screen name="Tabs" component={TabNavigator} />
+    {accountRoutes}
+    {toursRoutes}
+    {requestsRoutes}
+    {tripRoutes}
+    {manageRoutes}
+  </>
+);
+
+export function SignedInNavigator(): ReactElement | null {
+  const isRestoringCache = useIsRestoring();
+  // The first tab depends on the user's tours, which only a new sign-in has to wait for.
+  const { isFetched } = useMemberToursQuery();
+  if (isRestoringCache) return null;
+  if (!isFetched) return <LaunchScreen />;
+
+  return (
+    <NavigationRoot routes={routes}>
+      <SessionTasks />
+    </NavigationRoot>
+  );
+}

@@ -1,0 +1,38 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { createTabOptions, FloatingTabBar } from './FloatingTabBar';
+import type { TabParams } from './types';
+import { useCurrentUser } from '../context/SessionContext';
+import { ManageScreen } from '../features/Manage/screens/ManageScreen';
+import { TourListScreen } from '../features/Tours/screens/TourListScreen';
+import { useTourSelection } from '../features/Trip/hooks/useTourSelection';
+import { MyTripScreen } from '../features/Trip/screens/MyTripScreen';
+
+const Tab = createBottomTabNavigator<TabParams>();
+
+export function TabNavigator(): ReactElement {
+  const { t } = useTranslation();
+  const isPilgrim = useCurrentUser().role === 'pilgrim';
+  const { tripTour } = useTourSelection();
+  const [initialRouteName] = useState<keyof TabParams>(tripTour ? 'MyTrip' : 'Tours');
+
+  return (
+    <Tab.Navigator
+      initialRouteName={initialRouteName}
+      backBehavior="initialRoute"
+      screenOptions={{ headerShown: false }}
+      tabBar={(props) => <FloatingTabBar {...props} />}
+    >
+      <Tab.Screen name="MyTrip" component={MyTripScreen} options={createTabOptions(t('trip.title'), 'today')} />
+      <Tab.Screen
+        name="Tours"
+        component={isPilgrim ? TourListScreen : ManageScreen}
+        options={
+          isPilgrim ? createTabOptions(t('tours.tab'), 'airplane') : createTabOptions(t('manage.title'), 'briefcase')
+        }
+      />
+    </Tab.Navigator>
+  );
+}

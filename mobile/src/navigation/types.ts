@@ -1,0 +1,30 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+import type { AccountRouteParams } from '../features/Account/routeParams';
+import type { AuthRouteParams } from '../features/Auth/routeParams';
+import type { ManageRouteParams } from '../features/Manage/routeParams';
+import type { RequestsRouteParams } from '../features/Requests/routeParams';
+import type { ToursRouteParams } from '../features/Tours/routeParams';
+import type { TripRouteParams, TripSection } from '../features/Trip/routeParams';
+
+export type TabParams = {
+  MyTrip: { section: TripSection } | undefined;
+  /** The tour list for pilgrims, and Manage for staff. */
+  Tours: undefined;
+};
+
+export type RootStackParams = { Tabs: NavigatorScreenParams<TabParams> | undefined } & AuthRouteParams &
+  AccountRouteParams &
+  ToursRouteParams &
+  RequestsRouteParams &
+  TripRouteParams &
+  ManageRouteParams;
+
+export type RouteProps<Name extends keyof RootStackParams> = NativeStackScreenProps<RootStackParams, Name>;
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends RootStackParams {}
+  }
+}

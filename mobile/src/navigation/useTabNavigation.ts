@@ -1,0 +1,28 @@
+import { useNavigation } from '@react-navigation/native';
+import { useMemo } from 'react';
+import { useDispatch } from 'react-redux';
+
+import { selectTour } from '../store/tourSelectionSlice';
+
+interface TabNavigation {
+  /** Opens My trip › Today for the tour, whatever its dates. */
+  openTrip: (tourId: string) => void;
+  openTours: () => void;
+}
+
+/** Each function first closes the stack screens above the tabs. */
+export function useTabNavigation(): TabNavigation {
+  const navigation = useNavigation();
+  const dispatch = useDispatch();
+
+  return useMemo(
+    () => ({
+      openTrip(tourId) {
+        dispatch(selectTour(tourId));
+        navigation.navigate('Tabs', { screen: 'MyTrip', params: { section: 'today' } }, { pop: true });
+      },
+      openTours: () => navigation.navigate('Tabs', { screen: 'Tours' }, { pop: true }),
+    }),
+    [dispatch, navigation],
+  );
+}

@@ -1,0 +1,39 @@
+import type { DevicePlatform } from '@qafila/domain';
+import type { ComponentType } from 'react';
+
+import type { CrashReporter } from './crashReporter/CrashReporter';
+import type { PushGateway } from './push/PushGateway';
+import type { Sqlite } from './sqlite/Sqlite';
+import type { KeyValueStorage } from './storage/KeyValueStorage';
+import type { TimePickerProps } from './timePicker/TimePickerProps';
+import type { Observable } from '../../utils/createObservable';
+
+export interface DeviceInfo {
+  platform: DevicePlatform;
+  /** ISO 639-1 codes, most preferred first. */
+  languageCodes: string[];
+  /** ISO 3166-1 alpha-2 code. */
+  regionCode: string | null;
+  appVersion: string;
+}
+
+/** Everything that the app needs from the phone. An entry point hands it to App. */
+export interface DeviceServices {
+  serverUrl: string;
+  deviceInfo: DeviceInfo;
+  secureStorage: KeyValueStorage;
+  keyValueStorage: KeyValueStorage;
+  sqlite: Sqlite;
+  /** False when the phone has no network connection at all. */
+  isOnline: Observable<boolean>;
+  isInForeground: Observable<boolean>;
+  pushGateway: PushGateway;
+  crashReporter: CrashReporter;
+  generateUuid: () => string;
+  openUrl: (url: string) => Promise<void>;
+  /** Opens this app's page in the system settings. */
+  openSystemSettings: () => Promise<void>;
+  /** May reload the app. */
+  setLayoutDirection: (direction: 'ltr' | 'rtl') => Promise<void>;
+  TimePicker: ComponentType<TimePickerProps>;
+}

@@ -1,0 +1,34 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import Constants from 'expo-constants';
+import { randomUUID } from 'expo-crypto';
+import { Linking } from 'react-native';
+
+import { createNativeCrashReporter } from './crashReporter/createNativeCrashReporter';
+import type { DeviceServices } from './DeviceServices';
+import { createNativePushGateway } from './push/createNativePushGateway';
+import { nativeSqlite } from './sqlite/nativeSqlite';
+import { nativeSecureStorage } from './storage/nativeSecureStorage';
+import { getNativeDeviceInfo } from './system/getNativeDeviceInfo';
+import { observeForegroundStatus, observeNetworkStatus } from './system/observeDeviceStatus';
+import { setNativeLayoutDirection } from './system/setNativeLayoutDirection';
+import { NativeTimePicker } from './timePicker/NativeTimePicker';
+
+export function createNativeServices(): DeviceServices {
+  const { serverUrl, isCrashReportingEnabled } = Constants.expoConfig?.extra ?? {};
+  return {
+    serverUrl,
+    deviceInfo: getNativeDeviceInfo(),
+    secureStorage: nativeSecureStorage,
+    keyValueStorage: AsyncStorage,
+    sqlite: nativeSqlite,
+    isOnline: observeNetworkStatus(),
+    isInForeground: observeForegroundStatus(),
+    pushGateway: createNativePushGateway(),
+    crashReporter: createNativeCrashReporter(isCrashReportingEnabled === true),
+    generateUuid: randomUUID,
+    openUrl: (url) => Linking.openURL(url),
+    openSystemSettings: () => Linking.openSettings(),
+    setLayoutDirection: setNativeLayoutDirection,
+    TimePicker: NativeTimePicker,
+  };
+}

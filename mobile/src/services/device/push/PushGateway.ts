@@ -1,0 +1,8 @@
+import type { Unsubscribe } from '../../../utils/createObservable';
+
+export interface PushGateway {
+  /** Asks for permission the first time. Returns the native push token, or null when notifications are off. */
+  register: () => Promise<string | null>;
+  /** Reports the route of each tapped notification, including the one that launched the app. */
+  onOpen: (listener: (route: string) => void) => Unsubscribe;
+}

@@ -1,0 +1,58 @@
+import * as Notifications from 'expo-notifications';
+
+import { createNativePushGateway } from '../createNativePushGateway';
+
+jest.mock('expo-notifications', () => ({
+  setNotificationHandler: jest.fn(),
+  getPermissionsAsync: jest.fn(),
+  requestPermissionsAsync: jest.fn(async () => ({ granted: false })),
+  getDevicePushTokenAsync: async () => ({ data: 'native-token' }),
+  addNotificationResponseReceivedListener: jest.fn(),
+  getLastNotificationResponse: jest.fn(),
+  clearLastNotificationResponse: jest.fn(),
+}));
+
+const response = { notification: { request: { content: { data: { route: '/tours/1/today' } } } } };
+
+beforeEach(() => jest.clearAllMocks());
+
+it('returns the native token when notifications are allowed', async () => {
+  Notifications.getPermissionsAsync.mockResolvedValue({ granted: true });
+
+  expect(await createNativePushGateway().register()).toBe('native-token');
+});
+
+it('returns null when the user refuses', async () => {
+  Notifications.getPermissionsAsync.mockResolvedValue({ granted: false, canAskAgain: true });
+
+  expect(await createNativePushGateway().register()).toBeNull();
+});
+
+it('prompts once per launch', async () => {
+  Notifications.getPermissionsAsync.mockResolvedValue({ granted: false, canAskAgain: true });
+  const gateway = createNativePushGateway();
+
+  await gateway.register();
+  await gateway.register();
+
+  expect(Notifications.requestPermissionsAsync).toHaveBeenCalledTimes(1);
+});
+
+it('reports the tap that launched the app, and clears it', () => {
+  Notifications.getLastNotificationResponse.mockReturnValueOnce(response);
+  const listener = jest.fn();
+
+  createNativePushGateway().onOpen(listener);
+
+  expect(listener).toHaveBeenCalledWith('/tours/1/today');
+  expect(Notifications.clearLastNotificationResponse).toHaveBeenCalled();
+});
+
+it('reports a tap while the app is running', () => {
+  const listener = jest.fn();
+  createNativePushGateway().onOpen(listener);
+
+  Notifications.addNotificationResponseReceivedListener.mock.lastCall[0](response);
+
+  expect(listener).toHaveBeenCalledWith('/tours/1/today');
+});

@@ -1,0 +1,50 @@
+import * as Notifications from 'expo-notifications';
+import { Platform } from 'react-native';
+
+import type { PushGateway } from './PushGateway';
+
+async function requestPermission(): Promise<boolean> {
+  // Android shows the permission prompt only after a channel exists.
+  if (Platform.OS === 'android') {
+    await Notifications.setNotificationChannelAsync('default', {
+      name: 'Qafila',
+      importance: Notifications.AndroidImportance.HIGH,
+    });
+  }
+  const permission = await Notifications.getPermissionsAsync();
+  if (permission.granted || !permission.canAskAgain) return permission.granted;
+  return (await Notifications.requestPermissionsAsync()).granted;
+}
+
+export function createNativePushGateway(): PushGateway {
+  Notifications.setNotificationHandler({
+    handleNotification: async () => ({
+      shouldShowBanner: true,
+      shouldShowList: true,
+      shouldPlaySound: true,
+      shouldSetBadge: false,
+    }),
+  });
+
+  // register() runs on every return to the foreground; the prompt appears at most once per launch.
+  let permissionRequest: Promise<boolean> | undefined;
+
+  return {
+    async register() {
+      await (permissionRequest ??= requestPermission());
+      const { granted } = await Notifications.getPermissionsAsync();
+      return granted ? (await Notifications.getDevicePushTokenAsync()).data : null;
+    },
+    onOpen(listener) {
+      function handleResponse(response: Notifications.NotificationResponse | null): void {
+        const route = response?.notification.request.content.data?.route;
+        if (typeof route !== 'string') return;
+        Notifications.clearLastNotificationResponse();
+        listener(route);
+      }
+      const subscription = Notifications.addNotificationResponseReceivedListener(handleResponse);
+      handleResponse(Notifications.getLastNotificationResponse());
+      return () => subscription.remove();
+    },
+  };
+}

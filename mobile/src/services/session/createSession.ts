@@ -1,0 +1,81 @@
+import type { QueryClient } from '@tanstack/react-query';
+
+import { createPersistOptions, createQueryClient, type PersistOptions } from './queryCache';
+import { eraseAccountDatabase, openAccountDatabase, type AccountDatabase } from '../../db/accountDatabase';
+import type { SignOutReason } from '../../store/authSlice';
+import type { Unsubscribe } from '../../utils/createObservable';
+import { ApiError } from '../api/ApiError';
+import { logOutUser } from '../api/auth';
+import { createRealtimeClient, type RealtimeClient } from '../api/createRealtimeClient';
+import { createTokenProvider } from '../api/createTokenProvider';
+import { createAuthenticatedClient, type AccessTokenProvider, type HttpClient } from '../api/httpClient';
+import type { DeviceServices } from '../device/DeviceServices';
+import { deleteTokens } from '../local/tokenStore';
+
+type SignOutListener = (reason: SignOutReason) => void | Promise<void>;
+
+export type SessionServices = Pick<
+  DeviceServices,
+  'serverUrl' | 'isOnline' | 'secureStorage' | 'sqlite' | 'crashReporter'
+>;
+
+/** The clients and local data of one signed-in account. */
+export interface Session {
+  userId: string;
+  http: HttpClient;
+  tokenProvider: AccessTokenProvider;
+  realtime: RealtimeClient;
+  database: AccountDatabase;
+  queryClient: QueryClient;
+  persistOptions: PersistOptions;
+  /** For work that no screen awaits. It ignores an ApiError, which is expected on a weak connection. */
+  reportUnexpectedError: (error: unknown) => void;
+  /** Listeners stop their feature's work and, for a chosen sign-out, delete its data outside SQLite. */
+  onSignOut: (listener: SignOutListener) => Unsubscribe;
+  /** A chosen sign-out erases the account's local data; a forced one keeps it for the next sign-in. */
+  signOut: (reason: SignOutReason) => Promise<void>;
+}
+
+export function createSession(
+  services: SessionServices,
+  userId: string,
+  onSignedOut: (reason: SignOutReason) => void,
+): Session {
+  const signOutListeners = new Set<SignOutListener>();
+  const tokenProvider = createTokenProvider(services, userId, () => void signOut('forced'));
+  const http = createAuthenticatedClient(services, tokenProvider);
+  const database = openAccountDatabase(services.sqlite, userId);
+  let isSignedIn = true;
+
+  function reportUnexpectedError(error: unknown): void {
+    if (!(error instanceof ApiError)) services.crashReporter.reportError(error);
+  }
+
+  async function signOut(reason: SignOutReason): Promise<void> {
+    if (!isSignedIn) return;
+    isSignedIn = false;
+    for (const listener of [...signOutListeners]) {
+      await Promise.resolve(reason).then(listener).catch(reportUnexpectedError);
+    }
+    if (reason === 'chosen') await logOutUser(http).catch(reportUnexpectedError);
+    await deleteTokens(services.secureStorage, userId);
+    onSignedOut(reason);
+    if (reason === 'chosen') eraseAccountDatabase(database);
+  }
+
+  return {
+    userId,
+    http,
+    tokenProvider,
+    realtime: createRealtimeClient(services, tokenProvider),
+    database,
+    queryClient: createQueryClient(),
+    persistOptions: createPersistOptions(database, () => isSignedIn),
+    reportUnexpectedError,
+    onSignOut(listener) {
+      signOutListeners.add(listener);
+      return () => void signOutListeners.delete(listener);
+    },
+    signOut,
+  };
+}

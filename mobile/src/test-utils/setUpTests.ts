@@ -1,0 +1,19 @@
+import { format } from 'node:util';
+
+import { configure } from '@testing-library/react-native';
+import { registerCSS, setupAllComponents } from 'react-native-css-interop/dist/test';
+
+configure({ asyncUtilTimeout: 20_000 });
+setupAllComponents();
+
+let consoleProblems: string[] = [];
+
+beforeEach(() => {
+  registerCSS(process.env.QAFILA_TEST_CSS, { inlineRem: 16, debugCompiled: false });
+  // Updates arrive from real sockets and timers, outside act().
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+  consoleProblems = [];
+  console.error = console.warn = (...values) => void consoleProblems.push(format(...values));
+});
+
+afterEach(() => expect([...new Set(consoleProblems)]).toEqual([]));

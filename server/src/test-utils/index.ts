@@ -1,0 +1,4 @@
+export * from '@qafila/dev/testing';
+export * from './connectSocket';
+export * from './pushes';
+export * from './setUpTestServer';

@@ -1,0 +1,53 @@
+import { createDevServer, type DevServerOptions } from '@qafila/dev/server/createDevServer';
+import { createFakePushSender, type FakePushSender } from '@qafila/dev/server/createFakePushSender';
+import type { TestApi } from '@qafila/dev/testing';
+import { createInProcessApi } from '@qafila/dev/testing/createInProcessApi';
+import { createTestDatabase } from '@qafila/dev/testing/createTestDatabase';
+import { registerFixtureRoutes } from '@qafila/dev/testing/registerFixtureRoutes';
+import { runOnce } from 'graphile-worker';
+import { afterEach, beforeAll } from 'vitest';
+
+import type { Server } from '../app';
+import { getWorkerOptions } from '../jobs/startJobWorker';
+
+export interface TestServer extends Server, TestApi {
+  url: string;
+  databaseUrl: string;
+  pushSender: FakePushSender;
+  /** No worker runs in the background; this processes the jobs that are due. */
+  runPendingJobs: () => Promise<void>;
+  /** Moves the server's clock forward until the end of the test. */
+  advanceClock: (durationMs: number) => void;
+}
+
+/** Gives the test file a server on an empty database. The returned object is filled in before the first test. */
+export function setUpTestServer(options: DevServerOptions = {}): TestServer {
+  const testServer = {} as TestServer;
+  let clockOffsetMs = 0;
+
+  beforeAll(async () => {
+    const { databaseUrl, dropTestDatabase } = await createTestDatabase();
+    const pushSender = createFakePushSender();
+    const server = await createDevServer(databaseUrl, {
+      pushSender,
+      getCurrentTime: () => new Date(Date.now() + clockOffsetMs),
+      extendApp: registerFixtureRoutes,
+      ...options,
+    });
+    Object.assign(testServer, server, createInProcessApi(server), {
+      url: await server.app.listen({ host: '127.0.0.1', port: 0 }),
+      databaseUrl,
+      pushSender,
+      runPendingJobs: () => runOnce(getWorkerOptions(server.context)),
+      advanceClock: (durationMs: number) => void (clockOffsetMs += durationMs),
+    });
+
+    return async () => {
+      await server.app.close();
+      await dropTestDatabase();
+    };
+  });
+  afterEach(() => void (clockOffsetMs = 0));
+
+  return testServer;
+}
