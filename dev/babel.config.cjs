@@ -1,0 +1,1 @@
+module.exports = require('@qafila/mobile/babel.config');

@@ -1,0 +1,3 @@
+const { createMetroConfig } = require('@qafila/mobile/scripts/createMetroConfig');
+
+module.exports = createMetroConfig(__dirname);

@@ -1,0 +1,16 @@
+import { parseArgs } from 'node:util';
+
+import { runMigrations } from '@qafila/server/src/db/runMigrations';
+import { runCommand } from '@qafila/server/src/runCommand';
+
+import { createDatabaseIfMissing, dropDatabase, getDatabaseUrl } from './database';
+import { seedDatabase } from '../seed/seedDatabase';
+
+await runCommand(async () => {
+  const { values } = parseArgs({ options: { reset: { type: 'boolean' } } });
+  const databaseUrl = getDatabaseUrl();
+  if (values.reset) await dropDatabase(databaseUrl);
+  await createDatabaseIfMissing(databaseUrl);
+  await runMigrations(databaseUrl);
+  await seedDatabase(databaseUrl, new Date());
+});

@@ -1,0 +1,6 @@
+export interface DeliveredPush {
+  token: string;
+  title: string;
+  body: string;
+  route: string;
+}

@@ -1,0 +1,61 @@
+import type { DeviceInfo, DeviceServices } from '@qafila/mobile/src/services/device/DeviceServices';
+import { createObservable } from '@qafila/mobile/src/utils/createObservable';
+
+import { createFakePushGateway } from './createFakePushGateway';
+import type { FakeDeviceContext } from './FakeDeviceContext';
+import { createFakeKeyValueStorage } from './fakeStorage';
+import { FakeTimePicker } from './FakeTimePicker';
+
+export interface FakeDeviceOptions
+  extends
+    Pick<FakeDeviceContext, 'deviceId' | 'serverUrl' | 'storage'>,
+    Pick<DeviceServices, 'sqlite' | 'generateUuid'> {
+  deviceInfo?: Partial<DeviceInfo>;
+}
+
+/** Returns a phone made of stand-ins. Each member of `services` keeps its fake's own type, with its controls. */
+export function createFakeDevice({
+  deviceId,
+  serverUrl,
+  storage,
+  sqlite,
+  generateUuid,
+  deviceInfo,
+}: FakeDeviceOptions) {
+  const context: FakeDeviceContext = {
+    deviceId,
+    serverUrl,
+    storage,
+    isOnline: createObservable(true),
+    isInForeground: createObservable(true),
+    permissions: {
+      notifications: createObservable(true),
+      camera: createObservable(true),
+      location: createObservable(true),
+      bluetooth: createObservable(true),
+    },
+  };
+  const lastOpenedUrl = createObservable<string | null>(null);
+  const layoutDirection = createObservable<'ltr' | 'rtl'>('ltr');
+
+  const services = {
+    serverUrl,
+    sqlite,
+    generateUuid,
+    deviceInfo: { platform: 'android', languageCodes: ['en'], regionCode: 'TR', appVersion: '1.0.0', ...deviceInfo },
+    secureStorage: createFakeKeyValueStorage(storage, 'secure/'),
+    keyValueStorage: createFakeKeyValueStorage(storage, 'async/'),
+    isOnline: context.isOnline,
+    isInForeground: context.isInForeground,
+    pushGateway: createFakePushGateway(serverUrl, deviceId, context.permissions.notifications),
+    crashReporter: { setUserId: () => undefined, reportError: (error) => console.error(error) },
+    openUrl: async (url) => lastOpenedUrl.setValue(url),
+    openSystemSettings: async () => lastOpenedUrl.setValue('app-settings:'),
+    setLayoutDirection: async (direction) => layoutDirection.setValue(direction),
+    TimePicker: FakeTimePicker,
+  } satisfies DeviceServices;
+
+  return { ...context, lastOpenedUrl, layoutDirection, services };
+}
+
+export type FakeDevice = ReturnType<typeof createFakeDevice>;

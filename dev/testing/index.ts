@@ -1,0 +1,5 @@
+export { TEST_PASSWORD } from '../testLogins';
+export * from './contentFixtures';
+export * from './TestApi';
+export * from './tourFixtures';
+export * from './userFixtures';
