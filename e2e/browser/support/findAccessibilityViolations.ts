@@ -1,0 +1,24 @@
+import type { Page } from '@playwright/test';
+import axeCore from 'axe-core';
+
+/** The axe rules that also apply to a native app: every control has a label, and text has a contrast of 4.5:1. */
+const RULE_IDS = [
+  'aria-command-name',
+  'aria-input-field-name',
+  'aria-progressbar-name',
+  'aria-toggle-field-name',
+  'button-name',
+  'color-contrast',
+  'label',
+];
+
+export async function findAccessibilityViolations(page: Page): Promise<string[]> {
+  if (!(await page.evaluate(() => 'axe' in globalThis))) await page.evaluate(axeCore.source);
+  const { violations } = await page.evaluate(
+    (runOnly) => globalThis.axe.run('[data-testid="app"]', { runOnly, resultTypes: ['violations'] }),
+    RULE_IDS,
+  );
+  return violations.flatMap(({ id, nodes }) =>
+    nodes.map(({ html, failureSummary }) => `${id}: ${failureSummary} ${html}`),
+  );
+}
