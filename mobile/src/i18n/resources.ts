@@ -10,7 +10,17 @@ import { tours } from './locales/tours';
 import { trip } from './locales/trip';
 import { validation } from './locales/validation';
 
-const NAMESPACES = { account, auth, common, errors, manage, requests, tours, trip, validation };
+const NAMESPACES = {
+  account,
+  auth,
+  common,
+  errors,
+  manage,
+  requests,
+  tours,
+  trip,
+  validation,
+};
 
 /** Returns all user text of one language; a key's first segment is its namespace. */
 export function getTranslation(locale: Locale): Record<string, object> {
