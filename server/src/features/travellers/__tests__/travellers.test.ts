@@ -1,0 +1,68 @@
+import { fetchTravellers } from '@qafila/dev/testing/travellerFixtures';
+import { expect, it } from 'vitest';
+
+import {
+  createAdmin,
+  createApprovedPilgrim,
+  createAssignedStaff,
+  createPublishedTour,
+  setUpTestServer,
+} from '../../../test-utils';
+
+const server = setUpTestServer();
+
+async function createParty() {
+  const admin = await createAdmin(server);
+  const tour = await createPublishedTour(admin);
+  const pilgrim = await createApprovedPilgrim(admin, tour, { companions: 2 });
+  return { admin, tour, pilgrim, travellers: await fetchTravellers(pilgrim, tour) };
+}
+
+it('creates one traveller per approved seat', async () => {
+  const { travellers } = await createParty();
+
+  expect(travellers.map(({ fullName }) => fullName)).toEqual(['Aisha Demir', null, null]);
+});
+
+it("lists only the caller's party for a pilgrim", async () => {
+  const { admin, tour } = await createParty();
+
+  expect(await fetchTravellers(await createApprovedPilgrim(admin, tour), tour)).toHaveLength(1);
+});
+
+it('lists every party for a guide', async () => {
+  const { admin, tour } = await createParty();
+  await createApprovedPilgrim(admin, tour);
+
+  expect(await fetchTravellers(await createAssignedStaff(admin, tour), tour)).toHaveLength(4);
+});
+
+it("returns 403 to another agency's admin", async () => {
+  const { tour } = await createParty();
+  const otherAdmin = await createAdmin(server);
+
+  expect((await otherAdmin.get(`/tours/${tour.id}/travellers`)).statusCode).toBe(403);
+});
+
+it('omits a cancelled party', async () => {
+  const { admin, tour, pilgrim } = await createParty();
+
+  await admin.post(`/requests/${pilgrim.request.id}/cancel`);
+
+  expect(await fetchTravellers(admin, tour)).toEqual([]);
+});
+
+it("stores a companion's name", async () => {
+  const { tour, pilgrim, travellers } = await createParty();
+
+  await pilgrim.patch(`/travellers/${travellers[1].id}`, { fullName: ' خديجة Şahin ' });
+
+  expect((await fetchTravellers(pilgrim, tour))[1].fullName).toBe('خديجة Şahin');
+});
+
+it("returns 404 for renaming another party's companion", async () => {
+  const { admin, tour, travellers } = await createParty();
+  const otherPilgrim = await createApprovedPilgrim(admin, tour);
+
+  expect((await otherPilgrim.patch(`/travellers/${travellers[1].id}`, { fullName: 'Omar' })).statusCode).toBe(404);
+});
