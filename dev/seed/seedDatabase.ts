@@ -7,6 +7,7 @@ import { createInProcessApi } from '../testing/createInProcessApi';
 import { registerFixtureRoutes } from '../testing/registerFixtureRoutes';
 import { TEST_LOGINS } from '../testLogins';
 import { seedActiveTour } from './seedActiveTour';
+import { seedCompanionNames } from './seedCompanionNames';
 import type { SeedContext } from './SeedContext';
 import { seedUpcomingTours } from './seedUpcomingTours';
 
@@ -38,8 +39,10 @@ export async function seedDatabase(databaseUrl: string, now: Date): Promise<void
       users: await createLoginUsers(createInProcessApi(server)),
       setMinutesAgo: (minuteCount) => (serverTime = new Date(now.getTime() - minuteCount * MINUTE_MS)),
     };
-    await seedActiveTour(context);
-    await seedUpcomingTours(context);
+    const activeTour = await seedActiveTour(context);
+    const upcomingTour = await seedUpcomingTours(context);
+    await seedCompanionNames(activeTour);
+    await seedCompanionNames(upcomingTour);
   }
   await server.app.close();
 }

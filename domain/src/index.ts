@@ -6,3 +6,4 @@ export * from './input';
 export * from './requests';
 export * from './rituals';
 export * from './tours';
+export * from './travellers';

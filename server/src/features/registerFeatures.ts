@@ -14,6 +14,7 @@ import { registerRitualRoutes } from './rituals/routes';
 import { registerStaffRoutes } from './staff/routes';
 import { registerTourListRoutes } from './tourList/routes';
 import { registerTourRoutes } from './tours/routes';
+import { registerTravellerRoutes } from './travellers/routes';
 
 /** Registers every HTTP route and socket event. */
 export async function registerFeatures(app: ApiApp, context: ServerContext): Promise<void> {
@@ -24,6 +25,7 @@ export async function registerFeatures(app: ApiApp, context: ServerContext): Pro
   registerTourListRoutes(app, context);
   registerTourRoutes(app, context);
   registerRequestRoutes(app, context);
+  registerTravellerRoutes(app, context);
   registerStaffRoutes(app, context);
   registerContentRoutes(app, context);
   registerProgrammeRoutes(app, context);

@@ -24,6 +24,7 @@ import { assertTourPermission } from '../membership/service';
 import { incrementApprovedCount, lockTour } from '../tours/queries';
 import { getToday } from '../tours/service';
 import type { Stored } from '../tours/storedTour';
+import { insertTravellers } from '../travellers/queries';
 
 export interface RequestDecision {
   status: DecisionStatus;
@@ -74,6 +75,7 @@ async function admitParty(
     );
   }
   await incrementApprovedCount(client, tour.id, getSeatCount(request));
+  await insertTravellers(client, request);
 }
 
 export async function decideJoinRequest(
