@@ -3,6 +3,7 @@ import type { FastifyInstance } from 'fastify';
 import type { Pool } from 'pg';
 import { Server, type DefaultEventsMap, type Socket } from 'socket.io';
 
+import { createEventRouter, type EventRouter } from './createEventRouter';
 import { getUserRoom, listAllowedRooms } from './rooms';
 import { authenticateToken, type AccessTokens } from '../features/auth/accessTokens';
 import type { Actor } from '../features/auth/Actor';
@@ -22,7 +23,7 @@ type ClientEvents = Record<string, (...eventArguments: unknown[]) => void>;
 
 export type RealtimeSocket = Socket<ClientEvents, ServerToClientEvents, DefaultEventsMap, SocketData>;
 
-export interface Realtime {
+export interface Realtime extends Pick<EventRouter, 'registerEvent' | 'listEventNames'> {
   io: Server<ClientEvents, ServerToClientEvents, DefaultEventsMap, SocketData>;
   /**
    * Call after committing a change to the logins or memberships of `userIds`. When it resolves, their open
@@ -37,6 +38,7 @@ export function createRealtime(app: FastifyInstance, pool: Pool, accessTokens: A
     serveClient: false,
     maxHttpBufferSize: LIMITS.jsonBytes,
   });
+  const { registerEvent, listEventNames, dispatchEvent } = createEventRouter(app.log);
   let accessVersion = 0;
 
   async function syncSocketAccess(socket: RealtimeSocket): Promise<void> {
@@ -84,6 +86,9 @@ export function createRealtime(app: FastifyInstance, pool: Pool, accessTokens: A
   io.on('connection', (socket) => {
     void socket.join(socket.data.initialRooms ?? []);
     socket.data.initialRooms = undefined;
+    socket.onAny((eventName: string, ...eventArguments: unknown[]) => {
+      void dispatchEvent(socket.data.actor, eventName, eventArguments);
+    });
     // syncUserAccess cannot find a socket that is still in its handshake.
     if (socket.data.accessVersion !== accessVersion) void syncOrCloseSocket(socket);
   });
@@ -93,6 +98,8 @@ export function createRealtime(app: FastifyInstance, pool: Pool, accessTokens: A
 
   return {
     io,
+    registerEvent,
+    listEventNames,
     async syncUserAccess(userIds) {
       accessVersion += 1;
       const sockets = userIds
