@@ -1,0 +1,72 @@
+import { canMessageDirectly, isConversationListed, type ChatContact, type Conversation } from '@qafila/domain';
+
+import {
+  findConversationAccess,
+  insertDirectConversation,
+  listTourContacts,
+  listUserConversations,
+  upsertReadMarker,
+  type ConversationAccess,
+} from './queries';
+import type { ServerContext } from '../../context';
+import type { DatabaseClient } from '../../db/query';
+import { ForbiddenError, NotFoundError } from '../../errors';
+import type { Actor } from '../auth/Actor';
+import { assertTourPermission } from '../membership/service';
+
+export async function assertConversationAccess(
+  client: DatabaseClient,
+  conversationId: string,
+  userId: string,
+): Promise<ConversationAccess> {
+  const access = await findConversationAccess(client, conversationId, userId);
+  if (!access) throw new NotFoundError('Conversation', conversationId);
+  return access;
+}
+
+export async function listConversations(
+  { pool }: ServerContext,
+  actor: Actor,
+  tourId: string,
+  scope: 'listed' | 'all',
+): Promise<Conversation[]> {
+  const { membership } = await assertTourPermission(pool, actor, tourId, 'readContent');
+  const conversations = await listUserConversations(pool, tourId, actor.userId);
+  if (scope === 'all') return conversations;
+  return conversations.filter((item) => isConversationListed(item, membership.role, item.lastSequence > 0));
+}
+
+/** Returns the members whom `actor` may message directly. */
+export async function listChatContacts({ pool }: ServerContext, actor: Actor, tourId: string): Promise<ChatContact[]> {
+  const { membership } = await assertTourPermission(pool, actor, tourId, 'readContent');
+  const contacts = await listTourContacts(pool, tourId);
+  return contacts.filter(({ userId, role }) => userId !== actor.userId && canMessageDirectly(membership.role, role));
+}
+
+export async function getOrCreateDirectConversation(
+  context: ServerContext,
+  actor: Actor,
+  tourId: string,
+  peerId: string,
+): Promise<Conversation> {
+  const contacts = await listChatContacts(context, actor, tourId);
+  if (!contacts.some(({ userId }) => userId === peerId)) {
+    throw new ForbiddenError(`userId=${actor.userId} may not message userId=${peerId} on tourId=${tourId}`);
+  }
+  await insertDirectConversation(context.pool, tourId, [actor.userId, peerId]);
+
+  const conversations = await listUserConversations(context.pool, tourId, actor.userId);
+  const conversation = conversations.find(({ peer }) => peer?.userId === peerId);
+  if (!conversation) throw new NotFoundError('User', peerId);
+  return conversation;
+}
+
+export async function markConversationRead(
+  { pool }: ServerContext,
+  actor: Actor,
+  conversationId: string,
+  sequence: number,
+): Promise<void> {
+  await assertConversationAccess(pool, conversationId, actor.userId);
+  await upsertReadMarker(pool, conversationId, actor.userId, sequence);
+}
