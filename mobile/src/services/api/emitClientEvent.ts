@@ -1,0 +1,26 @@
+import type { Acknowledgement } from '@qafila/domain';
+
+import { ApiError } from './ApiError';
+import type { RealtimeClient } from './createRealtimeClient';
+
+const ACKNOWLEDGEMENT_TIMEOUT_MS = 10_000;
+
+/** Resolves with the acknowledgement's data. Rejects with ApiError, as the HTTP client does. */
+export async function emitClientEvent<Data>(
+  { socket }: RealtimeClient,
+  eventName: string,
+  payload: unknown,
+): Promise<Data> {
+  // Socket.IO would buffer the event in memory and send it on reconnection, ahead of the outbox's order.
+  if (!socket.connected) {
+    throw new ApiError({ code: 'SERVER_UNREACHABLE', message: `No connection for eventName=${eventName}` });
+  }
+  const acknowledgement: Acknowledgement<Data> = await socket
+    .timeout(ACKNOWLEDGEMENT_TIMEOUT_MS)
+    .emitWithAck(eventName, payload)
+    .catch(() => {
+      throw new ApiError({ code: 'SERVER_UNREACHABLE', message: `No acknowledgement for eventName=${eventName}` });
+    });
+  if (!acknowledgement.ok) throw new ApiError(acknowledgement.error);
+  return acknowledgement.data;
+}

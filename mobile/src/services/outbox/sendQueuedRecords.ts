@@ -1,0 +1,60 @@
+import type { AnyOutboxKind, OutboxBatch, OutboxContext } from './OutboxKind';
+import { deleteOutboxRecords, readNextBatch, updateOutboxErrorCode } from './outboxStore';
+import { ApiError, hasErrorCode, type ApiErrorCode } from '../api/ApiError';
+
+const TRANSIENT_ERROR_CODES: ApiErrorCode[] = [
+  'OFFLINE',
+  'SERVER_UNREACHABLE',
+  'UNAUTHENTICATED',
+  'RATE_LIMITED',
+  'SERVICE_UNAVAILABLE',
+  'INTERNAL_ERROR',
+];
+
+interface PendingBatch {
+  kind: AnyOutboxKind;
+  records: OutboxBatch<never>;
+}
+
+function findNextBatch({ database }: OutboxContext, kinds: AnyOutboxKind[]): PendingBatch | null {
+  for (const kind of kinds) {
+    const [firstRecord, ...otherRecords] = readNextBatch(database, kind);
+    if (firstRecord) return { kind, records: [firstRecord, ...otherRecords] };
+  }
+  return null;
+}
+
+/** Returns false after a transient failure, which leaves the records queued. */
+async function settleBatch(context: OutboxContext, { kind, records }: PendingBatch): Promise<boolean> {
+  const recordIds = records.map(({ id }) => id);
+  try {
+    await kind.sendBatch(context, records);
+    deleteOutboxRecords(context.database, kind, recordIds);
+  } catch (error) {
+    if (hasErrorCode(error, ...TRANSIENT_ERROR_CODES)) return false;
+    context.reportUnexpectedError(error);
+    const errorCode = error instanceof ApiError ? error.code : 'INTERNAL_ERROR';
+    if (kind.keepsFailedRecords) updateOutboxErrorCode(context.database, kind, recordIds, errorCode);
+    else deleteOutboxRecords(context.database, kind, recordIds);
+  }
+  return true;
+}
+
+/**
+ * Sends one batch at a time, and picks the kind again before each, so that a new help alert overtakes a backlog.
+ * A transient failure stops its own kind only, which keeps that kind's order. Returns false when one occurred.
+ */
+export async function sendQueuedRecords(
+  context: OutboxContext,
+  kinds: AnyOutboxKind[],
+  signal?: AbortSignal,
+): Promise<boolean> {
+  let activeKinds = [...kinds].sort((first, second) => first.priority - second.priority);
+  while (!signal?.aborted) {
+    const batch = findNextBatch(context, activeKinds);
+    if (!batch) break;
+    const isSettled = await settleBatch(context, batch);
+    if (!isSettled) activeKinds = activeKinds.filter((kind) => kind !== batch.kind);
+  }
+  return activeKinds.length === kinds.length;
+}
