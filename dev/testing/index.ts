@@ -1,4 +1,5 @@
 export { TEST_PASSWORD } from '../testLogins';
+export * from './chatFixtures';
 export * from './contentFixtures';
 export * from './TestApi';
 export * from './tourFixtures';

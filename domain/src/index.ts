@@ -1,5 +1,6 @@
 export * from './accounts';
 export * from './api';
+export * from './chat';
 export * from './content';
 export * from './dates';
 export * from './input';

@@ -1,3 +1,4 @@
+import type { Message } from '../chat';
 import type { Announcement } from '../content';
 import type { JoinRequest } from '../requests';
 import type { ErrorBody } from './errors';
@@ -7,6 +8,8 @@ export type Acknowledgement<Data> = { ok: true; data: Data } | { ok: false; erro
 
 export interface ServerToClientEvents {
   'announcement:new': (announcement: Announcement) => void;
+  'message:new': (message: Message) => void;
+  'message:deleted': (message: Message) => void;
   'tour:updated': (event: { tourId: string }) => void;
   'request:updated': (request: JoinRequest) => void;
 }

@@ -26,6 +26,7 @@ export function SessionProvider({ user, children }: PropsWithChildren<{ user: Us
   const [session] = useState(() => createSession(services, user.id, (reason) => dispatch(signOutUser(reason))));
 
   useEffect(() => session.realtime.maintainConnection(), [session]);
+  useEffect(() => session.outbox.maintainDelivery(), [session]);
 
   useEffect(() => {
     services.crashReporter.setUserId(session.userId);

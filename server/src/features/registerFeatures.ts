@@ -4,10 +4,12 @@ import { registerAccountRoutes } from './account/routes';
 import { registerAnnouncementRoutes } from './announcements/routes';
 import { registerAuthRoutes } from './auth/routes';
 import { registerContentRoutes } from './content/routes';
+import { registerConversationRoutes } from './conversations/routes';
 import { registerDeviceRoutes } from './devices/routes';
 import { registerHealthRoutes } from './health/routes';
 import { registerHotelRoutes } from './hotels/routes';
 import { registerLegRoutes } from './legs/routes';
+import { registerMessageRoutes } from './messages/routes';
 import { registerProgrammeRoutes } from './programme/routes';
 import { registerRequestRoutes } from './requests/routes';
 import { registerRitualRoutes } from './rituals/routes';
@@ -32,5 +34,7 @@ export async function registerFeatures(app: ApiApp, context: ServerContext): Pro
   registerHotelRoutes(app, context);
   registerLegRoutes(app, context);
   registerAnnouncementRoutes(app, context);
+  registerConversationRoutes(app, context);
+  registerMessageRoutes(app, context);
   registerRitualRoutes(app, context);
 }

@@ -11,6 +11,8 @@ import { createTokenProvider } from '../api/createTokenProvider';
 import { createAuthenticatedClient, type AccessTokenProvider, type HttpClient } from '../api/httpClient';
 import type { DeviceServices } from '../device/DeviceServices';
 import { deleteTokens } from '../local/tokenStore';
+import { createOutbox, type Outbox } from '../outbox/createOutbox';
+import { OUTBOX_KINDS } from '../outbox/outboxKinds';
 
 type SignOutListener = (reason: SignOutReason) => void | Promise<void>;
 
@@ -26,6 +28,7 @@ export interface Session {
   tokenProvider: AccessTokenProvider;
   realtime: RealtimeClient;
   database: AccountDatabase;
+  outbox: Outbox;
   queryClient: QueryClient;
   persistOptions: PersistOptions;
   /** For work that no screen awaits. It ignores an ApiError, which is expected on a weak connection. */
@@ -45,6 +48,8 @@ export function createSession(
   const tokenProvider = createTokenProvider(services, userId, () => void signOut('forced'));
   const http = createAuthenticatedClient(services, tokenProvider);
   const database = openAccountDatabase(services.sqlite, userId);
+  const realtime = createRealtimeClient(services, tokenProvider);
+  const queryClient = createQueryClient();
   let isSignedIn = true;
 
   function reportUnexpectedError(error: unknown): void {
@@ -67,9 +72,10 @@ export function createSession(
     userId,
     http,
     tokenProvider,
-    realtime: createRealtimeClient(services, tokenProvider),
+    realtime,
     database,
-    queryClient: createQueryClient(),
+    outbox: createOutbox({ userId, http, realtime, database, queryClient, reportUnexpectedError }, OUTBOX_KINDS),
+    queryClient,
     persistOptions: createPersistOptions(database, () => isSignedIn),
     reportUnexpectedError,
     onSignOut(listener) {
