@@ -7,5 +7,8 @@ export interface RitualContent {
   arabic: string;
   transliteration: string;
   translation: string;
+  /** The source of the text, such as `Quran 2:201`. May be empty. */
+  reference: string;
+  audioKey: string | null;
   order: number;
 }

@@ -1,11 +1,22 @@
 import type { RitualContent, RitualInput } from '@qafila/domain';
 
-import { queryOptionalRow, queryRow, type DatabaseClient } from '../../db/query';
+import { executeStatement, queryOptionalRow, queryRow, type DatabaseClient } from '../../db/query';
 import { NotFoundError } from '../../errors';
 import type { TourItemIds } from '../../plugins/validation';
 
 export const RITUAL_COLUMNS = `id, tour_id AS "tourId", author_id AS "authorId", title, arabic, transliteration,
-  translation, sort_order AS "order"`;
+  translation, reference, audio_key AS "audioKey", sort_order AS "order"`;
+
+function listInputValues(ritual: RitualInput): unknown[] {
+  return [ritual.title, ritual.arabic, ritual.transliteration, ritual.translation, ritual.reference, ritual.audioKey];
+}
+
+export async function isAudioKeyInTour(client: DatabaseClient, tourId: string, audioKey: string): Promise<boolean> {
+  return (
+    (await executeStatement(client, 'SELECT FROM rituals WHERE tour_id = $1 AND audio_key = $2', [tourId, audioKey])) >
+    0
+  );
+}
 
 /** Appends the prayer to the tour's list. */
 export function insertRitual(
@@ -14,10 +25,10 @@ export function insertRitual(
 ): Promise<RitualContent> {
   return queryRow(
     client,
-    `INSERT INTO rituals (tour_id, author_id, title, arabic, transliteration, translation, sort_order)
-     VALUES ($1, $2, $3, $4, $5, $6, (SELECT coalesce(max(sort_order), 0) + 1 FROM rituals WHERE tour_id = $1))
+    `INSERT INTO rituals (tour_id, author_id, title, arabic, transliteration, translation, reference, audio_key, sort_order)
+     VALUES ($1, $2, $3, $4, $5, $6, $7, $8, (SELECT coalesce(max(sort_order), 0) + 1 FROM rituals WHERE tour_id = $1))
      RETURNING ${RITUAL_COLUMNS}`,
-    [ritual.tourId, ritual.authorId, ritual.title, ritual.arabic, ritual.transliteration, ritual.translation],
+    [ritual.tourId, ritual.authorId, ...listInputValues(ritual)],
   );
 }
 
@@ -28,10 +39,10 @@ export async function updateRitual(
 ): Promise<RitualContent> {
   const updatedRitual = await queryOptionalRow<RitualContent>(
     client,
-    `UPDATE rituals SET (title, arabic, transliteration, translation) = ($3, $4, $5, $6)
+    `UPDATE rituals SET (title, arabic, transliteration, translation, reference, audio_key) = ($3, $4, $5, $6, $7, $8)
      WHERE tour_id = $1 AND id = $2
      RETURNING ${RITUAL_COLUMNS}`,
-    [tourId, itemId, ritual.title, ritual.arabic, ritual.transliteration, ritual.translation],
+    [tourId, itemId, ...listInputValues(ritual)],
   );
   if (!updatedRitual) throw new NotFoundError('RitualContent', itemId);
   return updatedRitual;

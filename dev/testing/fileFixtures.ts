@@ -1,0 +1,17 @@
+import type { UploadedFile } from '@qafila/domain';
+
+import { readBody, type TestResponse } from './TestApi';
+import type { TestUser } from './userFixtures';
+import { encodeMultipartFile, MULTIPART_CONTENT_TYPE } from '../standIns/encodeMultipartFile';
+
+export { createSamplePng, createSilentMp3 } from '../standIns/sampleFiles';
+
+export function postFile(user: TestUser, content: Uint8Array, fileName = 'file'): Promise<TestResponse> {
+  const body = Buffer.from(encodeMultipartFile(content, fileName));
+  return user.post('/files', body, { 'content-type': MULTIPART_CONTENT_TYPE });
+}
+
+/** Returns the file's key. */
+export async function uploadFile(user: TestUser, content: Uint8Array): Promise<string> {
+  return (await readBody<UploadedFile>(postFile(user, content))).key;
+}

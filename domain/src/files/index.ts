@@ -1,0 +1,2 @@
+export * from './fileKey';
+export * from './fileTypes';

@@ -1,0 +1,28 @@
+import type { FileMimeType } from '@qafila/domain';
+
+import { markFileAttached } from './queries';
+import type { DatabaseClient } from '../../db/query';
+import { ApiError, NotFoundError } from '../../errors';
+import type { Actor } from '../auth/Actor';
+
+/**
+ * Call in the transaction that stores `key` in a record, unless the record already holds that key. It throws unless
+ * `actor` uploaded the file, so that nobody gains access to a file by attaching its key to a record of their own.
+ */
+export async function attachFile(
+  client: DatabaseClient,
+  actor: Pick<Actor, 'userId'>,
+  key: string,
+  allowedMimeTypes: readonly FileMimeType[],
+): Promise<{ mimeType: FileMimeType }> {
+  const file = await markFileAttached(client, key, actor.userId);
+  if (!file) throw new NotFoundError('File', key);
+  if (!allowedMimeTypes.includes(file.mimeType)) {
+    throw new ApiError(
+      415,
+      'UNSUPPORTED_MEDIA_TYPE',
+      `key=${key} has mimeType=${file.mimeType}, expected one of ${allowedMimeTypes.join(', ')}`,
+    );
+  }
+  return file;
+}
