@@ -39,6 +39,14 @@ const config: ExpoConfig = {
       { icon: './assets/images/notification-icon.png', color: BRAND_COLOR, defaultChannel: 'default' },
     ],
     ['expo-secure-store', { faceIDPermission: false }],
+    [
+      'expo-image-picker',
+      {
+        photosPermission: 'Qafila uses the photos that you choose for your documents and messages.',
+        microphonePermission: false,
+      },
+    ],
+    './plugins/withBackupExclusion',
     'expo-font',
     'expo-localization',
     'expo-sqlite',

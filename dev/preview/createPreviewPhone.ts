@@ -10,6 +10,7 @@ import { createFakeDevice, type FakeDevice } from '../standIns/createFakeDevice'
 import { createFakeSqlite } from '../standIns/createFakeSqlite';
 import { storeLogin } from '../standIns/storeLogin';
 import { TEST_PASSWORD } from '../testLogins';
+import { createBrowserFileServices } from './createBrowserFileServices';
 import { loadDeviceStorage } from './loadDeviceStorage';
 import { previewOptions } from './previewOptions';
 
@@ -39,7 +40,10 @@ export async function createPreviewPhone(): Promise<PreviewPhone> {
     generateUuid: randomUUID,
     deviceInfo: { languageCodes: getLocales().flatMap(({ languageCode }) => languageCode ?? []) },
   });
-  const services: DeviceServices = { ...device.services };
+  const services: DeviceServices = {
+    ...device.services,
+    ...createBrowserFileServices(device.services.fileSystem),
+  };
   const launchCount = createObservable(0);
 
   function restartApp(): void {

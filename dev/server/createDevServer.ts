@@ -2,8 +2,10 @@ import cors from '@fastify/cors';
 import { createServer, type Server } from '@qafila/server/src/app';
 import type { ServerDependencies } from '@qafila/server/src/context';
 import { createPool } from '@qafila/server/src/db/createPool';
+import { createDiskFileStorage } from '@qafila/server/src/storage/createDiskFileStorage';
 
 import { createFakePushSender, type FakePushSender } from './createFakePushSender';
+import { getFileDirectory } from './fileDirectory';
 
 const DEV_JWT_SECRET = 'development-only-secret-0123456789';
 
@@ -21,6 +23,7 @@ export function createDevServer(
     pool: createPool(databaseUrl),
     jwtSecret: DEV_JWT_SECRET,
     pushSender,
+    fileStorage: createDiskFileStorage(getFileDirectory(databaseUrl)),
     getCurrentTime: () => new Date(),
     logger: { level: 'error' },
     ...overrides,

@@ -9,7 +9,7 @@ export function getDatabaseUrl(databaseName?: string): string {
   return url.href;
 }
 
-function getDatabaseName(databaseUrl: string): string {
+export function getDatabaseName(databaseUrl: string): string {
   return decodeURIComponent(new URL(databaseUrl).pathname.slice(1));
 }
 

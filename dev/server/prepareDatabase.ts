@@ -4,12 +4,16 @@ import { runMigrations } from '@qafila/server/src/db/runMigrations';
 import { runCommand } from '@qafila/server/src/runCommand';
 
 import { createDatabaseIfMissing, dropDatabase, getDatabaseUrl } from './database';
+import { deleteFileDirectory } from './fileDirectory';
 import { seedDatabase } from '../seed/seedDatabase';
 
 await runCommand(async () => {
   const { values } = parseArgs({ options: { reset: { type: 'boolean' } } });
   const databaseUrl = getDatabaseUrl();
-  if (values.reset) await dropDatabase(databaseUrl);
+  if (values.reset) {
+    await dropDatabase(databaseUrl);
+    await deleteFileDirectory(databaseUrl);
+  }
   await createDatabaseIfMissing(databaseUrl);
   await runMigrations(databaseUrl);
   await seedDatabase(databaseUrl, new Date());

@@ -1,6 +1,7 @@
 import type { DeviceInfo, DeviceServices } from '@qafila/mobile/src/services/device/DeviceServices';
 import { createObservable } from '@qafila/mobile/src/utils/createObservable';
 
+import { createFakeFileServices } from './createFakeFileServices';
 import { createFakePushGateway } from './createFakePushGateway';
 import type { FakeDeviceContext } from './FakeDeviceContext';
 import { createFakeKeyValueStorage } from './fakeStorage';
@@ -45,6 +46,7 @@ export function createFakeDevice({
     deviceInfo: { platform: 'android', languageCodes: ['en'], regionCode: 'TR', appVersion: '1.0.0', ...deviceInfo },
     secureStorage: createFakeKeyValueStorage(storage, 'secure/'),
     keyValueStorage: createFakeKeyValueStorage(storage, 'async/'),
+    ...createFakeFileServices(storage),
     isOnline: context.isOnline,
     isInForeground: context.isInForeground,
     pushGateway: createFakePushGateway(serverUrl, deviceId, context.permissions.notifications),

@@ -3,6 +3,7 @@ export * from './api';
 export * from './chat';
 export * from './content';
 export * from './dates';
+export * from './files';
 export * from './input';
 export * from './requests';
 export * from './rituals';

@@ -5,6 +5,7 @@ import type { AccessTokens } from './features/auth/accessTokens';
 import type { PushSender } from './push/PushSender';
 import type { AttemptLimiter } from './rateLimits';
 import type { Realtime } from './realtime/createRealtime';
+import type { FileStorage } from './storage/FileStorage';
 
 /** What an entry point hands to createServer. */
 export interface ServerDependencies {
@@ -13,6 +14,7 @@ export interface ServerDependencies {
   jwtSecret: string;
   /** Null when no push gateway is configured. */
   pushSender: PushSender | null;
+  fileStorage: FileStorage;
   getCurrentTime: () => Date;
   logger: Pick<FastifyLoggerOptions, 'level' | 'stream'>;
 }

@@ -5,9 +5,11 @@ import { useRequestUpdates } from '../features/Requests/hooks/useRequestUpdates'
 import { useOfflineTourCache } from '../features/Trip/hooks/useOfflineTourCache';
 import { useTourUpdates } from '../features/Trip/hooks/useTourUpdates';
 import { useQueryCatchUp } from '../hooks/useQueryCatchUp';
+import { useTemporaryFileCleanup } from '../hooks/useTemporaryFileCleanup';
 
 /** Work that runs for as long as a user is signed in, whatever the screen. */
 export function SessionTasks(): null {
+  useTemporaryFileCleanup();
   useQueryCatchUp();
   useProfileSync();
   usePushRegistration();

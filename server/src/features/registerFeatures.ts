@@ -6,6 +6,7 @@ import { registerAuthRoutes } from './auth/routes';
 import { registerContentRoutes } from './content/routes';
 import { registerConversationRoutes } from './conversations/routes';
 import { registerDeviceRoutes } from './devices/routes';
+import { registerFileRoutes } from './files/routes';
 import { registerHealthRoutes } from './health/routes';
 import { registerHotelRoutes } from './hotels/routes';
 import { registerLegRoutes } from './legs/routes';
@@ -24,6 +25,7 @@ export async function registerFeatures(app: ApiApp, context: ServerContext): Pro
   registerAuthRoutes(app, context);
   registerAccountRoutes(app, context);
   registerDeviceRoutes(app, context);
+  await registerFileRoutes(app, context);
   registerTourListRoutes(app, context);
   registerTourRoutes(app, context);
   registerRequestRoutes(app, context);

@@ -1,5 +1,6 @@
 import type { ServerContext } from '../context';
 import { purgeExpiredSessions } from '../features/auth/service';
+import { purgeUnreferencedFiles } from '../features/files/fileDeletion';
 import { sendPush } from '../push/sendPush';
 
 export interface JobDefinition {
@@ -11,5 +12,6 @@ export interface JobDefinition {
 /** Keyed by graphile-worker task identifier. */
 export const JOB_DEFINITIONS: Record<string, JobDefinition> = {
   sendPush: { run: sendPush },
+  purgeUnreferencedFiles: { run: purgeUnreferencedFiles, schedule: '20 * * * *' },
   purgeExpiredSessions: { run: purgeExpiredSessions, schedule: '10 0 * * *' },
 };

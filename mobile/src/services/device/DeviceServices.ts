@@ -2,6 +2,7 @@ import type { DevicePlatform } from '@qafila/domain';
 import type { ComponentType } from 'react';
 
 import type { CrashReporter } from './crashReporter/CrashReporter';
+import type { FileDeviceServices } from './files/FileDeviceServices';
 import type { PushGateway } from './push/PushGateway';
 import type { Sqlite } from './sqlite/Sqlite';
 import type { KeyValueStorage } from './storage/KeyValueStorage';
@@ -18,7 +19,7 @@ export interface DeviceInfo {
 }
 
 /** Everything that the app needs from the phone. An entry point hands it to App. */
-export interface DeviceServices {
+export interface DeviceServices extends FileDeviceServices {
   serverUrl: string;
   deviceInfo: DeviceInfo;
   secureStorage: KeyValueStorage;

@@ -5,6 +5,7 @@ import { Linking } from 'react-native';
 
 import { createNativeCrashReporter } from './crashReporter/createNativeCrashReporter';
 import type { DeviceServices } from './DeviceServices';
+import { nativeFileServices } from './files/nativeFileServices';
 import { createNativePushGateway } from './push/createNativePushGateway';
 import { nativeSqlite } from './sqlite/nativeSqlite';
 import { nativeSecureStorage } from './storage/nativeSecureStorage';
@@ -21,6 +22,7 @@ export function createNativeServices(): DeviceServices {
     secureStorage: nativeSecureStorage,
     keyValueStorage: AsyncStorage,
     sqlite: nativeSqlite,
+    ...nativeFileServices,
     isOnline: observeNetworkStatus(),
     isInForeground: observeForegroundStatus(),
     pushGateway: createNativePushGateway(),

@@ -10,6 +10,8 @@ import { createRealtimeClient, type RealtimeClient } from '../api/createRealtime
 import { createTokenProvider } from '../api/createTokenProvider';
 import { createAuthenticatedClient, type AccessTokenProvider, type HttpClient } from '../api/httpClient';
 import type { DeviceServices } from '../device/DeviceServices';
+import { createFileService } from '../files/createFileService';
+import type { FileService } from '../files/FileService';
 import { deleteTokens } from '../local/tokenStore';
 import { createOutbox, type Outbox } from '../outbox/createOutbox';
 import { OUTBOX_KINDS } from '../outbox/outboxKinds';
@@ -18,7 +20,7 @@ type SignOutListener = (reason: SignOutReason) => void | Promise<void>;
 
 export type SessionServices = Pick<
   DeviceServices,
-  'serverUrl' | 'isOnline' | 'secureStorage' | 'sqlite' | 'crashReporter'
+  'serverUrl' | 'isOnline' | 'secureStorage' | 'sqlite' | 'crashReporter' | 'fileSystem' | 'fileTransfer'
 >;
 
 /** The clients and local data of one signed-in account. */
@@ -29,6 +31,7 @@ export interface Session {
   realtime: RealtimeClient;
   database: AccountDatabase;
   outbox: Outbox;
+  files: FileService;
   queryClient: QueryClient;
   persistOptions: PersistOptions;
   /** For work that no screen awaits. It ignores an ApiError, which is expected on a weak connection. */
@@ -50,6 +53,7 @@ export function createSession(
   const database = openAccountDatabase(services.sqlite, userId);
   const realtime = createRealtimeClient(services, tokenProvider);
   const queryClient = createQueryClient();
+  const files = createFileService(services, userId, tokenProvider);
   let isSignedIn = true;
 
   function reportUnexpectedError(error: unknown): void {
@@ -59,13 +63,17 @@ export function createSession(
   async function signOut(reason: SignOutReason): Promise<void> {
     if (!isSignedIn) return;
     isSignedIn = false;
+    files.abortTransfers();
     for (const listener of [...signOutListeners]) {
       await Promise.resolve(reason).then(listener).catch(reportUnexpectedError);
     }
     if (reason === 'chosen') await logOutUser(http).catch(reportUnexpectedError);
     await deleteTokens(services.secureStorage, userId);
     onSignedOut(reason);
-    if (reason === 'chosen') eraseAccountDatabase(database);
+    if (reason === 'chosen') {
+      eraseAccountDatabase(database);
+      files.deleteAllFiles();
+    }
   }
 
   return {
@@ -76,6 +84,7 @@ export function createSession(
     database,
     outbox: createOutbox({ userId, http, realtime, database, queryClient, reportUnexpectedError }, OUTBOX_KINDS),
     queryClient,
+    files,
     persistOptions: createPersistOptions(database, () => isSignedIn),
     reportUnexpectedError,
     onSignOut(listener) {
