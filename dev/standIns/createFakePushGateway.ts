@@ -22,6 +22,10 @@ export function createFakePushGateway(
 
   return {
     register: async () => (isPermitted.getValue() ? token : null),
+    async unregister() {
+      launchRoute = null;
+    },
+    hasPermission: async () => isPermitted.getValue(),
     onOpen(listener) {
       openListener = listener;
       if (launchRoute) listener(launchRoute);

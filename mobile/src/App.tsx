@@ -4,12 +4,14 @@ import { useFonts } from 'expo-font';
 import type { ReactElement } from 'react';
 
 import { AppProviders } from './context/AppProviders';
+import { usePendingRevocations } from './features/Auth/hooks/usePendingRevocations';
 import { RootNavigator } from './navigation/RootNavigator';
 import type { DeviceServices } from './services/device/DeviceServices';
 import { FONT_ASSETS } from './theme/fontAssets';
 
 export function App({ services }: { services: DeviceServices }): ReactElement {
   const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
+  usePendingRevocations(services);
 
   return <AppProviders services={services}>{(areFontsLoaded || fontError) && <RootNavigator />}</AppProviders>;
 }

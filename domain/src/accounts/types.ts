@@ -2,7 +2,11 @@ export const LOCALES = ['en', 'ar', 'tr', 'id'] as const;
 
 export type Locale = (typeof LOCALES)[number];
 
-export type UserRole = 'pilgrim' | 'staff' | 'admin';
+export const AGENCY_ROLES = ['staff', 'admin'] as const;
+
+export type AgencyRole = (typeof AGENCY_ROLES)[number];
+
+export type UserRole = 'pilgrim' | AgencyRole;
 
 export interface User {
   id: string;
@@ -20,6 +24,8 @@ export interface Agency {
   name: string;
   contactPhone: string;
 }
+
+export type AgencyMember = Pick<User, 'id' | 'fullName' | 'email' | 'phone' | 'role'>;
 
 export interface AuthTokens {
   accessToken: string;

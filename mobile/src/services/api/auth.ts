@@ -1,4 +1,4 @@
-import type { AuthResponse, AuthTokens, LoginInput, SignupInput } from '@qafila/domain';
+import type { AuthResponse, AuthTokens, LoginInput, PasswordResetInput, SignupInput } from '@qafila/domain';
 
 import type { HttpClient } from './httpClient';
 
@@ -11,6 +11,14 @@ export async function logInUser(http: HttpClient, input: LoginInput): Promise<Au
 
 export async function signUpUser(http: HttpClient, input: SignupInput): Promise<AuthResponse> {
   return (await http.post<AuthResponse>('/auth/signup', input)).data;
+}
+
+export async function resetPassword(http: HttpClient, input: PasswordResetInput): Promise<AuthResponse> {
+  return (await http.post<AuthResponse>('/auth/reset-password', input)).data;
+}
+
+export async function revokeRefreshToken(http: HttpClient, refreshToken: string): Promise<void> {
+  await http.post('/auth/revoke', { refreshToken });
 }
 
 export async function refreshTokens(http: HttpClient, refreshToken: string): Promise<AuthTokens> {

@@ -1,9 +1,13 @@
-import type { NewAgencyInput, User } from '@qafila/domain';
+import { agencySchema, isRecord, type Agency, type NewAgencyInput, type User } from '@qafila/domain';
 import type { Pool } from 'pg';
 
-import { insertAgency } from './queries';
+import { getAgency, insertAgency, listAgencyMembers, updateAgencyFields } from './queries';
+import type { ServerContext } from '../../context';
+import type { DatabaseClient } from '../../db/query';
 import { runInTransaction } from '../../db/runInTransaction';
-import { ForbiddenError } from '../../errors';
+import { ConflictError, ForbiddenError, InvalidInputError } from '../../errors';
+import { parseInput } from '../../plugins/validation';
+import { getUserRoom } from '../../realtime/rooms';
 import { insertUser } from '../account/queries';
 import type { Actor } from '../auth/Actor';
 import { hashPassword } from '../auth/secrets';
@@ -26,7 +30,39 @@ export async function createAgency(pool: Pool, input: NewAgencyInput): Promise<U
 }
 
 /** Returns the id of the agency that `actor` administers. */
-export function assertAgencyAdmin(actor: Actor): string {
+export function assertAgencyAdmin(actor: Pick<Actor, 'role' | 'agencyId'>): string {
   if (actor.role !== 'admin' || !actor.agencyId) throw new ForbiddenError(`role=${actor.role} is not admin`);
   return actor.agencyId;
+}
+
+export async function updateAgency({ pool }: ServerContext, actor: Actor, changedFields: unknown): Promise<Agency> {
+  const agency = await getAgency(pool, assertAgencyAdmin(actor));
+  if (!isRecord(changedFields)) throw new InvalidInputError({ input: { code: 'invalid' } });
+  const { name, contactPhone } = parseInput(agencySchema, { ...agency, ...changedFields });
+  return updateAgencyFields(pool, { id: agency.id, name, contactPhone });
+}
+
+async function listAdminIds(client: DatabaseClient, agencyId: string): Promise<string[]> {
+  const members = await listAgencyMembers(client, agencyId);
+  return members.filter(({ role }) => role === 'admin').map(({ id }) => id);
+}
+
+/** Call under the agency's row lock, so that its last two admins cannot leave together. */
+export async function assertNotLastAdmin(client: DatabaseClient, user: User): Promise<void> {
+  if (user.role !== 'admin' || !user.agencyId) return;
+  const adminIds = await listAdminIds(client, user.agencyId);
+  if (adminIds.length === 1) {
+    throw new ConflictError('LAST_ADMIN', `userId=${user.id} is the last admin of agencyId=${user.agencyId}`);
+  }
+}
+
+/** Call after committing that the user joined or left the agency. Notifies the user and the agency's admins. */
+export async function broadcastRoleChange(
+  { pool, realtime }: ServerContext,
+  userId: string,
+  agencyId: string,
+): Promise<void> {
+  await realtime.syncUserAccess([userId]);
+  const adminIds = await listAdminIds(pool, agencyId);
+  realtime.io.to([userId, ...adminIds].map(getUserRoom)).emit('team:updated', { userId });
 }

@@ -1,10 +1,11 @@
-import { loginSchema, refreshTokenSchema, signupSchema } from '@qafila/domain';
+import { loginSchema, passwordResetSchema, refreshTokenSchema, signupSchema } from '@qafila/domain';
 import type { FastifyRequest } from 'fastify';
 
-import { endSession, logInUser, refreshSession, signUpPilgrim } from './service';
+import { endSession, logInUser, refreshSession, revokeSession, signUpPilgrim } from './service';
 import type { ServerContext } from '../../context';
 import type { ApiApp } from '../../plugins/validation';
 import { createRateLimiter } from '../../rateLimits';
+import { resetPassword } from '../codes/passwordReset';
 
 /** A whole group shares one hotel's address, so this lets 500 people try four times each. */
 const PASSWORD_REQUESTS_PER_ADDRESS_PER_MINUTE = 2000;
@@ -19,6 +20,15 @@ export function registerAuthRoutes(app: ApiApp, context: ServerContext): void {
   );
 
   app.post('/auth/login', { config, onRequest, schema: { body: loginSchema } }, ({ body }) => logInUser(context, body));
+
+  app.post('/auth/reset-password', { config, onRequest, schema: { body: passwordResetSchema } }, ({ body }) =>
+    resetPassword(context, body),
+  );
+
+  app.post('/auth/revoke', { config, schema: { body: refreshTokenSchema } }, async ({ body }, reply) => {
+    await revokeSession(context, body.refreshToken);
+    return reply.code(204).send();
+  });
 
   app.post('/auth/refresh', { config, schema: { body: refreshTokenSchema } }, ({ body }) =>
     refreshSession(context, body.refreshToken),

@@ -9,7 +9,13 @@ import {
 
 import type { Actor } from './Actor';
 import { generateRefreshToken, hashPassword, hashToken, verifyPassword } from './secrets';
-import { deleteExpiredSessions, deleteSession, insertSession, renewSession } from './sessionQueries';
+import {
+  deleteExpiredSessions,
+  deleteSession,
+  deleteSessionByToken,
+  insertSession,
+  renewSession,
+} from './sessionQueries';
 import type { ServerContext } from '../../context';
 import { ApiError, UnauthenticatedError } from '../../errors';
 import { findCredentials, insertUser } from '../account/queries';
@@ -56,6 +62,12 @@ export async function refreshSession(context: ServerContext, refreshToken: strin
 export async function endSession({ pool, realtime }: ServerContext, actor: Actor): Promise<void> {
   await deleteSession(pool, actor.sessionId);
   await realtime.syncUserAccess([actor.userId]);
+}
+
+/** Idempotent: an unknown `refreshToken` belongs to a login that has already ended. */
+export async function revokeSession({ pool, realtime }: ServerContext, refreshToken: string): Promise<void> {
+  const session = await deleteSessionByToken(pool, hashToken(refreshToken));
+  if (session) await realtime.syncUserAccess([session.userId]);
 }
 
 export function purgeExpiredSessions({ pool, getCurrentTime }: ServerContext): Promise<void> {

@@ -52,3 +52,20 @@ export async function deleteExpiredSessions(client: DatabaseClient, now: Date): 
     [now],
   );
 }
+
+export async function deleteUserSessions(client: DatabaseClient, userId: string): Promise<void> {
+  await executeStatement(client, 'DELETE FROM sessions WHERE user_id = $1', [userId]);
+}
+
+export async function deleteOtherSessions(client: DatabaseClient, { userId, sessionId }: Actor): Promise<void> {
+  await executeStatement(client, 'DELETE FROM sessions WHERE user_id = $1 AND id <> $2', [userId, sessionId]);
+}
+
+export function deleteSessionByToken(
+  client: DatabaseClient,
+  refreshTokenHash: Buffer,
+): Promise<{ userId: string } | undefined> {
+  return queryOptionalRow(client, 'DELETE FROM sessions WHERE refresh_token_hash = $1 RETURNING user_id AS "userId"', [
+    refreshTokenHash,
+  ]);
+}

@@ -32,3 +32,7 @@ export async function deleteStaffAssignment(client: DatabaseClient, { tourId, us
   ]);
   if (rowCount === 0) throw new NotFoundError('TourStaff', userId);
 }
+
+export async function deleteUserAssignments(client: DatabaseClient, userId: string): Promise<void> {
+  await executeStatement(client, 'DELETE FROM tour_staff WHERE user_id = $1', [userId]);
+}

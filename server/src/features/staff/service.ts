@@ -1,4 +1,4 @@
-import { isBlockingRequest, type StaffAssignmentInput, type Tour, type TourStaff, type User } from '@qafila/domain';
+import { isBlockingRequest, type StaffAssignmentInput, type TourStaff, type User } from '@qafila/domain';
 
 import { deleteStaffAssignment, upsertStaffAssignment, type TourUserIds } from './queries';
 import type { ServerContext } from '../../context';
@@ -6,16 +6,17 @@ import type { DatabaseClient } from '../../db/query';
 import { runInTransaction } from '../../db/runInTransaction';
 import { ConflictError, NotFoundError } from '../../errors';
 import { getUserRoom } from '../../realtime/rooms';
-import { getUser } from '../account/queries';
+import { lockUser } from '../account/queries';
 import type { Actor } from '../auth/Actor';
 import { assertTourPermission } from '../membership/service';
 import { listUserRequests } from '../requests/queries';
 import { incrementRevision, lockTour } from '../tours/queries';
 import { emitTourUpdated } from '../tours/service';
-import type { Stored } from '../tours/storedTour';
 
-async function getAssignableUser(client: DatabaseClient, tour: Stored<Tour>, userId: string): Promise<User> {
-  const user = await getUser(client, userId);
+/** Locks the user and then the tour, so that a concurrent removal from the agency leaves no assignment. */
+async function lockAssignableUser(client: DatabaseClient, { tourId, userId }: TourUserIds): Promise<User> {
+  const user = await lockUser(client, userId);
+  const tour = await lockTour(client, tourId);
   if (user.agencyId !== tour.agencyId) throw new NotFoundError('User', userId);
   if (!user.phone) throw new ConflictError('STAFF_PHONE_REQUIRED', `userId=${userId} has no phone`);
 
@@ -34,7 +35,7 @@ export async function assignStaff(
 ): Promise<TourStaff> {
   const user = await runInTransaction(context.pool, async (client) => {
     await assertTourPermission(client, actor, ids.tourId, 'manageTour');
-    const assignedUser = await getAssignableUser(client, await lockTour(client, ids.tourId), ids.userId);
+    const assignedUser = await lockAssignableUser(client, ids);
     await upsertStaffAssignment(client, ids, input);
     await incrementRevision(client, ids.tourId);
     return assignedUser;

@@ -1,18 +1,34 @@
-import { useQuery } from '@tanstack/react-query';
+import { useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useDispatch } from 'react-redux';
 
+import { accountKeys, useCurrentUserQuery } from './accountQueries';
 import { useSession } from '../../../context/SessionContext';
-import { fetchCurrentUser } from '../../../services/api/account';
+import { useServerEvent } from '../../../hooks/useServerEvent';
+import { useLocale } from '../../../i18n/useLocale';
+import { updateProfile } from '../../../services/api/account';
 import { updateUser } from '../../../store/authSlice';
 
-/** Keeps the stored user equal to the server's, whose role or name can change elsewhere. */
+/** Takes the user's name and role from the server, and gives the server this phone's language for push text. */
 export function useProfileSync(): void {
-  const { http } = useSession();
+  const { http, reportUnexpectedError } = useSession();
+  const queryClient = useQueryClient();
   const dispatch = useDispatch();
-  const { data: user } = useQuery({ queryKey: ['currentUser'], queryFn: () => fetchCurrentUser(http) });
+  const locale = useLocale();
+  const { data: user, dataUpdatedAt } = useCurrentUserQuery();
+
+  // A role decides what every other query returns.
+  useServerEvent('team:updated', () => void queryClient.invalidateQueries());
 
   useEffect(() => {
     if (user) dispatch(updateUser(user));
   }, [dispatch, user]);
+
+  // dataUpdatedAt changes on each reconnection, which repeats an update that failed offline.
+  useEffect(() => {
+    if (!user || user.locale === locale) return;
+    updateProfile(http, { locale })
+      .then((updatedUser) => queryClient.setQueryData(accountKeys.currentUser, updatedUser))
+      .catch(reportUnexpectedError);
+  }, [dataUpdatedAt, http, locale, queryClient, reportUnexpectedError, user]);
 }

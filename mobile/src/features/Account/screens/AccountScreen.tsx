@@ -1,58 +1,58 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
-import { AppText, Avatar, Button, HeroCard, ListGroup, ListRow, Screen, ScreenScrollView } from '../../../components';
-import { useConfirm } from '../../../context/ConfirmContext';
-import { useCurrentUser, useSession } from '../../../context/SessionContext';
-import { useAppMutation } from '../../../hooks/useAppMutation';
-import { useFormatters } from '../../../i18n/useFormatters';
+import { ListGroup, ListRow, Screen, ScreenScrollView } from '../../../components';
+import { useCurrentUser } from '../../../context/SessionContext';
 import type { RouteProps } from '../../../navigation/types';
+import { useOwnRequestsQuery } from '../../Requests/hooks/requestQueries';
+import { MissingPhoneBanner } from '../components/MissingPhoneBanner';
+import { ProfileCard } from '../components/ProfileCard';
+import { SignOutButton } from '../components/SignOutButton';
 
 export function AccountScreen({ navigation }: RouteProps<'Account'>): ReactElement {
   const { t } = useTranslation();
-  const { formatPhone } = useFormatters();
   const user = useCurrentUser();
-  const requestConfirmation = useConfirm();
-  const signOutMutation = useAppMutation({ mutationFn: useSession().signOut });
-
-  async function handleSignOut(): Promise<void> {
-    const isConfirmed = await requestConfirmation({
-      title: t('account.signOutTitle'),
-      message: t('account.signOutMessage'),
-      confirmLabel: t('account.signOut'),
-      isDestructive: true,
-    });
-    if (isConfirmed) signOutMutation.mutate('chosen');
-  }
+  const { data: requests = [] } = useOwnRequestsQuery();
+  const isPilgrim = user.role === 'pilgrim';
 
   return (
     <Screen title={t('account.title')}>
       <ScreenScrollView>
-        <HeroCard className="flex-row items-center gap-4 p-5">
-          <Avatar name={user.fullName} size="large" />
-          <View className="flex-1">
-            <AppText variant="heading" color="onHero">
-              {user.fullName}
-            </AppText>
-            <AppText weight="semibold" color="onHeroAccent">
-              {t(`common.role.${user.role}`)}
-            </AppText>
-            <AppText variant="secondary" color="onHero">
-              {user.phone ? formatPhone(user.phone) : user.email}
-            </AppText>
-          </View>
-        </HeroCard>
+        <ProfileCard user={user} />
+        {!isPilgrim && <MissingPhoneBanner />}
         <ListGroup>
-          <ListRow icon="paper-plane" title={t('requests.title')} onPress={() => navigation.navigate('MyRequests')} />
+          {(isPilgrim || requests.length > 0) && (
+            <ListRow icon="paper-plane" title={t('requests.title')} onPress={() => navigation.navigate('MyRequests')} />
+          )}
+          <ListRow
+            icon="settings"
+            title={t('account.settings.title')}
+            subtitle={t('account.settings.hint')}
+            onPress={() => navigation.navigate('Settings')}
+          />
         </ListGroup>
-        <Button
-          variant="outline"
-          icon="log-out-outline"
-          label={t('account.signOut')}
-          isLoading={signOutMutation.isPending}
-          onPress={handleSignOut}
-        />
+        <ListGroup>
+          <ListRow
+            icon="person"
+            title={t('account.profile.title')}
+            subtitle={t('account.profile.hint')}
+            onPress={() => navigation.navigate('Profile')}
+          />
+          <ListRow
+            icon="key"
+            title={t('account.password.title')}
+            onPress={() => navigation.navigate('ChangePassword')}
+          />
+          {isPilgrim && (
+            <ListRow
+              icon="briefcase"
+              title={t('account.join.title')}
+              subtitle={t('account.join.hint')}
+              onPress={() => navigation.navigate('JoinAgency')}
+            />
+          )}
+        </ListGroup>
+        <SignOutButton />
       </ScreenScrollView>
     </Screen>
   );

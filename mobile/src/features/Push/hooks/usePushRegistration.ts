@@ -1,4 +1,4 @@
-import { useRef } from 'react';
+import { useEffect, useRef } from 'react';
 
 import { useServices } from '../../../context/ServicesContext';
 import { useSession } from '../../../context/SessionContext';
@@ -8,7 +8,7 @@ import { registerDevice } from '../../../services/api/account';
 /** Repeats on each catch-up, because the permission and the token can change while the app is in the background. */
 export function usePushRegistration(): void {
   const { pushGateway, deviceInfo } = useServices();
-  const { http, reportUnexpectedError } = useSession();
+  const { http, onSignOut, reportUnexpectedError } = useSession();
   const registeredTokenRef = useRef<string | null>(undefined);
 
   async function registerPushToken(): Promise<void> {
@@ -19,4 +19,6 @@ export function usePushRegistration(): void {
   }
 
   useCatchUp(() => void registerPushToken().catch(reportUnexpectedError));
+
+  useEffect(() => onSignOut(pushGateway.unregister), [onSignOut, pushGateway]);
 }

@@ -1,5 +1,5 @@
-import type { en } from './en';
 import type { Translation } from '../../Translation';
+import type { en } from './en';
 
 export const ar: Translation<typeof en> = {
   tagline: 'عمرتك مع رفقتك',
@@ -12,4 +12,6 @@ export const ar: Translation<typeof en> = {
   signUp: 'إنشاء الحساب',
   createAccount: 'إنشاء حساب',
   signUpSubtitle: 'حساب واحد يكفي لأسرتك كلها',
+  newPassword: 'كلمة المرور الجديدة',
+  codeHint: 'لا يهم حجم الأحرف ولا المسافات ولا الشرطات.',
 };

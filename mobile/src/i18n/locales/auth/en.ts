@@ -9,4 +9,6 @@ export const en = {
   signUp: 'Sign up',
   createAccount: 'Create an account',
   signUpSubtitle: 'One account covers your whole family',
+  newPassword: 'New password',
+  codeHint: 'Capitals, spaces and dashes do not matter.',
 };

@@ -1,5 +1,5 @@
-import type { en } from './en';
 import type { Translation } from '../../Translation';
+import type { en } from './en';
 
 export const id: Translation<typeof en> = {
   tagline: 'Umrah Anda, bersama-sama',
@@ -12,4 +12,6 @@ export const id: Translation<typeof en> = {
   signUp: 'Daftar',
   createAccount: 'Buat akun',
   signUpSubtitle: 'Satu akun untuk seluruh keluarga',
+  newPassword: 'Kata sandi baru',
+  codeHint: 'Huruf besar, spasi, dan tanda hubung tidak berpengaruh.',
 };

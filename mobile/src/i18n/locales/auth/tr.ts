@@ -1,5 +1,5 @@
-import type { en } from './en';
 import type { Translation } from '../../Translation';
+import type { en } from './en';
 
 export const tr: Translation<typeof en> = {
   tagline: 'Umreniz, hep birlikte',
@@ -12,4 +12,6 @@ export const tr: Translation<typeof en> = {
   signUp: 'Kaydol',
   createAccount: 'Hesap oluştur',
   signUpSubtitle: 'Tek hesap tüm ailenize yeter',
+  newPassword: 'Yeni şifre',
+  codeHint: 'Büyük harf, boşluk ve tire fark etmez.',
 };

@@ -16,6 +16,10 @@ async function requestPermission(): Promise<boolean> {
   return (await Notifications.requestPermissionsAsync()).granted;
 }
 
+async function hasPermission(): Promise<boolean> {
+  return (await Notifications.getPermissionsAsync()).granted;
+}
+
 export function createNativePushGateway(): PushGateway {
   Notifications.setNotificationHandler({
     handleNotification: async () => ({
@@ -32,9 +36,14 @@ export function createNativePushGateway(): PushGateway {
   return {
     async register() {
       await (permissionRequest ??= requestPermission());
-      const { granted } = await Notifications.getPermissionsAsync();
-      return granted ? (await Notifications.getDevicePushTokenAsync()).data : null;
+      return (await hasPermission()) ? (await Notifications.getDevicePushTokenAsync()).data : null;
     },
+    async unregister() {
+      await Notifications.dismissAllNotificationsAsync();
+      // Android's counterpart is a request to Firebase, which fails offline and in a build without Firebase.
+      if (Platform.OS === 'ios') await Notifications.unregisterForNotificationsAsync();
+    },
+    hasPermission,
     onOpen(listener) {
       function handleResponse(response: Notifications.NotificationResponse | null): void {
         const route = response?.notification.request.content.data?.route;

@@ -1,0 +1,42 @@
+import { getSeatCount, type CalendarDate } from '@qafila/domain';
+
+import { assertCurrentPassword } from './passwords';
+import { deleteUser, lockUser } from './queries';
+import { incrementUserTourRevisions, lockUserTours } from './userTourQueries';
+import type { ServerContext } from '../../context';
+import type { DatabaseClient } from '../../db/query';
+import { runInTransaction } from '../../db/runInTransaction';
+import { lockAgency } from '../agencies/queries';
+import { assertNotLastAdmin } from '../agencies/service';
+import type { Actor } from '../auth/Actor';
+import { listUserRequests } from '../requests/queries';
+import { incrementApprovedCount } from '../tours/queries';
+import { emitTourUpdated, getToday } from '../tours/service';
+
+async function releaseFutureSeats(client: DatabaseClient, userId: string, today: CalendarDate): Promise<void> {
+  for (const request of await listUserRequests(client, userId)) {
+    if (request.status === 'approved' && request.tour.startDate > today) {
+      await incrementApprovedCount(client, request.tourId, -getSeatCount(request));
+    }
+  }
+}
+
+/** Foreign keys delete or anonymise the rows that reference the user. */
+export async function deleteAccount(context: ServerContext, actor: Actor, password: string): Promise<void> {
+  const { userId, agencyId } = actor;
+  await assertCurrentPassword(context, userId, password);
+
+  const tourIds = await runInTransaction(context.pool, async (client) => {
+    if (agencyId) await lockAgency(client, agencyId);
+    await assertNotLastAdmin(client, await lockUser(client, userId));
+    const affectedTourIds = await lockUserTours(client, userId);
+
+    await releaseFutureSeats(client, userId, getToday(context));
+    await incrementUserTourRevisions(client, userId);
+    await deleteUser(client, userId);
+    return affectedTourIds;
+  });
+
+  await context.realtime.syncUserAccess([userId]);
+  for (const tourId of tourIds) emitTourUpdated(context, tourId);
+}
