@@ -1,5 +1,6 @@
 import type { ExpoConfig } from 'expo/config';
 
+import permissionPrompts from './config/permissionPrompts.json';
 import packageJson from './package.json';
 
 const APPLICATION_ID = 'app.qafila.mobile';
@@ -23,7 +24,11 @@ const config: ExpoConfig = {
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: './assets/images/icon.png',
-  ios: { bundleIdentifier: APPLICATION_ID },
+  locales: permissionPrompts,
+  ios: {
+    bundleIdentifier: APPLICATION_ID,
+    infoPlist: { CFBundleAllowMixedLocalizations: true, ...permissionPrompts.en.ios },
+  },
   android: {
     package: APPLICATION_ID,
     allowBackup: false,

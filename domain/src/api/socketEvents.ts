@@ -10,6 +10,7 @@ export interface ServerToClientEvents {
   'announcement:new': (announcement: Announcement) => void;
   'message:new': (message: Message) => void;
   'message:deleted': (message: Message) => void;
+  'team:updated': (event: { userId: string }) => void;
   'tour:updated': (event: { tourId: string }) => void;
   'request:updated': (request: JoinRequest) => void;
 }

@@ -8,6 +8,7 @@ const ISSUE_CODES = [
   'invalidDate',
   'invalidTime',
   'invalidEmail',
+  'invalidCode',
   'invalidPhone',
   'invalidIdentifier',
   'tooShort',

@@ -1,4 +1,5 @@
 export * from './activeTour';
+export * from './duplication';
 export * from './permissions';
 export * from './schemas';
 export * from './seats';

@@ -5,6 +5,7 @@ import { auth } from './locales/auth';
 import { common } from './locales/common';
 import { errors } from './locales/errors';
 import { manage } from './locales/manage';
+import { privacy } from './locales/privacy';
 import { requests } from './locales/requests';
 import { tours } from './locales/tours';
 import { trip } from './locales/trip';
@@ -16,6 +17,7 @@ const NAMESPACES = {
   common,
   errors,
   manage,
+  privacy,
   requests,
   tours,
   trip,

@@ -1,11 +1,14 @@
 import type { ServerContext } from '../context';
 import type { ApiApp } from '../plugins/validation';
 import { registerAccountRoutes } from './account/routes';
+import { registerAgencyRoutes } from './agencies/routes';
 import { registerAnnouncementRoutes } from './announcements/routes';
 import { registerAuthRoutes } from './auth/routes';
+import { registerCodeRoutes } from './codes/routes';
 import { registerContentRoutes } from './content/routes';
 import { registerConversationRoutes } from './conversations/routes';
 import { registerDeviceRoutes } from './devices/routes';
+import { registerDraftRoutes } from './drafts/routes';
 import { registerFileRoutes } from './files/routes';
 import { registerHealthRoutes } from './health/routes';
 import { registerHotelRoutes } from './hotels/routes';
@@ -24,10 +27,13 @@ export async function registerFeatures(app: ApiApp, context: ServerContext): Pro
   registerHealthRoutes(app, context);
   registerAuthRoutes(app, context);
   registerAccountRoutes(app, context);
+  registerAgencyRoutes(app, context);
+  registerCodeRoutes(app, context);
   registerDeviceRoutes(app, context);
   await registerFileRoutes(app, context);
   registerTourListRoutes(app, context);
   registerTourRoutes(app, context);
+  registerDraftRoutes(app, context);
   registerRequestRoutes(app, context);
   registerTravellerRoutes(app, context);
   registerStaffRoutes(app, context);

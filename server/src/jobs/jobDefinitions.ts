@@ -1,5 +1,6 @@
 import type { ServerContext } from '../context';
 import { purgeExpiredSessions } from '../features/auth/service';
+import { purgeExpiredCodes } from '../features/codes/service';
 import { purgeUnreferencedFiles } from '../features/files/fileDeletion';
 import { sendPush } from '../push/sendPush';
 
@@ -13,5 +14,6 @@ export interface JobDefinition {
 export const JOB_DEFINITIONS: Record<string, JobDefinition> = {
   sendPush: { run: sendPush },
   purgeUnreferencedFiles: { run: purgeUnreferencedFiles, schedule: '20 * * * *' },
+  purgeExpiredCodes: { run: purgeExpiredCodes, schedule: '5 0 * * *' },
   purgeExpiredSessions: { run: purgeExpiredSessions, schedule: '10 0 * * *' },
 };

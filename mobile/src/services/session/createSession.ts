@@ -1,11 +1,13 @@
+import type { AccountDeletionInput } from '@qafila/domain';
 import type { QueryClient } from '@tanstack/react-query';
 
+import { endLogin } from './loginRevocation';
 import { createPersistOptions, createQueryClient, type PersistOptions } from './queryCache';
 import { eraseAccountDatabase, openAccountDatabase, type AccountDatabase } from '../../db/accountDatabase';
 import type { SignOutReason } from '../../store/authSlice';
 import type { Unsubscribe } from '../../utils/createObservable';
+import { deleteCurrentUser } from '../api/account';
 import { ApiError } from '../api/ApiError';
-import { logOutUser } from '../api/auth';
 import { createRealtimeClient, type RealtimeClient } from '../api/createRealtimeClient';
 import { createTokenProvider } from '../api/createTokenProvider';
 import { createAuthenticatedClient, type AccessTokenProvider, type HttpClient } from '../api/httpClient';
@@ -40,6 +42,8 @@ export interface Session {
   onSignOut: (listener: SignOutListener) => Unsubscribe;
   /** A chosen sign-out erases the account's local data; a forced one keeps it for the next sign-in. */
   signOut: (reason: SignOutReason) => Promise<void>;
+  /** Deletes the account on the server, and then signs out as a chosen sign-out does. */
+  deleteAccount: (input: AccountDeletionInput) => Promise<void>;
 }
 
 export function createSession(
@@ -48,13 +52,14 @@ export function createSession(
   onSignedOut: (reason: SignOutReason) => void,
 ): Session {
   const signOutListeners = new Set<SignOutListener>();
-  const tokenProvider = createTokenProvider(services, userId, () => void signOut('forced'));
+  const tokenProvider = createTokenProvider(services, userId, () => void forceSignOut());
   const http = createAuthenticatedClient(services, tokenProvider);
   const database = openAccountDatabase(services.sqlite, userId);
   const realtime = createRealtimeClient(services, tokenProvider);
   const queryClient = createQueryClient();
   const files = createFileService(services, userId, tokenProvider);
   let isSignedIn = true;
+  let pendingDeletion: Promise<void> | undefined;
 
   function reportUnexpectedError(error: unknown): void {
     if (!(error instanceof ApiError)) services.crashReporter.reportError(error);
@@ -67,13 +72,19 @@ export function createSession(
     for (const listener of [...signOutListeners]) {
       await Promise.resolve(reason).then(listener).catch(reportUnexpectedError);
     }
-    if (reason === 'chosen') await logOutUser(http).catch(reportUnexpectedError);
+    if (reason === 'chosen') await endLogin(http, services.secureStorage, userId).catch(reportUnexpectedError);
     await deleteTokens(services.secureStorage, userId);
     onSignedOut(reason);
     if (reason === 'chosen') {
       eraseAccountDatabase(database);
       files.deleteAllFiles();
     }
+  }
+
+  async function forceSignOut(): Promise<void> {
+    // A deletion ends the login before its response arrives, and a forced sign-out would keep the local data.
+    await Promise.allSettled([pendingDeletion]);
+    await signOut('forced');
   }
 
   return {
@@ -92,5 +103,9 @@ export function createSession(
       return () => void signOutListeners.delete(listener);
     },
     signOut,
+    deleteAccount(input) {
+      pendingDeletion = deleteCurrentUser(http, input).then(() => signOut('chosen'));
+      return pendingDeletion;
+    },
   };
 }

@@ -53,7 +53,7 @@ export async function getMemberTours(context: ServerContext, actor: Actor): Prom
   return tours.map((tour) => deriveTourFields(tour, today));
 }
 
-async function broadcastTour(context: ServerContext, tourId: string): Promise<Tour> {
+export async function broadcastTour(context: ServerContext, tourId: string): Promise<Tour> {
   emitTourUpdated(context, tourId);
   return deriveTourFields(await getTour(context.pool, tourId), getToday(context));
 }

@@ -9,6 +9,7 @@ export const ar: Translation<typeof en> = {
   invalidDate: 'اختر تاريخًا صحيحًا.',
   invalidTime: 'اختر وقتًا صحيحًا.',
   invalidEmail: 'يبدو أن البريد الإلكتروني غير مكتمل.',
+  invalidCode: 'يتكون الرمز من {{limit}} حرفًا ورقمًا.',
   invalidPhone: 'أدخل رقم الهاتف كاملًا مع رمز الدولة.',
   invalidIdentifier: 'أدخل بريدًا إلكترونيًا أو رقم هاتف مع رمز الدولة.',
   tooShort: 'الحد الأدنى لعدد الأحرف {{limit}}.',

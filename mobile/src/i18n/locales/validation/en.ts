@@ -6,6 +6,7 @@ export const en = {
   invalidDate: 'Choose a valid date.',
   invalidTime: 'Choose a valid time.',
   invalidEmail: 'This e-mail address looks incomplete.',
+  invalidCode: 'A code has {{limit}} letters and digits.',
   invalidPhone: 'Enter the full phone number with its country code.',
   invalidIdentifier: 'Enter an e-mail address, or a phone number with its country code.',
   tooShort: 'Use at least {{limit}} characters.',

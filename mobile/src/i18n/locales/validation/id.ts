@@ -9,6 +9,7 @@ export const id: Translation<typeof en> = {
   invalidDate: 'Pilih tanggal yang valid.',
   invalidTime: 'Pilih waktu yang valid.',
   invalidEmail: 'Alamat email ini tampaknya belum lengkap.',
+  invalidCode: 'Kode terdiri dari {{limit}} huruf dan angka.',
   invalidPhone: 'Masukkan nomor telepon lengkap dengan kode negara.',
   invalidIdentifier: 'Masukkan alamat email, atau nomor telepon dengan kode negara.',
   tooShort: 'Gunakan minimal {{limit}} karakter.',

@@ -9,6 +9,7 @@ export const tr: Translation<typeof en> = {
   invalidDate: 'Geçerli bir tarih seçin.',
   invalidTime: 'Geçerli bir saat seçin.',
   invalidEmail: 'Bu e-posta adresi eksik görünüyor.',
+  invalidCode: 'Kod {{limit}} harf ve rakamdan oluşur.',
   invalidPhone: 'Telefon numarasını ülke koduyla birlikte girin.',
   invalidIdentifier: 'Bir e-posta adresi ya da ülke koduyla telefon numarası girin.',
   tooShort: 'En az {{limit}} karakter kullanın.',
