@@ -1,0 +1,5 @@
+export * from './geometry';
+export * from './helpAlerts';
+export * from './positions';
+export * from './schemas';
+export * from './types';

@@ -1,0 +1,91 @@
+import {
+  clampToReceiptTime,
+  getLocationRetentionCutoff,
+  getSaudiDate,
+  hasTourPermission,
+  sortNewestFirst,
+  type LocationPing,
+  type PingInput,
+  type VisibleMember,
+} from '@qafila/domain';
+
+import { deletePingsBefore, insertPings, listLastPings, listVisibleMembers, type TourDay } from './queries';
+import type { ServerContext } from '../../context';
+import { ConflictError } from '../../errors';
+import { getStaffRoom, getTourRoom } from '../../realtime/rooms';
+import type { Actor } from '../auth/Actor';
+import { assertTourPermission } from '../membership/service';
+import { getToday } from '../tours/service';
+
+interface PingBatch {
+  tourId: string;
+  pings: Omit<PingInput, 'tourId'>[];
+}
+
+export class OutsideActiveWindowError extends ConflictError {
+  constructor({ tourId, today }: TourDay) {
+    super('OUTSIDE_ACTIVE_WINDOW', `date=${today} is outside the active window of tourId=${tourId}`);
+  }
+}
+
+/** Keeps only the newest of several pings from the future, because clamping would make their order ambiguous. */
+function clampPingTimes(pings: PingBatch['pings'], receivedAt: Date): PingBatch['pings'] {
+  return sortNewestFirst(pings)
+    .filter((ping, index) => index === 0 || Date.parse(ping.at) < receivedAt.getTime())
+    .map((ping) => ({ ...ping, at: clampToReceiptTime(ping.at, receivedAt) }));
+}
+
+/** Stores each ping once, and emits `ping:new` only when the sender's last position has changed. */
+export async function storePingBatch(
+  context: ServerContext,
+  senderId: string,
+  batch: PingBatch,
+  via: LocationPing['via'],
+): Promise<void> {
+  const { tourId } = batch;
+  const receivedAt = context.getCurrentTime();
+  const tourDay = { tourId, today: getSaudiDate(receivedAt) };
+  const pings = clampPingTimes(batch.pings, receivedAt).map((ping) => ({ ...ping, tourId, userId: senderId, via }));
+
+  const insertion = await insertPings(context.pool, tourDay, senderId, pings);
+  if (!insertion) {
+    await assertTourPermission(context.pool, { userId: senderId }, tourId, 'readContent');
+    throw new OutsideActiveWindowError(tourDay);
+  }
+
+  const lastPing = pings.find(({ id }) => id === insertion.lastPingId);
+  const room = insertion.isAssignedStaff ? getTourRoom(tourId) : getStaffRoom(tourId);
+  if (lastPing) context.realtime.io.to(room).emit('ping:new', lastPing);
+}
+
+export async function storePing(
+  context: ServerContext,
+  senderId: string,
+  ping: PingInput,
+  via: LocationPing['via'],
+): Promise<{ id: string }> {
+  await storePingBatch(context, senderId, { tourId: ping.tourId, pings: [ping] }, via);
+  return { id: ping.id };
+}
+
+export async function getVisibleMembers(
+  { pool }: ServerContext,
+  actor: Actor,
+  tourId: string,
+): Promise<VisibleMember[]> {
+  const { membership } = await assertTourPermission(pool, actor, tourId, 'readContent');
+  return listVisibleMembers(pool, tourId, hasTourPermission(membership, 'superviseMembers'));
+}
+
+export async function getVisibleLocations(
+  context: ServerContext,
+  actor: Actor,
+  tourId: string,
+): Promise<LocationPing[]> {
+  const userIds = (await getVisibleMembers(context, actor, tourId)).map(({ userId }) => userId);
+  return listLastPings(context.pool, { tourId, today: getToday(context) }, userIds);
+}
+
+export function purgeExpiredPings({ pool, getCurrentTime }: ServerContext): Promise<void> {
+  return deletePingsBefore(pool, getLocationRetentionCutoff(getCurrentTime()));
+}
