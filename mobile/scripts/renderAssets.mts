@@ -1,7 +1,9 @@
-/** Renders assets/images from the SVG sources in assets/art. */
+/** Renders assets/images: the SVG sources in assets/art, and the map markers. */
 import { readdir, readFile } from 'node:fs/promises';
 
 import sharp from 'sharp';
+
+import { PIN_COLORS } from '../src/theme/pinColors';
 
 const RENDER_DENSITY = 800;
 
@@ -28,3 +30,28 @@ await renderImage(
   96,
   'notification-icon.png',
 );
+
+const MARKER_WIDTH = 44;
+const MARKER_OUTLINE = 'M22 50 14.5 39.45A19 19 0 1 1 29.5 39.45Z';
+const FLAG_GLYPH = 'M14.5 12H31l-3.5 5.5L31 23H17v9h-2.5Z';
+const PERSON_GLYPH = 'M22 11.5a5 5 0 1 1 0 10 5 5 0 0 1 0-10ZM13 31c0-5 4-7.5 9-7.5s9 2.5 9 7.5Z';
+const MARKER_GLYPHS: [kind: keyof typeof PIN_COLORS, glyph: string][] = [
+  ['staff', FLAG_GLYPH],
+  ['staleStaff', FLAG_GLYPH],
+  ['pilgrim', PERSON_GLYPH],
+  ['stalePilgrim', PERSON_GLYPH],
+  ['alert', 'M19.5 11h5l-.8 14h-3.4ZM22 27.5a2.7 2.7 0 1 1 0 5.4 2.7 2.7 0 0 1 0-5.4Z'],
+  ['hotel', 'M11 14h2.5v9.5H22V17h7a4 4 0 0 1 4 4v9h-2.5v-3h-17v3H11ZM17.7 16.5a3 3 0 1 1 0 6 3 3 0 0 1 0-6Z'],
+  ['dropped', 'M22 15a7 7 0 1 1 0 14 7 7 0 0 1 0-14Z'],
+];
+
+for (const [kind, glyph] of MARKER_GLYPHS) {
+  const marker = `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 ${MARKER_WIDTH} 52">
+    <path d="${MARKER_OUTLINE}" fill="${PIN_COLORS[kind]}" stroke="#fff" stroke-width="3" stroke-linejoin="round"/>
+    <path d="${glyph}" fill="#fff"/>
+  </svg>`;
+  // Google Maps draws a marker at its pixel size, so each screen density needs its own image.
+  await renderImage(marker, MARKER_WIDTH, `markers/${kind}.png`);
+  await renderImage(marker, MARKER_WIDTH * 2, `markers/${kind}@2x.png`);
+  await renderImage(marker, MARKER_WIDTH * 3, `markers/${kind}@3x.png`);
+}

@@ -1,0 +1,21 @@
+import type { ReactElement } from 'react';
+
+import { PanelButton, PanelSection, PanelSwitch } from './panelControls';
+import type { FakeLocationProvider } from '../standIns/createFakeLocationProvider';
+import { KAABA_COORDINATES, offsetCoordinates } from '../standIns/map/projection';
+
+const AREA_WIDTH_M = 700;
+
+export function LocationPanel({ location }: { location: FakeLocationProvider }): ReactElement {
+  function movePhone(): void {
+    const offset = { x: (Math.random() - 0.5) * AREA_WIDTH_M, y: (Math.random() - 0.5) * AREA_WIDTH_M };
+    location.coordinates.setValue(offsetCoordinates(KAABA_COORDINATES, offset));
+  }
+
+  return (
+    <PanelSection title="Location">
+      <PanelSwitch label="Location services" observable={location.areServicesEnabled} />
+      <PanelButton label="Move around the Haram" onPress={movePhone} />
+    </PanelSection>
+  );
+}

@@ -1,0 +1,46 @@
+import type { Tour } from '@qafila/domain';
+
+import type { SeedContext, SeededTour } from './SeedContext';
+import { KAABA_COORDINATES, offsetCoordinates, type Offset } from '../standIns/map/projection';
+import type { TestUser } from '../testing';
+import { uploadPing } from '../testing/locationFixtures';
+
+/** Successive multiples of this angle spread points evenly on a spiral. */
+const GOLDEN_ANGLE_RADIANS = 2.39996;
+const PILGRIM_PING_AGES_MINUTES = [0, 2, 1, 4, 26, 0, 3, 1, 5, 48, 2, 1, 0, 3];
+
+async function seedPing(
+  context: SeedContext,
+  tour: Tour,
+  user: TestUser,
+  offset: Offset,
+  minutesAgo: number,
+): Promise<void> {
+  await uploadPing(user, tour, {
+    ...offsetCoordinates(KAABA_COORDINATES, offset),
+    accuracyM: 10 + minutesAgo,
+    at: context.setMinutesAgo(minutesAgo).toISOString(),
+  });
+}
+
+/** Puts the staff and most pilgrims around the Haram. The test pilgrim is among those who do not share. */
+export async function seedLocations(context: SeedContext, { tour, pilgrims }: SeededTour): Promise<void> {
+  const { leader, guide, pilgrim } = context.users;
+  await seedPing(context, tour, leader, { x: -250, y: 150 }, 1);
+  await seedPing(context, tour, guide, { x: 215, y: -260 }, 22);
+
+  const otherPilgrims = pilgrims.filter(({ id }) => id !== pilgrim.id);
+  for (const [index, otherPilgrim] of otherPilgrims.entries()) {
+    const minutesAgo = PILGRIM_PING_AGES_MINUTES[index];
+    if (minutesAgo === undefined) break;
+    const radiusM = 75 * Math.sqrt(index + 2);
+    const angle = index * GOLDEN_ANGLE_RADIANS;
+    await seedPing(
+      context,
+      tour,
+      otherPilgrim,
+      { x: radiusM * Math.cos(angle), y: radiusM * Math.sin(angle) },
+      minutesAgo,
+    );
+  }
+}
