@@ -5,6 +5,7 @@ import { ScrollView, Text } from 'react-native';
 import { PERMISSION_NAMES } from '../standIns/FakeDeviceContext';
 import { TEST_LOGINS } from '../testLogins';
 import type { PreviewPhone } from './createPreviewPhone';
+import { LocationPanel } from './LocationPanel';
 import { PanelButton, PanelSection, PanelSwitch } from './panelControls';
 import { PushPanel } from './PushPanel';
 
@@ -32,6 +33,7 @@ export function DevPanel({ phone }: { phone: PreviewPhone }): ReactElement {
         <PanelButton label="Restart the app" onPress={phone.restartApp} />
         {lastOpenedUrl && <Text className="text-textMuted">Opened {lastOpenedUrl}</Text>}
       </PanelSection>
+      <LocationPanel location={device.services.location} />
       <PushPanel pushGateway={device.services.pushGateway} />
     </ScrollView>
   );

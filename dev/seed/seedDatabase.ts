@@ -9,6 +9,7 @@ import { TEST_LOGINS } from '../testLogins';
 import { seedActiveTour } from './seedActiveTour';
 import { seedCompanionNames } from './seedCompanionNames';
 import type { SeedContext } from './SeedContext';
+import { seedLocations } from './seedLocations';
 import { seedUpcomingTours } from './seedUpcomingTours';
 
 async function createLoginUsers(api: TestApi): Promise<SeedContext['users']> {
@@ -40,6 +41,7 @@ export async function seedDatabase(databaseUrl: string, now: Date): Promise<void
       setMinutesAgo: (minuteCount) => (serverTime = new Date(now.getTime() - minuteCount * MINUTE_MS)),
     };
     const activeTour = await seedActiveTour(context);
+    await seedLocations(context, activeTour);
     const upcomingTour = await seedUpcomingTours(context);
     await seedCompanionNames(activeTour);
     await seedCompanionNames(upcomingTour);

@@ -2,10 +2,12 @@ import type { DeviceInfo, DeviceServices } from '@qafila/mobile/src/services/dev
 import { createObservable } from '@qafila/mobile/src/utils/createObservable';
 
 import { createFakeFileServices } from './createFakeFileServices';
+import { createFakeLocationProvider } from './createFakeLocationProvider';
 import { createFakePushGateway } from './createFakePushGateway';
 import type { FakeDeviceContext } from './FakeDeviceContext';
 import { createFakeKeyValueStorage } from './fakeStorage';
 import { FakeTimePicker } from './FakeTimePicker';
+import { FakeMapView } from './map/FakeMapView';
 
 export interface FakeDeviceOptions
   extends
@@ -49,6 +51,8 @@ export function createFakeDevice({
     ...createFakeFileServices(storage),
     isOnline: context.isOnline,
     isInForeground: context.isInForeground,
+    location: createFakeLocationProvider(context.permissions.location),
+    MapView: FakeMapView,
     pushGateway: createFakePushGateway(serverUrl, deviceId, context.permissions.notifications),
     crashReporter: { setUserId: () => undefined, reportError: (error) => console.error(error) },
     openUrl: async (url) => lastOpenedUrl.setValue(url),

@@ -5,6 +5,7 @@ export * from './content';
 export * from './dates';
 export * from './files';
 export * from './input';
+export * from './locations';
 export * from './requests';
 export * from './rituals';
 export * from './tours';

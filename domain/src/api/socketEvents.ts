@@ -1,5 +1,6 @@
 import type { Message } from '../chat';
 import type { Announcement } from '../content';
+import type { HelpEvent, LocationPing } from '../locations';
 import type { JoinRequest } from '../requests';
 import type { ErrorBody } from './errors';
 
@@ -11,6 +12,8 @@ export interface ServerToClientEvents {
   'message:new': (message: Message) => void;
   'message:deleted': (message: Message) => void;
   'team:updated': (event: { userId: string }) => void;
+  'ping:new': (ping: LocationPing) => void;
+  'help:new': (event: HelpEvent) => void;
   'tour:updated': (event: { tourId: string }) => void;
   'request:updated': (request: JoinRequest) => void;
 }

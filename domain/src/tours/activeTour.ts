@@ -8,8 +8,8 @@ import {
 } from '../dates';
 import type { LegTimes, MemberTour, TourDates } from './types';
 
-const WINDOW_DAYS_BEFORE_START = 3;
-const WINDOW_DAYS_AFTER_END = 1;
+export const WINDOW_DAYS_BEFORE_START = 3;
+export const WINDOW_DAYS_AFTER_END = 1;
 
 /** The first and last date on which a tour counts as the user's active tour. */
 export function getActiveWindow(tour: TourDates): TourDates {

@@ -11,8 +11,10 @@ import { registerDeviceRoutes } from './devices/routes';
 import { registerDraftRoutes } from './drafts/routes';
 import { registerFileRoutes } from './files/routes';
 import { registerHealthRoutes } from './health/routes';
+import { registerHelpRoutes } from './help/routes';
 import { registerHotelRoutes } from './hotels/routes';
 import { registerLegRoutes } from './legs/routes';
+import { registerLocationRoutes } from './locations/routes';
 import { registerMessageRoutes } from './messages/routes';
 import { registerProgrammeRoutes } from './programme/routes';
 import { registerRequestRoutes } from './requests/routes';
@@ -45,4 +47,6 @@ export async function registerFeatures(app: ApiApp, context: ServerContext): Pro
   registerConversationRoutes(app, context);
   registerMessageRoutes(app, context);
   registerRitualRoutes(app, context);
+  registerLocationRoutes(app, context);
+  registerHelpRoutes(app, context);
 }

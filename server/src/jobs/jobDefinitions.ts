@@ -2,6 +2,8 @@ import type { ServerContext } from '../context';
 import { purgeExpiredSessions } from '../features/auth/service';
 import { purgeExpiredCodes } from '../features/codes/service';
 import { purgeUnreferencedFiles } from '../features/files/fileDeletion';
+import { purgeExpiredHelpEvents } from '../features/help/service';
+import { purgeExpiredPings } from '../features/locations/service';
 import { sendPush } from '../push/sendPush';
 
 export interface JobDefinition {
@@ -16,4 +18,6 @@ export const JOB_DEFINITIONS: Record<string, JobDefinition> = {
   purgeUnreferencedFiles: { run: purgeUnreferencedFiles, schedule: '20 * * * *' },
   purgeExpiredCodes: { run: purgeExpiredCodes, schedule: '5 0 * * *' },
   purgeExpiredSessions: { run: purgeExpiredSessions, schedule: '10 0 * * *' },
+  purgeExpiredPings: { run: purgeExpiredPings, schedule: '40 * * * *' },
+  purgeExpiredHelpEvents: { run: purgeExpiredHelpEvents, schedule: '45 * * * *' },
 };

@@ -1,6 +1,12 @@
 import { CREATE_CORE_TABLES } from './001_core';
 import { CREATE_OUTBOX_TABLE } from './002_outbox';
 import { CREATE_CHAT_TABLES } from './003_chat';
+import { CREATE_LOCATION_TABLES } from './005_locations';
 
 /** Append only: a script's position is the schema version that it produces. */
-export const MIGRATIONS: string[] = [CREATE_CORE_TABLES, CREATE_OUTBOX_TABLE, CREATE_CHAT_TABLES];
+export const MIGRATIONS: string[] = [
+  CREATE_CORE_TABLES,
+  CREATE_OUTBOX_TABLE,
+  CREATE_CHAT_TABLES,
+  CREATE_LOCATION_TABLES,
+];

@@ -3,6 +3,8 @@ import type { ComponentType } from 'react';
 
 import type { CrashReporter } from './crashReporter/CrashReporter';
 import type { FileDeviceServices } from './files/FileDeviceServices';
+import type { LocationProvider } from './location/LocationProvider';
+import type { MapViewProps } from './map/MapViewProps';
 import type { PushGateway } from './push/PushGateway';
 import type { Sqlite } from './sqlite/Sqlite';
 import type { KeyValueStorage } from './storage/KeyValueStorage';
@@ -28,6 +30,9 @@ export interface DeviceServices extends FileDeviceServices {
   /** False when the phone has no network connection at all. */
   isOnline: Observable<boolean>;
   isInForeground: Observable<boolean>;
+  location: LocationProvider;
+  /** Null on an Android build without a Google Maps key. */
+  MapView: ComponentType<MapViewProps> | null;
   pushGateway: PushGateway;
   crashReporter: CrashReporter;
   generateUuid: () => string;

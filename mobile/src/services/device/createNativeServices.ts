@@ -6,6 +6,8 @@ import { Linking } from 'react-native';
 import { createNativeCrashReporter } from './crashReporter/createNativeCrashReporter';
 import type { DeviceServices } from './DeviceServices';
 import { nativeFileServices } from './files/nativeFileServices';
+import { createNativeLocationProvider } from './location/createNativeLocationProvider';
+import { getNativeMapView } from './map/getNativeMapView';
 import { createNativePushGateway } from './push/createNativePushGateway';
 import { nativeSqlite } from './sqlite/nativeSqlite';
 import { nativeSecureStorage } from './storage/nativeSecureStorage';
@@ -25,6 +27,8 @@ export function createNativeServices(): DeviceServices {
     ...nativeFileServices,
     isOnline: observeNetworkStatus(),
     isInForeground: observeForegroundStatus(),
+    location: createNativeLocationProvider(),
+    MapView: getNativeMapView(),
     pushGateway: createNativePushGateway(),
     crashReporter: createNativeCrashReporter(isCrashReportingEnabled === true),
     generateUuid: randomUUID,

@@ -1,4 +1,6 @@
 import type { AnyOutboxKind } from './OutboxKind';
 import { TEXT_MESSAGE_KIND } from '../chat/textMessageKind';
+import { HELP_EVENT_KIND } from '../location/helpEventKind';
+import { PING_KIND } from '../location/pingKind';
 
-export const OUTBOX_KINDS: AnyOutboxKind[] = [TEXT_MESSAGE_KIND];
+export const OUTBOX_KINDS: AnyOutboxKind[] = [HELP_EVENT_KIND, PING_KIND, TEXT_MESSAGE_KIND];

@@ -12,6 +12,8 @@ export function usePushNavigation(): void {
 
   const screenOpeners: Record<PushScreen, (target: PushTarget) => void> = {
     today: ({ tourId }) => openTrip(tourId),
+    map: ({ tourId }) => openTrip(tourId),
+    help: ({ tourId }) => openTrip(tourId),
     requests: () => navigation.navigate('MyRequests'),
   };
 

@@ -30,6 +30,7 @@ export const ar: Translation<typeof en> = {
   REQUEST_STATUS_CONFLICT: 'تم البتّ في هذا الطلب أو إلغاؤه من قبل.',
   TOUR_NOT_PUBLISHED: 'هذه الرحلة لا تستقبل طلبات.',
   TOUR_FINISHED: 'انتهت هذه الرحلة.',
+  OUTSIDE_ACTIVE_WINDOW: 'يعمل هذا فقط من قبل الرحلة بثلاثة أيام حتى اليوم التالي لانتهائها.',
   PROGRAMME_OUTSIDE_TOUR: 'في البرنامج فقرات بعد اليوم الأخير الجديد. انقلها أو احذفها أولًا.',
   ITEM_LIMIT_EXCEEDED: 'الحد الأقصى 1000 عنصر للرحلة. احذف عنصرًا أولًا.',
   STAFF_PHONE_REQUIRED: 'يحتاج المشرف إلى رقم هاتف في حسابه ليتصل به المعتمرون.',

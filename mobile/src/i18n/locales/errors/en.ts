@@ -27,6 +27,7 @@ export const en = {
   REQUEST_STATUS_CONFLICT: 'This request has already been decided or cancelled.',
   TOUR_NOT_PUBLISHED: 'This tour is not taking requests.',
   TOUR_FINISHED: 'This tour has already ended.',
+  OUTSIDE_ACTIVE_WINDOW: 'This works only from three days before the tour until the day after it.',
   PROGRAMME_OUTSIDE_TOUR: 'The programme has items after the new last day. Move or delete them first.',
   ITEM_LIMIT_EXCEEDED: 'A tour can hold at most 1,000 of these. Delete one first.',
   STAFF_PHONE_REQUIRED: 'Staff need a phone number in their account, so that pilgrims can call them.',

@@ -30,6 +30,7 @@ export const id: Translation<typeof en> = {
   REQUEST_STATUS_CONFLICT: 'Permintaan ini sudah diputuskan atau dibatalkan.',
   TOUR_NOT_PUBLISHED: 'Paket ini tidak menerima permintaan.',
   TOUR_FINISHED: 'Perjalanan ini sudah berakhir.',
+  OUTSIDE_ACTIVE_WINDOW: 'Ini hanya berfungsi sejak tiga hari sebelum perjalanan sampai sehari sesudahnya.',
   PROGRAMME_OUTSIDE_TOUR: 'Ada kegiatan setelah hari terakhir yang baru. Pindahkan atau hapus dahulu.',
   ITEM_LIMIT_EXCEEDED: 'Satu paket memuat paling banyak 1.000 item. Hapus salah satu dahulu.',
   STAFF_PHONE_REQUIRED: 'Petugas perlu nomor telepon di akunnya agar dapat dihubungi jemaah.',

@@ -30,6 +30,7 @@ export const tr: Translation<typeof en> = {
   REQUEST_STATUS_CONFLICT: 'Bu başvuru zaten sonuçlanmış veya iptal edilmiş.',
   TOUR_NOT_PUBLISHED: 'Bu tur başvuru almıyor.',
   TOUR_FINISHED: 'Bu tur sona erdi.',
+  OUTSIDE_ACTIVE_WINDOW: 'Bu, yalnızca turdan üç gün öncesinden turun ertesi gününe kadar çalışır.',
   PROGRAMME_OUTSIDE_TOUR: 'Programda yeni bitiş gününden sonraya kalan maddeler var. Önce bunları taşıyın veya silin.',
   ITEM_LIMIT_EXCEEDED: 'Bir turda bunlardan en fazla 1.000 tane olabilir. Önce birini silin.',
   STAFF_PHONE_REQUIRED: 'Umrecilerin arayabilmesi için görevlinin hesabında telefon numarası olmalı.',

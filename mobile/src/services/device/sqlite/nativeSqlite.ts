@@ -4,7 +4,8 @@ import type { Sqlite } from './Sqlite';
 
 export const nativeSqlite: Sqlite = {
   openDatabase(name) {
-    const database = openDatabaseSync(name);
+    // The location task opens the same file, and a shared connection closes when either handle is collected.
+    const database = openDatabaseSync(name, { useNewConnection: true });
     database.execSync('PRAGMA journal_mode = WAL');
     return {
       executeScript: (sql) => database.execSync(sql),
