@@ -1,0 +1,35 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Banner } from '../../../components';
+import { useSession } from '../../../context/SessionContext';
+import { useObservable } from '../../../hooks/useObservable';
+import { getRelayStatusText } from '../getRelayStatusText';
+import { useRelayStatus, type RelayStatus } from '../hooks/useRelayStatus';
+
+/** The relay works, or the user can make it work without the internet. */
+const SHOWN_STATUSES: RelayStatus[] = ['active', 'poweredOff', 'permissionDenied', 'locationOff'];
+
+interface RelayBannerProps {
+  tourId: string;
+  /** Shown while the phone is online or the relay is unavailable. */
+  fallback: ReactElement | null;
+}
+
+export function RelayBanner({ tourId, fallback }: RelayBannerProps): ReactElement | null {
+  const { t } = useTranslation();
+  const connectionStatus = useObservable(useSession().realtime.status);
+  const relay = useRelayStatus();
+  const isDisconnected = connectionStatus === 'offline' || connectionStatus === 'unreachable';
+  if (!isDisconnected || relay.tourId !== tourId || !SHOWN_STATUSES.includes(relay.status)) return fallback;
+
+  const message = t(`relay.banner.${connectionStatus}`, {
+    status: getRelayStatusText(t, relay.status, relay.peerCount),
+  });
+  return (
+    <View className="mx-5 mb-3">
+      <Banner tone="warning" icon="bluetooth" message={message} />
+    </View>
+  );
+}

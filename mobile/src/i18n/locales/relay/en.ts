@@ -1,0 +1,22 @@
+export const en = {
+  title: 'Send by Bluetooth',
+  description: 'Without internet, nearby group phones pass on messages, locations and calls for help.',
+  noPeers: 'No group phone is nearby.',
+  peerCount_one: '{{count}} group phone is nearby.',
+  peerCount_other: '{{count}} group phones are nearby.',
+  status: {
+    starting: 'Starting Bluetooth…',
+    disabled: 'Off. What you send waits for the internet.',
+    noActiveTour: 'It starts by itself three days before your tour.',
+    missingKeys: 'Connect to the internet once to set it up.',
+    unsupported: 'This phone cannot send by Bluetooth. Everything else works as usual.',
+    poweredOff: 'Turn on Bluetooth to reach nearby group phones.',
+    permissionDenied: 'Allow Qafila to use Bluetooth in your phone’s settings.',
+    locationOff: 'Turn on Location. This phone needs it to find nearby group phones.',
+    failed: 'Bluetooth did not start. Turn this switch off and on again.',
+  },
+  banner: {
+    offline: 'No internet. {{status}}',
+    unreachable: "Can't reach the server. {{status}}",
+  },
+};
