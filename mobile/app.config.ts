@@ -32,6 +32,7 @@ const config: ExpoConfig = {
   android: {
     package: APPLICATION_ID,
     allowBackup: false,
+    permissions: ['android.permission.BLUETOOTH_ADVERTISE'],
     adaptiveIcon: { foregroundImage: './assets/images/adaptive-icon.png', backgroundColor: BRAND_COLOR },
   },
   plugins: [
@@ -43,6 +44,7 @@ const config: ExpoConfig = {
       'expo-notifications',
       { icon: './assets/images/notification-icon.png', color: BRAND_COLOR, defaultChannel: 'default' },
     ],
+    ['react-native-ble-plx', { modes: ['central', 'peripheral'] }],
     ['expo-secure-store', { faceIDPermission: false }],
     [
       'expo-image-picker',

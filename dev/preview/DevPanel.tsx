@@ -8,6 +8,7 @@ import type { PreviewPhone } from './createPreviewPhone';
 import { LocationPanel } from './LocationPanel';
 import { PanelButton, PanelSection, PanelSwitch } from './panelControls';
 import { PushPanel } from './PushPanel';
+import { RadioPanel } from './RadioPanel';
 
 export function DevPanel({ phone }: { phone: PreviewPhone }): ReactElement {
   const { device } = phone;
@@ -35,6 +36,7 @@ export function DevPanel({ phone }: { phone: PreviewPhone }): ReactElement {
       </PanelSection>
       <LocationPanel location={device.services.location} />
       <PushPanel pushGateway={device.services.pushGateway} />
+      <RadioPanel transport={device.services.relayTransport} />
     </ScrollView>
   );
 }

@@ -10,6 +10,7 @@ import { createFakeDevice, type FakeDevice } from '../standIns/createFakeDevice'
 import { createFakeSqlite } from '../standIns/createFakeSqlite';
 import { storeLogin } from '../standIns/storeLogin';
 import { TEST_PASSWORD } from '../testLogins';
+import { createBroadcastRadio } from './createBroadcastRadio';
 import { createBrowserFileServices } from './createBrowserFileServices';
 import { loadDeviceStorage } from './loadDeviceStorage';
 import { previewOptions } from './previewOptions';
@@ -38,6 +39,7 @@ export async function createPreviewPhone(): Promise<PreviewPhone> {
     storage,
     sqlite: createFakeSqlite(await initSqlJs(), storage),
     generateUuid: randomUUID,
+    radio: createBroadcastRadio(deviceId),
     deviceInfo: { languageCodes: getLocales().flatMap(({ languageCode }) => languageCode ?? []) },
   });
   const services: DeviceServices = {

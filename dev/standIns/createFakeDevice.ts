@@ -4,6 +4,8 @@ import { createObservable } from '@qafila/mobile/src/utils/createObservable';
 import { createFakeFileServices } from './createFakeFileServices';
 import { createFakeLocationProvider } from './createFakeLocationProvider';
 import { createFakePushGateway } from './createFakePushGateway';
+import type { FakeRadio } from './createFakeRadio';
+import { createFakeRelayTransport } from './createFakeRelayTransport';
 import type { FakeDeviceContext } from './FakeDeviceContext';
 import { createFakeKeyValueStorage } from './fakeStorage';
 import { FakeTimePicker } from './FakeTimePicker';
@@ -14,6 +16,8 @@ export interface FakeDeviceOptions
     Pick<FakeDeviceContext, 'deviceId' | 'serverUrl' | 'storage'>,
     Pick<DeviceServices, 'sqlite' | 'generateUuid'> {
   deviceInfo?: Partial<DeviceInfo>;
+  /** Phones that share a radio reach each other by Bluetooth. */
+  radio?: FakeRadio;
 }
 
 /** Returns a phone made of stand-ins. Each member of `services` keeps its fake's own type, with its controls. */
@@ -24,6 +28,7 @@ export function createFakeDevice({
   sqlite,
   generateUuid,
   deviceInfo,
+  radio,
 }: FakeDeviceOptions) {
   const context: FakeDeviceContext = {
     deviceId,
@@ -45,6 +50,9 @@ export function createFakeDevice({
     serverUrl,
     sqlite,
     generateUuid,
+    // The first byte of a version 4 UUID is random.
+    generateRandomBytes: (length) => Uint8Array.from({ length }, () => parseInt(generateUuid().slice(0, 2), 16)),
+    relayTransport: createFakeRelayTransport(deviceId, context.permissions.bluetooth, radio),
     deviceInfo: { platform: 'android', languageCodes: ['en'], regionCode: 'TR', appVersion: '1.0.0', ...deviceInfo },
     secureStorage: createFakeKeyValueStorage(storage, 'secure/'),
     keyValueStorage: createFakeKeyValueStorage(storage, 'async/'),

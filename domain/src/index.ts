@@ -6,6 +6,7 @@ export * from './dates';
 export * from './files';
 export * from './input';
 export * from './locations';
+export * from './relay';
 export * from './requests';
 export * from './rituals';
 export * from './tours';

@@ -1,6 +1,7 @@
 import type { InferType } from 'yup';
 
 import { allowNull, createEnumField, createObjectSchema, createTextField, LIMITS } from '../input';
+import { signingPublicKeyField } from '../relay/schemas';
 import {
   createEmailField,
   createIdentifierField,
@@ -37,6 +38,7 @@ export const refreshTokenSchema = createObjectSchema({ refreshToken: createTextF
 export const deviceSchema = createObjectSchema({
   platform: createEnumField(DEVICE_PLATFORMS),
   pushToken: createTextField(MAX_TOKEN_LENGTH).notRequired(),
+  signingPublicKey: signingPublicKeyField.notRequired(),
 });
 export type DeviceInput = InferType<typeof deviceSchema>;
 

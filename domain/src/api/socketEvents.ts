@@ -1,6 +1,7 @@
 import type { Message } from '../chat';
 import type { Announcement } from '../content';
 import type { HelpEvent, LocationPing } from '../locations';
+import type { RelayDevice } from '../relay';
 import type { JoinRequest } from '../requests';
 import type { ErrorBody } from './errors';
 
@@ -14,6 +15,8 @@ export interface ServerToClientEvents {
   'team:updated': (event: { userId: string }) => void;
   'ping:new': (ping: LocationPing) => void;
   'help:new': (event: HelpEvent) => void;
+  'relay:device': (event: { tourId: string; device: RelayDevice }) => void;
+  'relay:rotated': (event: { tourId: string }) => void;
   'tour:updated': (event: { tourId: string }) => void;
   'request:updated': (request: JoinRequest) => void;
 }

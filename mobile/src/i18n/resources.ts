@@ -6,6 +6,7 @@ import { common } from './locales/common';
 import { errors } from './locales/errors';
 import { manage } from './locales/manage';
 import { privacy } from './locales/privacy';
+import { relay } from './locales/relay';
 import { requests } from './locales/requests';
 import { tours } from './locales/tours';
 import { trip } from './locales/trip';
@@ -18,6 +19,7 @@ const NAMESPACES = {
   errors,
   manage,
   privacy,
+  relay,
   requests,
   tours,
   trip,

@@ -1,6 +1,7 @@
 import { useProfileSync } from '../features/Account/hooks/useProfileSync';
 import { usePushNavigation } from '../features/Push/hooks/usePushNavigation';
 import { usePushRegistration } from '../features/Push/hooks/usePushRegistration';
+import { useRelay } from '../features/Relay/hooks/useRelay';
 import { useRequestUpdates } from '../features/Requests/hooks/useRequestUpdates';
 import { useOfflineTourCache } from '../features/Trip/hooks/useOfflineTourCache';
 import { useTourUpdates } from '../features/Trip/hooks/useTourUpdates';
@@ -15,6 +16,7 @@ export function SessionTasks(): null {
   usePushRegistration();
   usePushNavigation();
   useTourUpdates();
+  useRelay();
   useRequestUpdates();
   useOfflineTourCache();
   return null;

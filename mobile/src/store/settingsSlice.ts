@@ -7,9 +7,10 @@ interface SettingsState {
   /** Null follows the device's language. */
   locale: Locale | null;
   appearance: Appearance;
+  isRelayEnabled: boolean;
 }
 
-const initialState: SettingsState = { locale: null, appearance: 'system' };
+const initialState: SettingsState = { locale: null, appearance: 'system', isRelayEnabled: true };
 
 /** Settings of the phone, which outlive a sign-out. */
 export const settingsSlice = createSlice({

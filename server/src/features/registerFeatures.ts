@@ -17,6 +17,7 @@ import { registerLegRoutes } from './legs/routes';
 import { registerLocationRoutes } from './locations/routes';
 import { registerMessageRoutes } from './messages/routes';
 import { registerProgrammeRoutes } from './programme/routes';
+import { registerRelayRoutes } from './relay/routes';
 import { registerRequestRoutes } from './requests/routes';
 import { registerRitualRoutes } from './rituals/routes';
 import { registerStaffRoutes } from './staff/routes';
@@ -32,6 +33,7 @@ export async function registerFeatures(app: ApiApp, context: ServerContext): Pro
   registerAgencyRoutes(app, context);
   registerCodeRoutes(app, context);
   registerDeviceRoutes(app, context);
+  registerRelayRoutes(app, context);
   await registerFileRoutes(app, context);
   registerTourListRoutes(app, context);
   registerTourRoutes(app, context);

@@ -2,6 +2,7 @@ import { CREATE_CORE_TABLES } from './001_core';
 import { CREATE_OUTBOX_TABLE } from './002_outbox';
 import { CREATE_CHAT_TABLES } from './003_chat';
 import { CREATE_LOCATION_TABLES } from './005_locations';
+import { CREATE_RELAY_TABLE } from './006_relay';
 
 /** Append only: a script's position is the schema version that it produces. */
 export const MIGRATIONS: string[] = [
@@ -9,4 +10,5 @@ export const MIGRATIONS: string[] = [
   CREATE_OUTBOX_TABLE,
   CREATE_CHAT_TABLES,
   CREATE_LOCATION_TABLES,
+  CREATE_RELAY_TABLE,
 ];

@@ -6,6 +6,7 @@ import type { FileDeviceServices } from './files/FileDeviceServices';
 import type { LocationProvider } from './location/LocationProvider';
 import type { MapViewProps } from './map/MapViewProps';
 import type { PushGateway } from './push/PushGateway';
+import type { RelayTransport } from './relay/RelayTransport';
 import type { Sqlite } from './sqlite/Sqlite';
 import type { KeyValueStorage } from './storage/KeyValueStorage';
 import type { TimePickerProps } from './timePicker/TimePickerProps';
@@ -36,6 +37,9 @@ export interface DeviceServices extends FileDeviceServices {
   pushGateway: PushGateway;
   crashReporter: CrashReporter;
   generateUuid: () => string;
+  /** Cryptographically secure. */
+  generateRandomBytes: (byteCount: number) => Uint8Array;
+  relayTransport: RelayTransport;
   openUrl: (url: string) => Promise<void>;
   /** Opens this app's page in the system settings. */
   openSystemSettings: () => Promise<void>;

@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import Constants from 'expo-constants';
-import { randomUUID } from 'expo-crypto';
+import { getRandomValues, randomUUID } from 'expo-crypto';
 import { Linking } from 'react-native';
 
 import { createNativeCrashReporter } from './crashReporter/createNativeCrashReporter';
@@ -9,6 +9,7 @@ import { nativeFileServices } from './files/nativeFileServices';
 import { createNativeLocationProvider } from './location/createNativeLocationProvider';
 import { getNativeMapView } from './map/getNativeMapView';
 import { createNativePushGateway } from './push/createNativePushGateway';
+import { createNativeRelayTransport } from './relay/createNativeRelayTransport';
 import { nativeSqlite } from './sqlite/nativeSqlite';
 import { nativeSecureStorage } from './storage/nativeSecureStorage';
 import { getNativeDeviceInfo } from './system/getNativeDeviceInfo';
@@ -18,6 +19,7 @@ import { NativeTimePicker } from './timePicker/NativeTimePicker';
 
 export function createNativeServices(): DeviceServices {
   const { serverUrl, isCrashReportingEnabled } = Constants.expoConfig?.extra ?? {};
+  const crashReporter = createNativeCrashReporter(isCrashReportingEnabled === true);
   return {
     serverUrl,
     deviceInfo: getNativeDeviceInfo(),
@@ -30,8 +32,11 @@ export function createNativeServices(): DeviceServices {
     location: createNativeLocationProvider(),
     MapView: getNativeMapView(),
     pushGateway: createNativePushGateway(),
-    crashReporter: createNativeCrashReporter(isCrashReportingEnabled === true),
+    crashReporter,
     generateUuid: randomUUID,
+    // getRandomBytes can fall back to Math.random in development.
+    generateRandomBytes: (byteCount) => getRandomValues(new Uint8Array(byteCount)),
+    relayTransport: createNativeRelayTransport(crashReporter.reportError),
     openUrl: (url) => Linking.openURL(url),
     openSystemSettings: () => Linking.openSettings(),
     setLayoutDirection: setNativeLayoutDirection,

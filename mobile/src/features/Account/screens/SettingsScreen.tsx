@@ -5,6 +5,7 @@ import { AppText, ListGroup, ListRow, Screen, ScreenScrollView, SectionHeader } 
 import { useServices } from '../../../context/ServicesContext';
 import type { RouteProps } from '../../../navigation/types';
 import { useIsPushBlocked } from '../../Push/hooks/useIsPushBlocked';
+import { RelaySettingsCard } from '../../Relay/components/RelaySettingsCard';
 import { AppearanceRow } from '../components/AppearanceRow';
 import { LanguageRow } from '../components/LanguageRow';
 import { SignOutButton } from '../components/SignOutButton';
@@ -28,6 +29,7 @@ export function SettingsScreen({ navigation }: RouteProps<'Settings'>): ReactEle
             onPress={() => navigation.navigate('Notifications')}
           />
         </ListGroup>
+        <RelaySettingsCard />
         <SectionHeader title={t('account.settings.privacy')} />
         <ListGroup>
           <ListRow
