@@ -1,4 +1,5 @@
 export type AuthRouteParams = {
   SignIn: undefined;
   SignUp: undefined;
+  ResetPassword: { identifier: string };
 };

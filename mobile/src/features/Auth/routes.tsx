@@ -1,3 +1,4 @@
+import { ResetPasswordScreen } from './screens/ResetPasswordScreen';
 import { SignInScreen } from './screens/SignInScreen';
 import { SignUpScreen } from './screens/SignUpScreen';
 import { Stack } from '../../navigation/Stack';
@@ -6,5 +7,6 @@ export const authRoutes = (
   <>
     <Stack.Screen name="SignIn" component={SignInScreen} />
     <Stack.Screen name="SignUp" component={SignUpScreen} />
+    <Stack.Screen name="ResetPassword" component={ResetPasswordScreen} />
   </>
 );

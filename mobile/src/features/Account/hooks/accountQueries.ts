@@ -19,6 +19,7 @@ import {
   updateProfile,
 } from '../../../services/api/account';
 import { PERSISTED_QUERY } from '../../../services/session/queryCache';
+import { teamKeys } from '../../Team/hooks/teamQueries';
 import { tripKeys } from '../../Trip/hooks/tripQueries';
 
 export const accountKeys = {
@@ -36,7 +37,7 @@ export function useProfileMutation(): AppMutation<ProfileInput, User> {
   const { http } = useSession();
   return useAppMutation({
     mutationFn: (input) => updateProfile(http, input),
-    invalidatedKeys: [accountKeys.currentUser],
+    invalidatedKeys: [accountKeys.currentUser, teamKeys.members],
     getSuccessMessage: () => t('common.saved'),
   });
 }

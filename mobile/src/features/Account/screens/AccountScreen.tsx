@@ -24,6 +24,14 @@ export function AccountScreen({ navigation }: RouteProps<'Account'>): ReactEleme
           {(isPilgrim || requests.length > 0) && (
             <ListRow icon="paper-plane" title={t('requests.title')} onPress={() => navigation.navigate('MyRequests')} />
           )}
+          {user.role === 'admin' && (
+            <ListRow
+              icon="people"
+              title={t('team.title')}
+              subtitle={t('team.hint')}
+              onPress={() => navigation.navigate('Team')}
+            />
+          )}
           <ListRow
             icon="settings"
             title={t('account.settings.title')}

@@ -5,7 +5,16 @@ import { View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { AppText, Banner, Button, Cover, CoverStatusBar, PasswordField, SubmitButton } from '../../../components';
+import {
+  AppText,
+  Banner,
+  Button,
+  Cover,
+  CoverStatusBar,
+  PasswordField,
+  SubmitButton,
+  TextLink,
+} from '../../../components';
 import { Logo } from '../../../components/Logo';
 import { useServices } from '../../../context/ServicesContext';
 import { useForm } from '../../../hooks/useForm';
@@ -13,10 +22,11 @@ import type { RouteProps } from '../../../navigation/types';
 import { logInUser } from '../../../services/api/auth';
 import { useAppSelector } from '../../../store/hooks';
 import { IdentifierField } from '../components/IdentifierField';
+import { LanguageButton } from '../components/LanguageButton';
 import { useAuthentication } from '../hooks/useAuthentication';
 
 /** Space kept below the focused field, so that the button stays above the keyboard. */
-const KEYBOARD_CLEARANCE = 190;
+const KEYBOARD_CLEARANCE = 230;
 
 export function SignInScreen({ navigation }: RouteProps<'SignIn'>): ReactElement {
   const { t } = useTranslation();
@@ -51,8 +61,15 @@ export function SignInScreen({ navigation }: RouteProps<'SignIn'>): ReactElement
             returnKeyType="go"
             onSubmitEditing={form.submitForm}
           />
+          <View className="items-end">
+            <TextLink
+              label={t('auth.reset.title')}
+              onPress={() => navigation.navigate('ResetPassword', { identifier: form.values.identifier })}
+            />
+          </View>
           <SubmitButton form={form} submitLabel={t('auth.signIn')} />
           <Button variant="outline" label={t('auth.createAccount')} onPress={() => navigation.navigate('SignUp')} />
+          <LanguageButton />
         </View>
       </KeyboardAwareScrollView>
       <CoverStatusBar />

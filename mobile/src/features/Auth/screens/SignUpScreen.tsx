@@ -1,13 +1,14 @@
-import { LIMITS, signupSchema } from '@qafila/domain';
+import { signupSchema } from '@qafila/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Cover, FormScreen, PasswordField, TextField } from '../../../components';
+import { Cover, FormScreen, TextField } from '../../../components';
 import { useServices } from '../../../context/ServicesContext';
 import { useForm } from '../../../hooks/useForm';
 import { useLocale } from '../../../i18n/useLocale';
 import { signUpUser } from '../../../services/api/auth';
 import { IdentifierField } from '../components/IdentifierField';
+import { NewPasswordField } from '../components/NewPasswordField';
 import { useAuthentication } from '../hooks/useAuthentication';
 
 export function SignUpScreen(): ReactElement {
@@ -36,12 +37,9 @@ export function SignUpScreen(): ReactElement {
         autoCapitalize="words"
       />
       <IdentifierField {...form.getFieldProps('identifier')} hint={t('auth.identifierHint')} />
-      <PasswordField
+      <NewPasswordField
         {...form.getFieldProps('password')}
         label={t('auth.password')}
-        hint={t('validation.tooShort', { limit: LIMITS.passwordMinLength })}
-        autoComplete="new-password"
-        returnKeyType="go"
         onSubmitEditing={form.submitForm}
       />
     </FormScreen>

@@ -41,6 +41,7 @@ export function ManageScreen(): ReactElement {
       {isAdmin && (
         <ButtonRow>
           <Button icon="add" label={t('manage.tour.add')} onPress={() => navigation.navigate('TourForm', {})} />
+          <Button variant="outline" icon="people" label={t('team.title')} onPress={() => navigation.navigate('Team')} />
         </ButtonRow>
       )}
       {groups.length > 1 && (

@@ -1,4 +1,4 @@
-import { getSeatCount, type MemberTour, type ReceivedJoinRequest } from '@qafila/domain';
+import { getSeatCount, hasTourPermission, type MemberTour, type ReceivedJoinRequest } from '@qafila/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -9,6 +9,7 @@ import { AppText, Avatar, CallButton, Card, IconButton, Quote } from '../../../c
 import { useExternalLinks } from '../../../hooks/useExternalLinks';
 import { useFormatters } from '../../../i18n/useFormatters';
 import { joinDetails } from '../../../utils/joinDetails';
+import { ResetCodeButton } from '../../Team/components/ResetCodeButton';
 
 interface ReceivedRequestCardProps {
   request: ReceivedJoinRequest;
@@ -22,6 +23,7 @@ export function ReceivedRequestCard({ request, tour, now, onPromptReason }: Rece
   const { formatTimeAgo } = useFormatters();
   const { composeEmail } = useExternalLinks();
   const { fullName, phone, email } = request.applicant;
+  const canResetPassword = request.status === 'approved' && hasTourPermission(tour.membership, 'manageTour');
 
   return (
     <Card>
@@ -50,6 +52,9 @@ export function ReceivedRequestCard({ request, tour, now, onPromptReason }: Rece
       {request.reason ? (
         <AppText color="textMuted">{t('requests.review.givenReason', { reason: request.reason })}</AppText>
       ) : null}
+      {canResetPassword && (
+        <ResetCodeButton key={request.userId} userId={request.userId} fullName={fullName} size="compact" />
+      )}
       <RequestActions key={request.id} request={request} tour={tour} onPromptReason={onPromptReason} />
     </Card>
   );

@@ -101,4 +101,10 @@ export const ar: Translation<typeof en> = {
     submit: 'حذف حسابي نهائيًا',
     done: 'تم حذف حسابك',
   },
+  recovery: {
+    title: 'حدث خطأ ما',
+    message: 'الخطأ ليس منك، وكل ما هو محفوظ على هاتفك ما زال موجودًا.',
+    restart: 'العودة إلى التطبيق',
+    resetCache: 'تنزيل رحلتي من جديد',
+  },
 };

@@ -98,4 +98,10 @@ export const en = {
     submit: 'Delete my account for good',
     done: 'Your account was deleted',
   },
+  recovery: {
+    title: 'Something went wrong',
+    message: 'This is not your fault. Everything saved on your phone is still there.',
+    restart: 'Back to the app',
+    resetCache: 'Download my trip again',
+  },
 };

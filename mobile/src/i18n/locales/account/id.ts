@@ -101,4 +101,10 @@ export const id: Translation<typeof en> = {
     submit: 'Hapus akun saya selamanya',
     done: 'Akun Anda telah dihapus',
   },
+  recovery: {
+    title: 'Terjadi kesalahan',
+    message: 'Ini bukan kesalahan Anda. Semua yang tersimpan di ponsel masih ada.',
+    restart: 'Kembali ke aplikasi',
+    resetCache: 'Unduh ulang perjalanan saya',
+  },
 };

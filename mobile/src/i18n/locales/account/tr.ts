@@ -101,4 +101,10 @@ export const tr: Translation<typeof en> = {
     submit: 'Hesabımı kalıcı olarak sil',
     done: 'Hesabınız silindi',
   },
+  recovery: {
+    title: 'Bir sorun oluştu',
+    message: 'Sorun sizden kaynaklanmıyor. Telefonunuzda kayıtlı her şey yerinde.',
+    restart: 'Uygulamaya dön',
+    resetCache: 'Seyahatimi yeniden indir',
+  },
 };

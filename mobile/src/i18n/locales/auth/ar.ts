@@ -14,4 +14,12 @@ export const ar: Translation<typeof en> = {
   signUpSubtitle: 'حساب واحد يكفي لأسرتك كلها',
   newPassword: 'كلمة المرور الجديدة',
   codeHint: 'لا يهم حجم الأحرف ولا المسافات ولا الشرطات.',
+  reset: {
+    title: 'نسيت كلمة المرور؟',
+    askTitle: 'اطلب رمزًا من وكالتك',
+    askHint: 'اتصل بالمكتب أو اطلب من مرشدك أن يتصل عنك.',
+    enterTitle: 'أدخله في الأسفل',
+    code: 'الرمز من الوكالة',
+    submit: 'حفظ وتسجيل الدخول',
+  },
 };

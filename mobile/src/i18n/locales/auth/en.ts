@@ -11,4 +11,12 @@ export const en = {
   signUpSubtitle: 'One account covers your whole family',
   newPassword: 'New password',
   codeHint: 'Capitals, spaces and dashes do not matter.',
+  reset: {
+    title: 'Forgot your password?',
+    askTitle: 'Ask your agency for a code',
+    askHint: 'Call the office, or ask your guide to call for you.',
+    enterTitle: 'Enter it below',
+    code: 'Code from the agency',
+    submit: 'Save and sign in',
+  },
 };

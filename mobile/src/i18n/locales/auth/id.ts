@@ -14,4 +14,12 @@ export const id: Translation<typeof en> = {
   signUpSubtitle: 'Satu akun untuk seluruh keluarga',
   newPassword: 'Kata sandi baru',
   codeHint: 'Huruf besar, spasi, dan tanda hubung tidak berpengaruh.',
+  reset: {
+    title: 'Lupa kata sandi?',
+    askTitle: 'Mintalah kode kepada biro Anda',
+    askHint: 'Telepon kantornya, atau minta tolong pembimbing Anda.',
+    enterTitle: 'Masukkan di bawah ini',
+    code: 'Kode dari biro',
+    submit: 'Simpan dan masuk',
+  },
 };

@@ -14,4 +14,12 @@ export const tr: Translation<typeof en> = {
   signUpSubtitle: 'Tek hesap tüm ailenize yeter',
   newPassword: 'Yeni şifre',
   codeHint: 'Büyük harf, boşluk ve tire fark etmez.',
+  reset: {
+    title: 'Şifrenizi mi unuttunuz?',
+    askTitle: 'Acentenizden kod isteyin',
+    askHint: 'Ofisi arayın ya da rehberinizden aramasını isteyin.',
+    enterTitle: 'Kodu aşağıya girin',
+    code: 'Acentenin verdiği kod',
+    submit: 'Kaydet ve giriş yap',
+  },
 };

@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { DeleteDraftButton } from './DeleteDraftButton';
 import { TourStatusButton } from './TourStatusButton';
 import { Banner, ListGroup, ListRow, SectionHeader } from '../../../../components';
 
@@ -21,7 +22,14 @@ export function HubAdminSection({ tour }: { tour: MemberTour }): ReactElement {
           subtitle={t('manage.tour.editHint')}
           onPress={() => navigation.navigate('TourForm', { tour })}
         />
+        <ListRow
+          icon="copy"
+          title={t('drafts.duplicate.title')}
+          subtitle={t('drafts.duplicate.hint')}
+          onPress={() => navigation.navigate('DuplicateTour', { tour })}
+        />
       </ListGroup>
+      {tour.status === 'draft' && <DeleteDraftButton tourId={tour.id} />}
       {tour.status === 'published' && <TourStatusButton tour={tour} action="close" />}
       {tour.status === 'closed' && !isFull && <TourStatusButton tour={tour} action="publish" />}
       {tour.status === 'closed' && isFull && <Banner tone="neutral" message={t('manage.hub.fullHint')} />}

@@ -1,0 +1,4 @@
+export type TeamRouteParams = {
+  Team: undefined;
+  TourStaff: { tourId: string };
+};

@@ -1,0 +1,10 @@
+import { TeamScreen } from './screens/TeamScreen';
+import { TourStaffScreen } from './screens/TourStaffScreen';
+import { Stack } from '../../navigation/Stack';
+
+export const teamRoutes = (
+  <>
+    <Stack.Screen name="Team" component={TeamScreen} />
+    <Stack.Screen name="TourStaff" component={TourStaffScreen} />
+  </>
+);
