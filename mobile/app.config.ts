@@ -1,5 +1,6 @@
 import type { ExpoConfig } from 'expo/config';
 
+import { getFirebaseConfig } from './config/firebase';
 import permissionPrompts from './config/permissionPrompts.json';
 import packageJson from './package.json';
 
@@ -15,6 +16,8 @@ function getServerUrl(): string {
   return serverUrl ?? 'http://localhost:3000';
 }
 
+const firebase = getFirebaseConfig(process.env);
+
 const config: ExpoConfig = {
   name: 'Qafila',
   slug: 'qafila',
@@ -27,15 +30,18 @@ const config: ExpoConfig = {
   locales: permissionPrompts,
   ios: {
     bundleIdentifier: APPLICATION_ID,
+    googleServicesFile: firebase.iosFile,
     infoPlist: { CFBundleAllowMixedLocalizations: true, ...permissionPrompts.en.ios },
   },
   android: {
     package: APPLICATION_ID,
+    googleServicesFile: firebase.androidFile,
     allowBackup: false,
     permissions: ['android.permission.BLUETOOTH_ADVERTISE'],
     adaptiveIcon: { foregroundImage: './assets/images/adaptive-icon.png', backgroundColor: BRAND_COLOR },
   },
   plugins: [
+    ...firebase.plugins,
     [
       'expo-splash-screen',
       { image: './assets/images/splash-icon.png', imageWidth: 200, backgroundColor: SPLASH_COLOR },
@@ -46,20 +52,14 @@ const config: ExpoConfig = {
     ],
     ['react-native-ble-plx', { modes: ['central', 'peripheral'] }],
     ['expo-secure-store', { faceIDPermission: false }],
-    [
-      'expo-image-picker',
-      {
-        photosPermission: 'Qafila uses the photos that you choose for your documents and messages.',
-        microphonePermission: false,
-      },
-    ],
+    ['expo-image-picker', { microphonePermission: false }],
     './plugins/withBackupExclusion',
     'expo-font',
     'expo-localization',
     'expo-sqlite',
     '@react-native-community/datetimepicker',
   ],
-  extra: { serverUrl: getServerUrl(), isCrashReportingEnabled: false },
+  extra: { serverUrl: getServerUrl(), isCrashReportingEnabled: firebase.isCrashReportingEnabled },
 };
 
 export default config;

@@ -44,6 +44,7 @@ export function createFakeDevice({
     },
   };
   const lastOpenedUrl = createObservable<string | null>(null);
+  const lastSharedText = createObservable<string | null>(null);
   const layoutDirection = createObservable<'ltr' | 'rtl'>('ltr');
 
   const services = {
@@ -64,12 +65,13 @@ export function createFakeDevice({
     pushGateway: createFakePushGateway(serverUrl, deviceId, context.permissions.notifications),
     crashReporter: { setUserId: () => undefined, reportError: (error) => console.error(error) },
     openUrl: async (url) => lastOpenedUrl.setValue(url),
+    shareText: async (text) => lastSharedText.setValue(text),
     openSystemSettings: async () => lastOpenedUrl.setValue('app-settings:'),
     setLayoutDirection: async (direction) => layoutDirection.setValue(direction),
     TimePicker: FakeTimePicker,
   } satisfies DeviceServices;
 
-  return { ...context, lastOpenedUrl, layoutDirection, services };
+  return { ...context, lastOpenedUrl, lastSharedText, layoutDirection, services };
 }
 
 export type FakeDevice = ReturnType<typeof createFakeDevice>;

@@ -10,6 +10,7 @@ export { Chip } from './Chip';
 export { ChipRow } from './ChipRow';
 export { Cover, getTourCover, type CoverName } from './Cover';
 export { DashedLine } from './DashedLine';
+export { DestructiveButton } from './DestructiveButton';
 export { DateField } from './forms/DateField';
 export { FieldRow } from './forms/FieldRow';
 export { FormScreen } from './forms/FormScreen';

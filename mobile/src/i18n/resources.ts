@@ -3,11 +3,13 @@ import type { Locale } from '@qafila/domain';
 import { account } from './locales/account';
 import { auth } from './locales/auth';
 import { common } from './locales/common';
+import { drafts } from './locales/drafts';
 import { errors } from './locales/errors';
 import { manage } from './locales/manage';
 import { privacy } from './locales/privacy';
 import { relay } from './locales/relay';
 import { requests } from './locales/requests';
+import { team } from './locales/team';
 import { tours } from './locales/tours';
 import { trip } from './locales/trip';
 import { validation } from './locales/validation';
@@ -16,11 +18,13 @@ const NAMESPACES = {
   account,
   auth,
   common,
+  drafts,
   errors,
   manage,
   privacy,
   relay,
   requests,
+  team,
   tours,
   trip,
   validation,

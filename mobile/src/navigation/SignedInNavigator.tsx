@@ -9,6 +9,7 @@ import { TabNavigator } from './TabNavigator';
 import { accountRoutes } from '../features/Account/routes';
 import { manageRoutes } from '../features/Manage/routes';
 import { requestsRoutes } from '../features/Requests/routes';
+import { teamRoutes } from '../features/Team/routes';
 import { toursRoutes } from '../features/Tours/routes';
 import { useMemberToursQuery } from '../features/Trip/hooks/tripQueries';
 import { tripRoutes } from '../features/Trip/routes';
@@ -17,6 +18,7 @@ const routes = (
   <>
     <Stack.Screen name="Tabs" component={TabNavigator} />
     {accountRoutes}
+    {teamRoutes}
     {toursRoutes}
     {requestsRoutes}
     {tripRoutes}

@@ -5,6 +5,7 @@ import type { AccountRouteParams } from '../features/Account/routeParams';
 import type { AuthRouteParams } from '../features/Auth/routeParams';
 import type { ManageRouteParams } from '../features/Manage/routeParams';
 import type { RequestsRouteParams } from '../features/Requests/routeParams';
+import type { TeamRouteParams } from '../features/Team/routeParams';
 import type { ToursRouteParams } from '../features/Tours/routeParams';
 import type { TripRouteParams, TripSection } from '../features/Trip/routeParams';
 
@@ -16,6 +17,7 @@ export type TabParams = {
 
 export type RootStackParams = { Tabs: NavigatorScreenParams<TabParams> | undefined } & AuthRouteParams &
   AccountRouteParams &
+  TeamRouteParams &
   ToursRouteParams &
   RequestsRouteParams &
   TripRouteParams &

@@ -24,7 +24,7 @@ interface OptionListProps<Value> {
   onSelect: (value: Value) => void;
 }
 
-function OptionList<Value>({ options, selectedValue, onSelect }: OptionListProps<Value>): ReactElement {
+export function OptionList<Value>({ options, selectedValue, onSelect }: OptionListProps<Value>): ReactElement {
   const { t } = useTranslation();
   const [searchText, setSearchText] = useState('');
   const searchKey = normalizeSearchText(searchText);

@@ -4,6 +4,7 @@ import type { Announcement, Hotel, ProgrammeItem, Tour, TransportLeg } from '@qa
 export type ManageRouteParams = {
   TourHub: { tourId: string };
   TourForm: { tour?: Tour };
+  DuplicateTour: { tour: Tour };
   HotelList: { tourId: string };
   HotelForm: { tourId: string; hotel?: Hotel };
   LegList: { tourId: string };

@@ -1,4 +1,5 @@
 import { AnnouncementFormScreen } from './screens/AnnouncementFormScreen';
+import { DuplicateTourScreen } from './screens/DuplicateTourScreen';
 import { HotelFormScreen } from './screens/HotelFormScreen';
 import { HotelListScreen } from './screens/HotelListScreen';
 import { LegFormScreen } from './screens/LegFormScreen';
@@ -12,6 +13,7 @@ export const manageRoutes = (
   <>
     <Stack.Screen name="TourHub" component={TourHubScreen} />
     <Stack.Screen name="TourForm" component={TourFormScreen} />
+    <Stack.Screen name="DuplicateTour" component={DuplicateTourScreen} />
     <Stack.Screen name="HotelList" component={HotelListScreen} />
     <Stack.Screen name="HotelForm" component={HotelFormScreen} />
     <Stack.Screen name="LegList" component={LegListScreen} />

@@ -41,6 +41,8 @@ export interface DeviceServices extends FileDeviceServices {
   generateRandomBytes: (byteCount: number) => Uint8Array;
   relayTransport: RelayTransport;
   openUrl: (url: string) => Promise<void>;
+  /** Opens the system share sheet. */
+  shareText: (text: string) => Promise<void>;
   /** Opens this app's page in the system settings. */
   openSystemSettings: () => Promise<void>;
   /** May reload the app. */

@@ -15,6 +15,7 @@ import { nativeSecureStorage } from './storage/nativeSecureStorage';
 import { getNativeDeviceInfo } from './system/getNativeDeviceInfo';
 import { observeForegroundStatus, observeNetworkStatus } from './system/observeDeviceStatus';
 import { setNativeLayoutDirection } from './system/setNativeLayoutDirection';
+import { shareNativeText } from './system/shareNativeText';
 import { NativeTimePicker } from './timePicker/NativeTimePicker';
 
 export function createNativeServices(): DeviceServices {
@@ -38,6 +39,7 @@ export function createNativeServices(): DeviceServices {
     generateRandomBytes: (byteCount) => getRandomValues(new Uint8Array(byteCount)),
     relayTransport: createNativeRelayTransport(crashReporter.reportError),
     openUrl: (url) => Linking.openURL(url),
+    shareText: shareNativeText,
     openSystemSettings: () => Linking.openSettings(),
     setLayoutDirection: setNativeLayoutDirection,
     TimePicker: NativeTimePicker,

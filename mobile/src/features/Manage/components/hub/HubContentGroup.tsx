@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ListGroup, ListRow } from '../../../../components';
 import { joinDetails } from '../../../../utils/joinDetails';
+import { TourStaffRow } from '../../../Team/components/TourStaffRow';
 import type { Trip } from '../../../Trip/hooks/tripQueries';
 
 export function HubContentGroup({ tour, content }: Trip): ReactElement {
@@ -47,6 +48,7 @@ export function HubContentGroup({ tour, content }: Trip): ReactElement {
         subtitle={content.announcements[0]?.title ?? emptyText}
         onPress={() => navigation.navigate('Announcements', params)}
       />
+      <TourStaffRow tourId={tour.id} staff={content.staff} />
     </ListGroup>
   );
 }
