@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText, HeroCard } from '../../../../components';
+import { canRequestHelp, HelpButton } from '../../../Help/components/HelpButton';
 import type { SectionProps } from '../SectionProps';
 import { getDayHeadline } from './getDayHeadline';
 import { TourSwitcher } from './TourSwitcher';
@@ -12,8 +13,8 @@ export function CompactHero({ tour, clock }: SectionProps): ReactElement {
   const { title, suffix } = getDayHeadline(t, tour, clock.dayNumber);
 
   return (
-    <HeroCard className="flex-row items-center gap-2 py-2.5 pe-2.5 ps-5">
-      <View className="flex-1">
+    <HeroCard className="flex-row flex-wrap items-center gap-2 py-2.5 pe-2.5 ps-5">
+      <View className="min-w-32 flex-1">
         <TourSwitcher tour={tour} />
         <View className="flex-row flex-wrap items-baseline gap-x-1.5">
           <AppText role="heading" variant="heading" color="onHero">
@@ -22,6 +23,7 @@ export function CompactHero({ tour, clock }: SectionProps): ReactElement {
           {suffix ? <AppText color="onHero">{suffix}</AppText> : null}
         </View>
       </View>
+      {canRequestHelp({ tour, clock }) && <HelpButton tourId={tour.id} />}
     </HeroCard>
   );
 }

@@ -1,12 +1,13 @@
-import { getCoordinates, getHolyCity, getNightCount, type CalendarDate, type Hotel } from '@qafila/domain';
+import { getHolyCity, getNightCount, type CalendarDate, type Hotel } from '@qafila/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { AppText, Badge, Button, ButtonRow, Card, Cover, type CoverName } from '../../../../components';
-import { useExternalLinks } from '../../../../hooks/useExternalLinks';
+import { HotelButtons } from './HotelButtons';
+import { AppText, Badge, Card, Cover, type CoverName } from '../../../../components';
 import { useFormatters } from '../../../../i18n/useFormatters';
 import { joinDetails } from '../../../../utils/joinDetails';
+import { formatHotelAddress } from '../../formatHotelAddress';
 
 export function getHotelCover(hotel: Hotel): CoverName {
   return getHolyCity(hotel) === 'madinah' ? 'madinahDawn' : 'makkahDay';
@@ -26,9 +27,7 @@ function DateTile({ label, date }: { label: string; date: CalendarDate }): React
 
 export function HotelCard({ hotel, today }: { hotel: Hotel; today: CalendarDate }): ReactElement {
   const { t } = useTranslation();
-  const { openDirections } = useExternalLinks();
   const isStaying = hotel.checkIn <= today && today < hotel.checkOut;
-  const fullAddress = `${hotel.address}, ${hotel.city}`;
 
   return (
     <Card isPadded={false}>
@@ -45,21 +44,14 @@ export function HotelCard({ hotel, today }: { hotel: Hotel; today: CalendarDate 
         <View>
           <AppText variant="heading">{hotel.name}</AppText>
           <AppText color="textMuted" selectable>
-            {fullAddress}
+            {formatHotelAddress(hotel)}
           </AppText>
         </View>
         <View className="flex-row gap-2.5">
           <DateTile label={t('trip.hotel.checkIn')} date={hotel.checkIn} />
           <DateTile label={t('trip.hotel.checkOut')} date={hotel.checkOut} />
         </View>
-        <ButtonRow>
-          <Button
-            size="compact"
-            icon="navigate"
-            label={t('common.directions')}
-            onPress={() => openDirections(getCoordinates(hotel) ?? `${hotel.name}, ${fullAddress}`)}
-          />
-        </ButtonRow>
+        <HotelButtons hotel={hotel} />
       </View>
     </Card>
   );

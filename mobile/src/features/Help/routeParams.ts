@@ -1,0 +1,4 @@
+export type HelpRouteParams = {
+  Help: { tourId: string };
+  ShowDriver: { tourId: string; hotelId: string };
+};

@@ -1,0 +1,99 @@
+import type { Coordinates, Hotel } from '@qafila/domain';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useState, type ComponentType, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { HotelPinCard } from './HotelPinCard';
+import { MapOverlays } from './MapOverlays';
+import { PeopleSheet } from './PeopleSheet';
+import { PeopleSummaryCard } from './PeopleSummaryCard';
+import type { PeopleViewProps } from './PeopleViewProps';
+import { PersonCard } from './PersonCard';
+import { IconButton } from '../../../components';
+import type { MapViewProps } from '../../../services/device/map/MapViewProps';
+import { useMapPins } from '../hooks/useMapPins';
+import { useMapRegion } from '../hooks/useMapRegion';
+import { usePositionRequest } from '../hooks/usePositionRequest';
+import { getBoundingRegion, getGroupRegion } from '../mapRegions';
+
+interface PeopleMapProps extends PeopleViewProps {
+  MapView: ComponentType<MapViewProps>;
+  hotel: Hotel | undefined;
+  selectedUserId: string | undefined;
+}
+
+export function PeopleMap({
+  MapView,
+  hotel,
+  people,
+  viewpoint,
+  selectedUserId,
+  onSelect,
+}: PeopleMapProps): ReactElement {
+  const { t } = useTranslation();
+  const { now, ownPosition } = viewpoint;
+  const [openPanel, setOpenPanel] = useState<'hotel' | 'list' | null>(null);
+  const selectedPerson = people.find(({ userId }) => userId === selectedUserId);
+  const selectedHotel = openPanel === 'hotel' ? hotel : undefined;
+  const positions = people.flatMap(({ position }) => position ?? []);
+  const groupRegion = getGroupRegion(positions, hotel);
+  const [region, setRegion] = useMapRegion(groupRegion, positions.length > 0, selectedPerson);
+  const pins = useMapPins(people, hotel, now);
+  const { requestPosition, isLocating } = usePositionRequest();
+
+  // An open list would keep Android's back button on the other tabs.
+  useFocusEffect(useCallback(() => () => setOpenPanel(null), []));
+
+  function selectPerson(userId: string | undefined): void {
+    setOpenPanel(null);
+    onSelect(userId);
+  }
+
+  function selectPin(pinId: string): void {
+    if (pinId !== hotel?.id) return selectPerson(pinId);
+    onSelect(undefined);
+    setOpenPanel('hotel');
+  }
+
+  function centerOnUser(): void {
+    const centerOn = (position: Coordinates): void => setRegion(getBoundingRegion([position]));
+    if (ownPosition) centerOn(ownPosition);
+    else requestPosition(centerOn);
+  }
+
+  const viewProps = { viewpoint, onSelect: selectPerson };
+
+  function renderCard(): ReactElement {
+    if (selectedPerson) return <PersonCard person={selectedPerson} {...viewProps} />;
+    if (selectedHotel)
+      return <HotelPinCard hotel={selectedHotel} ownPosition={ownPosition} onClose={() => setOpenPanel(null)} />;
+    return <PeopleSummaryCard people={people} {...viewProps} onOpenList={() => setOpenPanel('list')} />;
+  }
+
+  return (
+    <MapOverlays
+      renderMap={(padding) => (
+        <MapView
+          pins={pins}
+          selectedPinId={selectedUserId ?? selectedHotel?.id}
+          ownPosition={ownPosition}
+          region={region}
+          padding={padding}
+          onPressPin={selectPin}
+          onPressMap={() => selectPerson(undefined)}
+        />
+      )}
+      controls={
+        <>
+          <IconButton icon="scan" label={t('map.fitEveryone')} onPress={() => setRegion({ ...groupRegion })} />
+          <IconButton icon="locate" label={t('map.centerOnMe')} isDisabled={isLocating} onPress={centerOnUser} />
+        </>
+      }
+      card={renderCard()}
+      sheet={
+        openPanel === 'list' &&
+        !selectedPerson && <PeopleSheet people={people} {...viewProps} onClose={() => setOpenPanel(null)} />
+      }
+    />
+  );
+}

@@ -1,0 +1,17 @@
+import type { Coordinates } from '@qafila/domain';
+
+import type { MapPerson } from '../mapPeople';
+
+/** What every view of a person needs besides the person. */
+export interface Viewpoint {
+  tourId: string;
+  now: Date;
+  ownPosition: Coordinates | null;
+}
+
+export interface PeopleViewProps {
+  people: MapPerson[];
+  viewpoint: Viewpoint;
+  /** Undefined clears the selection. */
+  onSelect: (userId: string | undefined) => void;
+}

@@ -1,0 +1,18 @@
+import type { ReactElement } from 'react';
+
+import type { PeopleViewProps } from './PeopleViewProps';
+import { PersonHeading } from './PersonHeading';
+import { Touchable } from '../../../components';
+import type { MapPerson } from '../mapPeople';
+
+export interface PersonProps extends Omit<PeopleViewProps, 'people'> {
+  person: MapPerson;
+}
+
+export function PersonRow({ person, viewpoint, onSelect }: PersonProps): ReactElement {
+  return (
+    <Touchable onPress={() => onSelect(person.userId)} className="flex-row items-center gap-3">
+      <PersonHeading person={person} viewpoint={viewpoint} />
+    </Touchable>
+  );
+}

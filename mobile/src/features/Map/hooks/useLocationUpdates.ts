@@ -1,0 +1,26 @@
+import { useQueries } from '@tanstack/react-query';
+import { useEffect } from 'react';
+
+import { getVisibleMembersQueryOptions } from './locationQueries';
+import { useActiveTourIds } from './useActiveTourIds';
+import { useSession } from '../../../context/SessionContext';
+import { useServerEvent } from '../../../hooks/useServerEvent';
+import { deleteExpiredLocations, storeLastPings } from '../../../services/local/locationStore';
+import { useOfflineTours } from '../../Trip/hooks/useOfflineTours';
+
+/** Keeps the positions of the active tours on the phone, and no others. */
+export function useLocationUpdates(): void {
+  const session = useSession();
+  const activeTourIds = useActiveTourIds();
+  const syncedTours = useOfflineTours().filter(({ id }) => activeTourIds?.includes(id));
+
+  useQueries({ queries: syncedTours.map(({ id }) => getVisibleMembersQueryOptions(session, id)) });
+
+  useServerEvent('ping:new', (ping) => {
+    if (activeTourIds?.includes(ping.tourId)) storeLastPings(session.database, [ping]);
+  });
+
+  useEffect(() => {
+    if (activeTourIds) deleteExpiredLocations(session.database, activeTourIds, new Date());
+  }, [activeTourIds, session]);
+}

@@ -1,0 +1,44 @@
+import type { Position } from '@qafila/domain';
+import { useQueryClient } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+
+import { LOCATION_ACCESS_KEY } from './useLocationAccess';
+import { OWN_POSITION_KEY } from './useOwnPosition';
+import { useServices } from '../../../context/ServicesContext';
+import { useToast } from '../../../context/ToastContext';
+import { useAppMutation } from '../../../hooks/useAppMutation';
+
+const POSITION_TIMEOUT_MS = 10_000;
+
+const FAILURE_REASONS = {
+  granted: 'noFix',
+  undetermined: 'denied',
+  denied: 'denied',
+  servicesOff: 'servicesOff',
+} as const;
+
+interface PositionRequest {
+  /** Asks for permission where needed. Without a position it shows the reason as a toast. */
+  requestPosition: (onPosition: (position: Position) => void) => void;
+  isLocating: boolean;
+}
+
+export function usePositionRequest(): PositionRequest {
+  const { t } = useTranslation();
+  const { location } = useServices();
+  const queryClient = useQueryClient();
+  const showToast = useToast();
+
+  const { mutate, isPending } = useAppMutation({
+    invalidatedKeys: [LOCATION_ACCESS_KEY],
+    async mutationFn(onPosition: (position: Position) => void) {
+      const access = await location.requestAccess();
+      const position = await location.getPosition(POSITION_TIMEOUT_MS);
+      if (!position) return showToast(t(`map.noPosition.${FAILURE_REASONS[access]}`), 'error');
+      queryClient.setQueriesData({ queryKey: OWN_POSITION_KEY }, position);
+      onPosition(position);
+    },
+  });
+
+  return { requestPosition: mutate, isLocating: isPending };
+}

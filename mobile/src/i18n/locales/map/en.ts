@@ -1,0 +1,66 @@
+export const en = {
+  title: 'Map',
+  people: 'People',
+  search: 'Search by name',
+  showList: 'Show list',
+  locatedCount: '{{located}} of {{total}} on the map',
+  lastSeen: 'last seen {{time}}',
+  notSharing: 'not sharing',
+  noDirections: 'There is no location to walk to.',
+  accuracy: 'Accurate to about {{distance}}',
+  byBluetooth: 'By Bluetooth',
+  yourHotel: 'Your hotel',
+  fitEveryone: 'Show everyone',
+  centerOnMe: 'Centre on me',
+  distance: {
+    metres: '{{value}} m',
+    kilometres: '{{value}} km',
+    decimalSeparator: '.',
+  },
+  status: {
+    needsHelp: 'Needs help',
+    recent: 'Sharing now',
+    stale: 'Not seen lately',
+    notSharing: 'Not sharing',
+  },
+  sharing: {
+    title: 'Share my location',
+    staffSees: 'Only your tour’s staff can see it',
+    everyoneSees: 'Everyone on your tour can see it',
+    unavailable: 'Off. You can turn it on during your tour.',
+    notification: 'You are sharing your location',
+  },
+  blocked: {
+    denied: 'Location is not allowed for Qafila. You can still see others.',
+    servicesOff: 'Location is switched off on this phone. You can still see others.',
+  },
+  noPosition: {
+    denied: 'Allow location for Qafila in your phone’s settings first.',
+    servicesOff: 'Switch on location on this phone first.',
+    noFix: 'Your position was not found. Try again outdoors.',
+  },
+  nobody: {
+    title: 'Nobody to show yet',
+    message: 'People appear here once the agency adds them to the tour.',
+  },
+  beforeWindow: {
+    title: 'The map opens on {{date}}',
+    message: 'Until three days before {{tour}} starts, its members share no location.',
+  },
+  noTour: {
+    title: 'The map opens with your tour',
+    message: 'During a tour it shows the way to your guides and your hotel.',
+    ended: 'Your last tour has ended, so locations are no longer shared.',
+  },
+  city: {
+    makkah: 'Makkah',
+    madinah: 'Madinah',
+  },
+  pin: {
+    drop: 'Drop a pin',
+    hint: 'Tap the place on the map.',
+    label: 'Chosen place',
+    confirm: 'Use this place',
+    myPosition: 'My position',
+  },
+};
