@@ -7,6 +7,8 @@ import packageJson from './package.json';
 const APPLICATION_ID = 'app.qafila.mobile';
 const BRAND_COLOR = '#0369A1';
 const SPLASH_COLOR = '#1E3560';
+/** Android only. Without it the Map tab shows a list. */
+const GOOGLE_MAPS_API_KEY = process.env.GOOGLE_MAPS_API_KEY || undefined;
 
 function getServerUrl(): string {
   const serverUrl = process.env.QAFILA_SERVER_URL;
@@ -54,12 +56,27 @@ const config: ExpoConfig = {
     ['expo-secure-store', { faceIDPermission: false }],
     ['expo-image-picker', { microphonePermission: false }],
     './plugins/withBackupExclusion',
+    [
+      'expo-location',
+      {
+        isIosBackgroundLocationEnabled: true,
+        isAndroidForegroundServiceEnabled: true,
+        androidForegroundServiceIcon: './assets/images/notification-icon.png',
+        locationAlwaysPermission: false,
+        motionUsagePermission: false,
+      },
+    ],
+    ['react-native-maps', { androidGoogleMapsApiKey: GOOGLE_MAPS_API_KEY }],
     'expo-font',
     'expo-localization',
     'expo-sqlite',
     '@react-native-community/datetimepicker',
   ],
-  extra: { serverUrl: getServerUrl(), isCrashReportingEnabled: firebase.isCrashReportingEnabled },
+  extra: {
+    serverUrl: getServerUrl(),
+    hasGoogleMapsKey: GOOGLE_MAPS_API_KEY !== undefined,
+    isCrashReportingEnabled: firebase.isCrashReportingEnabled,
+  },
 };
 
 export default config;

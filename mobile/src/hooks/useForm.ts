@@ -105,7 +105,7 @@ export function useForm<Values extends FormikValues, Input>({
         onBlur: () => void formik.setFieldTouched(name),
       };
     },
-    setValues: (values) => void formik.setValues({ ...formik.values, ...values }),
+    setValues: (values) => void formik.setValues((currentValues) => ({ ...currentValues, ...values })),
     submitForm,
     isSubmitting: formik.isSubmitting,
     isSaved,

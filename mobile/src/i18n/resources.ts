@@ -5,7 +5,9 @@ import { auth } from './locales/auth';
 import { common } from './locales/common';
 import { drafts } from './locales/drafts';
 import { errors } from './locales/errors';
+import { help } from './locales/help';
 import { manage } from './locales/manage';
+import { map } from './locales/map';
 import { privacy } from './locales/privacy';
 import { relay } from './locales/relay';
 import { requests } from './locales/requests';
@@ -20,7 +22,9 @@ const NAMESPACES = {
   common,
   drafts,
   errors,
+  help,
   manage,
+  map,
   privacy,
   relay,
   requests,

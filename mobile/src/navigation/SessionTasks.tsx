@@ -1,4 +1,7 @@
 import { useProfileSync } from '../features/Account/hooks/useProfileSync';
+import { useHelpUpdates } from '../features/Help/hooks/useHelpUpdates';
+import { useLocationUpdates } from '../features/Map/hooks/useLocationUpdates';
+import { useSharingMaintenance } from '../features/Map/hooks/useSharingMaintenance';
 import { usePushNavigation } from '../features/Push/hooks/usePushNavigation';
 import { usePushRegistration } from '../features/Push/hooks/usePushRegistration';
 import { useRelay } from '../features/Relay/hooks/useRelay';
@@ -17,6 +20,9 @@ export function SessionTasks(): null {
   usePushNavigation();
   useTourUpdates();
   useRelay();
+  useLocationUpdates();
+  useHelpUpdates();
+  useSharingMaintenance();
   useRequestUpdates();
   useOfflineTourCache();
   return null;

@@ -7,6 +7,7 @@ import { SessionTasks } from './SessionTasks';
 import { Stack } from './Stack';
 import { TabNavigator } from './TabNavigator';
 import { accountRoutes } from '../features/Account/routes';
+import { helpRoutes } from '../features/Help/routes';
 import { manageRoutes } from '../features/Manage/routes';
 import { requestsRoutes } from '../features/Requests/routes';
 import { teamRoutes } from '../features/Team/routes';
@@ -22,6 +23,7 @@ const routes = (
     {toursRoutes}
     {requestsRoutes}
     {tripRoutes}
+    {helpRoutes}
     {manageRoutes}
   </>
 );

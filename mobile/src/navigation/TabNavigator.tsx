@@ -6,6 +6,8 @@ import { createTabOptions, FloatingTabBar } from './FloatingTabBar';
 import type { TabParams } from './types';
 import { useCurrentUser } from '../context/SessionContext';
 import { ManageScreen } from '../features/Manage/screens/ManageScreen';
+import { useMapTabOptions } from '../features/Map/hooks/useMapTabOptions';
+import { MapScreen } from '../features/Map/screens/MapScreen';
 import { TourListScreen } from '../features/Tours/screens/TourListScreen';
 import { useTourSelection } from '../features/Trip/hooks/useTourSelection';
 import { MyTripScreen } from '../features/Trip/screens/MyTripScreen';
@@ -16,6 +18,7 @@ export function TabNavigator(): ReactElement {
   const { t } = useTranslation();
   const isPilgrim = useCurrentUser().role === 'pilgrim';
   const { tripTour } = useTourSelection();
+  const mapTabOptions = useMapTabOptions();
   const [initialRouteName] = useState<keyof TabParams>(tripTour ? 'MyTrip' : 'Tours');
 
   return (
@@ -33,6 +36,7 @@ export function TabNavigator(): ReactElement {
           isPilgrim ? createTabOptions(t('tours.tab'), 'airplane') : createTabOptions(t('manage.title'), 'briefcase')
         }
       />
+      <Tab.Screen name="Map" component={MapScreen} options={mapTabOptions} />
     </Tab.Navigator>
   );
 }

@@ -3,6 +3,7 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 import type { AccountRouteParams } from '../features/Account/routeParams';
 import type { AuthRouteParams } from '../features/Auth/routeParams';
+import type { HelpRouteParams } from '../features/Help/routeParams';
 import type { ManageRouteParams } from '../features/Manage/routeParams';
 import type { RequestsRouteParams } from '../features/Requests/routeParams';
 import type { TeamRouteParams } from '../features/Team/routeParams';
@@ -13,6 +14,8 @@ export type TabParams = {
   MyTrip: { section: TripSection } | undefined;
   /** The tour list for pilgrims, and Manage for staff. */
   Tours: undefined;
+  /** `userId` selects a member. */
+  Map: { userId?: string } | undefined;
 };
 
 export type RootStackParams = { Tabs: NavigatorScreenParams<TabParams> | undefined } & AuthRouteParams &
@@ -21,6 +24,7 @@ export type RootStackParams = { Tabs: NavigatorScreenParams<TabParams> | undefin
   ToursRouteParams &
   RequestsRouteParams &
   TripRouteParams &
+  HelpRouteParams &
   ManageRouteParams;
 
 export type RouteProps<Name extends keyof RootStackParams> = NativeStackScreenProps<RootStackParams, Name>;

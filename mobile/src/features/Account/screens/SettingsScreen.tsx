@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { AppText, ListGroup, ListRow, Screen, ScreenScrollView, SectionHeader } from '../../../components';
 import { useServices } from '../../../context/ServicesContext';
 import type { RouteProps } from '../../../navigation/types';
+import { SharingCard } from '../../Map/components/SharingCard';
 import { useIsPushBlocked } from '../../Push/hooks/useIsPushBlocked';
 import { RelaySettingsCard } from '../../Relay/components/RelaySettingsCard';
 import { AppearanceRow } from '../components/AppearanceRow';
@@ -31,6 +32,7 @@ export function SettingsScreen({ navigation }: RouteProps<'Settings'>): ReactEle
         </ListGroup>
         <RelaySettingsCard />
         <SectionHeader title={t('account.settings.privacy')} />
+        <SharingCard icon="location" />
         <ListGroup>
           <ListRow
             icon="shield-checkmark"

@@ -4,16 +4,18 @@ import { useEffect, useEffectEvent } from 'react';
 
 import { useServices } from '../../../context/ServicesContext';
 import { useTabNavigation } from '../../../navigation/useTabNavigation';
+import { useOpenMap } from '../../Map/hooks/useOpenMap';
 
 export function usePushNavigation(): void {
   const { pushGateway } = useServices();
   const navigation = useNavigation();
   const { openTrip } = useTabNavigation();
+  const openMap = useOpenMap();
 
   const screenOpeners: Record<PushScreen, (target: PushTarget) => void> = {
     today: ({ tourId }) => openTrip(tourId),
-    map: ({ tourId }) => openTrip(tourId),
-    help: ({ tourId }) => openTrip(tourId),
+    map: ({ tourId, recordId }) => openMap(tourId, recordId),
+    help: ({ tourId }) => navigation.navigate('Help', { tourId }),
     requests: () => navigation.navigate('MyRequests'),
   };
 

@@ -2,7 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { AppText, HeroCard } from '../../../../components';
+import { AppText, ButtonRow, HeroCard } from '../../../../components';
+import { canRequestHelp, HelpButton } from '../../../Help/components/HelpButton';
 import type { SectionProps } from '../SectionProps';
 import { getDayHeadline } from './getDayHeadline';
 import { HeroOrnament } from './HeroOrnament';
@@ -30,6 +31,7 @@ export function FullHero({ tour, clock }: SectionProps): ReactElement {
           </View>
         </View>
       </View>
+      <ButtonRow>{canRequestHelp({ tour, clock }) && <HelpButton tourId={tour.id} />}</ButtonRow>
     </HeroCard>
   );
 }

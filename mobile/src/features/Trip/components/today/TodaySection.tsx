@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { HelpAlertBanners } from '../../../Help/components/HelpAlertBanners';
 import type { SectionProps } from '../SectionProps';
 import { LatestAnnouncements } from './LatestAnnouncements';
 import { TodayProgramme } from './TodayProgramme';
@@ -7,6 +8,7 @@ import { TodayProgramme } from './TodayProgramme';
 export function TodaySection(props: SectionProps): ReactElement {
   return (
     <>
+      <HelpAlertBanners now={props.now} />
       <LatestAnnouncements {...props} />
       <TodayProgramme {...props} />
     </>
