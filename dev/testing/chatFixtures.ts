@@ -2,8 +2,9 @@ import { randomUUID } from 'node:crypto';
 
 import type { Conversation, Message, MessageInput, Page, Tour } from '@qafila/domain';
 
-import { readBody } from './TestApi';
-import type { TestUser } from './userFixtures';
+import { readBody, type TestApi } from './TestApi';
+import { createApprovedPilgrim, createAssignedStaff, createPublishedTour, getRelativeDate } from './tourFixtures';
+import { createAdmin, type TestUser } from './userFixtures';
 
 export async function listConversations(user: TestUser, tour: Pick<Tour, 'id'>): Promise<Conversation[]> {
   return (await readBody<Page<Conversation>>(user.get(`/tours/${tour.id}/conversations`))).items;
@@ -26,4 +27,24 @@ export function getMessageInput(conversation: Conversation, fields: Partial<Mess
 /** Returns the newest page. */
 export async function listMessages(user: TestUser, conversation: Conversation): Promise<Message[]> {
   return (await readBody<Page<Message>>(user.get(`/conversations/${conversation.id}/messages`))).items;
+}
+
+export type MessageFields = Partial<MessageInput & Pick<Message, 'via'>>;
+
+export function createMessage(
+  sender: TestUser,
+  conversation: Conversation,
+  { via = 'internet', ...fields }: MessageFields = {},
+): Promise<Message> {
+  const body = { senderId: sender.id, input: getMessageInput(conversation, fields), via };
+  return readBody(sender.post('/fixtures/messages', body));
+}
+
+/** A new agency's tour inside its active window, with a guide, a pilgrim and the group conversation. */
+export async function createChatTour(api: TestApi) {
+  const admin = await createAdmin(api);
+  const tour = await createPublishedTour(admin, { startDate: getRelativeDate(2) });
+  const guide = await createAssignedStaff(admin, tour);
+  const pilgrim = await createApprovedPilgrim(admin, tour);
+  return { admin, tour, guide, pilgrim, group: await getGroupConversation(pilgrim, tour) };
 }

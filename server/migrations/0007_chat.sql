@@ -21,7 +21,7 @@ CREATE TABLE messages (
   sender_id uuid REFERENCES users ON DELETE SET NULL,
   sender_role text CHECK (sender_role IN ('pilgrim', 'guide', 'leader', 'admin')),
   text text NOT NULL,
-  image_key uuid,
+  image_key text REFERENCES files,
   sent_at timestamptz NOT NULL,
   via text NOT NULL CHECK (via IN ('internet', 'bluetooth')),
   is_deleted boolean NOT NULL DEFAULT false,
@@ -31,6 +31,10 @@ CREATE TABLE messages (
   UNIQUE (conversation_id, sequence)
 );
 CREATE INDEX messages_sender_id_index ON messages (sender_id);
+CREATE INDEX messages_image_key_index ON messages (image_key) WHERE image_key IS NOT NULL;
+
+-- Group notifications are off by default, so each group message looks up the few users who turned them on.
+CREATE INDEX users_group_message_index ON users (id) WHERE notification_preferences -> 'groupMessage' = 'true';
 
 CREATE TABLE read_markers (
   user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,

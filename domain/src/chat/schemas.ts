@@ -1,5 +1,6 @@
 import type { InferType } from 'yup';
 
+import { createFileKeyField } from '../files';
 import {
   allowNull,
   createDateTimeField,
@@ -23,7 +24,7 @@ export const messageSchema = createObjectSchema({
     'required',
     (text, { parent }) => text !== '' || Boolean(parent.imageKey),
   ),
-  imageKey: allowNull(createUuidField()),
+  imageKey: allowNull(createFileKeyField()),
   /** Null means the time of receipt. */
   sentAt: allowNull(createDateTimeField()),
 });

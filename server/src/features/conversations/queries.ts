@@ -17,23 +17,23 @@ export interface ConversationAccess {
 const IS_PARTICIPANT = `(kind = 'group' OR $2 IN (first_user_id, second_user_id))`;
 const PEER_ID = 'CASE WHEN first_user_id = $2 THEN second_user_id ELSE first_user_id END';
 
+/** Takes the conversation's id as $1 and the caller's user id as $2. */
+export const SELECT_CONVERSATION_ACCESS = `
+  SELECT conversations.id AS "conversationId", conversations.tour_id AS "tourId", kind, ${PEER_ID} AS "peerId",
+    json_build_object('role', caller.role, 'canReviewDocs', caller.can_review_docs) AS membership,
+    (SELECT role FROM tour_members
+     WHERE kind = 'direct' AND tour_id = conversations.tour_id AND user_id = ${PEER_ID} LIMIT 1) AS "peerRole"
+  FROM conversations,
+    LATERAL (SELECT * FROM tour_members WHERE tour_id = conversations.tour_id AND user_id = $2 LIMIT 1) caller
+  WHERE conversations.id = $1 AND ${IS_PARTICIPANT}`;
+
 /** Returns undefined unless `userId` is a member of the tour and, for a direct chat, one of its two users. */
 export function findConversationAccess(
   client: DatabaseClient,
   conversationId: string,
   userId: string,
 ): Promise<ConversationAccess | undefined> {
-  return queryOptionalRow(
-    client,
-    `SELECT conversations.id AS "conversationId", conversations.tour_id AS "tourId", kind, ${PEER_ID} AS "peerId",
-       json_build_object('role', caller.role, 'canReviewDocs', caller.can_review_docs) AS membership,
-       (SELECT role FROM tour_members
-        WHERE kind = 'direct' AND tour_id = conversations.tour_id AND user_id = ${PEER_ID} LIMIT 1) AS "peerRole"
-     FROM conversations,
-       LATERAL (SELECT * FROM tour_members WHERE tour_id = conversations.tour_id AND user_id = $2 LIMIT 1) caller
-     WHERE conversations.id = $1 AND ${IS_PARTICIPANT}`,
-    [conversationId, userId],
-  );
+  return queryOptionalRow(client, SELECT_CONVERSATION_ACCESS, [conversationId, userId]);
 }
 
 export function listUserConversations(client: DatabaseClient, tourId: string, userId: string): Promise<Conversation[]> {

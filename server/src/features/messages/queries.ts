@@ -1,6 +1,6 @@
 import type { Message } from '@qafila/domain';
 
-import { queryOptionalRow, queryRows, type DatabaseClient } from '../../db/query';
+import { queryOptionalRow, queryRow, queryRows, type DatabaseClient } from '../../db/query';
 
 export type NewMessage = Omit<Message, 'senderName' | 'isDeleted' | 'createdSequence' | 'sequence'> & {
   senderId: string;
@@ -14,16 +14,14 @@ const MESSAGE_COLUMNS = `
 
 /**
  * Numbers and inserts in one statement, so the conversation's row lock spans no round trip.
- * Returns undefined when the id is stored. A concurrent insert of the id fails on `messages_pkey`.
+ * A stored id fails on `messages_pkey`, which also rolls the number back.
  */
-export function insertMessage(client: DatabaseClient, message: NewMessage): Promise<Message | undefined> {
+export function insertMessage(client: DatabaseClient, message: NewMessage): Promise<Message> {
   const { id, conversationId, senderId, senderRole, text, imageKey, sentAt, via } = message;
-  return queryOptionalRow(
+  return queryRow(
     client,
     `WITH conversation AS (
-       UPDATE conversations SET last_sequence = last_sequence + 1
-       WHERE id = $2 AND NOT EXISTS (SELECT FROM messages WHERE id = $1)
-       RETURNING last_sequence
+       UPDATE conversations SET last_sequence = last_sequence + 1 WHERE id = $2 RETURNING last_sequence
      )
      INSERT INTO messages
        (id, conversation_id, sender_id, sender_role, text, image_key, sent_at, via, created_sequence, sequence)

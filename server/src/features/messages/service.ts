@@ -7,6 +7,7 @@ import { ForbiddenError, NotFoundError } from '../../errors';
 import type { Actor } from '../auth/Actor';
 import { findConversationAccess } from '../conversations/queries';
 import { assertConversationAccess } from '../conversations/service';
+import { deleteUnreferencedFiles } from '../files/fileDeletion';
 
 const PAGE_SIZE = 100;
 
@@ -41,4 +42,5 @@ export async function deleteMessage(context: ServerContext, actor: Actor, messag
   const deletedMessage = await markMessageDeleted(context.pool, message);
   if (!deletedMessage) return;
   context.realtime.io.to(getConversationRooms(access, actor.userId)).emit('message:deleted', deletedMessage);
+  if (message.imageKey) await deleteUnreferencedFiles(context, [message.imageKey]);
 }

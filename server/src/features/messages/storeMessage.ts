@@ -1,11 +1,14 @@
-import { canMessageDirectly, type Message, type MessageInput } from '@qafila/domain';
-import { DatabaseError } from 'pg';
+import { canMessageDirectly, IMAGE_MIME_TYPES, type Message, type MessageInput } from '@qafila/domain';
+import { DatabaseError, type Pool } from 'pg';
 
+import { enqueueMessagePush } from './enqueueMessagePush';
+import { findSendAccess, type SendAccess } from './findSendAccess';
 import { getConversationRooms } from './getConversationRooms';
 import { findMessage, insertMessage, type NewMessage } from './queries';
 import type { ServerContext } from '../../context';
-import { ForbiddenError } from '../../errors';
-import { assertConversationAccess } from '../conversations/service';
+import { runInTransaction } from '../../db/runInTransaction';
+import { ForbiddenError, NotFoundError } from '../../errors';
+import { attachFile } from '../files/attachFile';
 
 function clampSentAt(sentAt: string | null, receivedAt: Date): string {
   return (sentAt && new Date(sentAt) < receivedAt ? new Date(sentAt) : receivedAt).toISOString();
@@ -16,10 +19,7 @@ function ignoreDuplicateId(error: unknown): undefined {
   throw error;
 }
 
-async function getResentMessage(
-  { pool }: ServerContext,
-  { id, senderId, conversationId }: NewMessage,
-): Promise<Message> {
+async function getResentMessage(pool: Pool, senderId: string, { id, conversationId }: MessageInput): Promise<Message> {
   const message = await findMessage(pool, id);
   if (message?.senderId !== senderId || message.conversationId !== conversationId) {
     throw new ForbiddenError(`Message id=${id} belongs to another sender or conversation`);
@@ -27,27 +27,42 @@ async function getResentMessage(
   return message;
 }
 
+function commitMessage(pool: Pool, access: SendAccess, message: NewMessage): Promise<Message> {
+  const hasPush = access.pushUserIds.length > 0;
+  if (!hasPush && !message.imageKey) return insertMessage(pool, message);
+
+  return runInTransaction(pool, async (client) => {
+    if (message.imageKey) await attachFile(client, { userId: message.senderId }, message.imageKey, IMAGE_MIME_TYPES);
+    if (hasPush) await enqueueMessagePush(client, access, message);
+    // The insert comes last, so that the conversation's row lock spans only the commit.
+    return insertMessage(client, message);
+  });
+}
+
 /**
  * Stores and broadcasts a message under the current permissions of `senderId`, however it arrived.
  * A repeated id returns the stored message, takes no sequence number and is not broadcast again.
  */
 export async function storeMessage(
-  context: ServerContext,
+  { pool, realtime, getCurrentTime }: ServerContext,
   senderId: string,
   input: MessageInput,
   via: Message['via'],
 ): Promise<Message> {
-  const access = await assertConversationAccess(context.pool, input.conversationId, senderId);
+  const access = await findSendAccess(pool, senderId, input);
+  if (!access) throw new NotFoundError('Conversation', input.conversationId);
+  if (access.isIdStored) return getResentMessage(pool, senderId, input);
+
   const senderRole = access.membership.role;
   if (access.kind === 'direct' && !canMessageDirectly(senderRole, access.peerRole)) {
     throw new ForbiddenError(`senderRole=${senderRole} may not message peerRole=${access.peerRole}`);
   }
 
-  const sentAt = clampSentAt(input.sentAt, context.getCurrentTime());
-  const newMessage = { ...input, senderId, senderRole, sentAt, via };
-  const message = await insertMessage(context.pool, newMessage).catch(ignoreDuplicateId);
-  if (!message) return getResentMessage(context, newMessage);
+  const newMessage = { ...input, senderId, senderRole, via, sentAt: clampSentAt(input.sentAt, getCurrentTime()) };
+  // A concurrent send of the same id rolls this one back, together with its sequence number and its push.
+  const message = await commitMessage(pool, access, newMessage).catch(ignoreDuplicateId);
+  if (!message) return getResentMessage(pool, senderId, input);
 
-  context.realtime.io.to(getConversationRooms(access, senderId)).emit('message:new', message);
+  realtime.io.to(getConversationRooms(access, senderId)).emit('message:new', message);
   return message;
 }
