@@ -4,6 +4,9 @@ export const CREATE_CHAT_TABLES = `
     tour_id TEXT NOT NULL,
     body TEXT NOT NULL,
     read_sequence INTEGER NOT NULL,
+    server_read_sequence INTEGER NOT NULL,
+    -- The latest change that the server is known to have.
+    last_sequence INTEGER NOT NULL,
     -- Every change up to this number is applied. Null before the first page is stored.
     synced_sequence INTEGER,
     -- Messages created before this number are still on the server only. 0 when the history is complete.

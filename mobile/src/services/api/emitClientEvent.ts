@@ -5,17 +5,20 @@ import type { RealtimeClient } from './createRealtimeClient';
 
 const ACKNOWLEDGEMENT_TIMEOUT_MS = 10_000;
 
+export function assertSocketConnected({ socket }: RealtimeClient, eventName: string): void {
+  if (socket.connected) return;
+  throw new ApiError({ code: 'SERVER_UNREACHABLE', message: `No connection for eventName=${eventName}` });
+}
+
 /** Resolves with the acknowledgement's data. Rejects with ApiError, as the HTTP client does. */
 export async function emitClientEvent<Data>(
-  { socket }: RealtimeClient,
+  realtime: RealtimeClient,
   eventName: string,
   payload: unknown,
 ): Promise<Data> {
   // Socket.IO would buffer the event in memory and send it on reconnection, ahead of the outbox's order.
-  if (!socket.connected) {
-    throw new ApiError({ code: 'SERVER_UNREACHABLE', message: `No connection for eventName=${eventName}` });
-  }
-  const acknowledgement: Acknowledgement<Data> = await socket
+  assertSocketConnected(realtime, eventName);
+  const acknowledgement: Acknowledgement<Data> = await realtime.socket
     .timeout(ACKNOWLEDGEMENT_TIMEOUT_MS)
     .emitWithAck(eventName, payload)
     .catch(() => {

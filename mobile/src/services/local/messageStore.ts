@@ -5,6 +5,8 @@ import type { AccountDatabase } from '../../db/accountDatabase';
 /** Covers the conversations and messages tables. */
 export const CHAT_TOPIC = 'chat';
 
+const PAGE_SIZE = 100;
+
 export type LocalMessage = Omit<Message, 'sequence' | 'createdSequence'>;
 
 export type RelayedMessage = Omit<LocalMessage, 'imageKey' | 'via' | 'isDeleted'>;
@@ -51,4 +53,43 @@ export function storeRelayedMessage({ database, userId }: ChatAccount, message: 
     [body.id, body.conversationId, body.sentAt, JSON.stringify(body), Number(body.senderId !== userId)],
   );
   if (rowCount > 0) database.notifyChange(CHAT_TOPIC);
+}
+
+export function findMessage(database: AccountDatabase, messageId: string): LocalMessage | undefined {
+  const [row] = database.queryRows<{ body: string }>('SELECT body FROM messages WHERE id = ?', [messageId]);
+  return row && JSON.parse(row.body);
+}
+
+/** Oldest first. A change to a message before the history cursor stays hidden until that message's page is stored. */
+export function readMessages(database: AccountDatabase, conversationId: string, startPosition: number): LocalMessage[] {
+  const rows = database.queryRows<{ body: string }>(
+    `SELECT body FROM messages
+     WHERE conversation_id = ?1 AND position >= max(?2, (SELECT history_cursor FROM conversations WHERE id = ?1))
+     ORDER BY position, sent_at`,
+    [conversationId, startPosition],
+  );
+  return rows.map(({ body }) => JSON.parse(body));
+}
+
+/** Returns the start position of the stored page that ends before `endPosition`, or 0 when it is the oldest one. */
+export function findPageStart(
+  database: AccountDatabase,
+  conversationId: string,
+  endPosition = Number.MAX_SAFE_INTEGER,
+): number {
+  const [firstRow, olderRow] = database.queryRows<{ position: number }>(
+    'SELECT position FROM messages WHERE conversation_id = ? AND position < ? ORDER BY position DESC LIMIT 2 OFFSET ?',
+    [conversationId, endPosition, PAGE_SIZE - 1],
+  );
+  return firstRow && olderRow ? firstRow.position : 0;
+}
+
+export function findFirstUnreadId(database: AccountDatabase, conversationId: string): string | undefined {
+  const sql = 'SELECT id FROM messages WHERE conversation_id = ? AND is_unread ORDER BY position, sent_at LIMIT 1';
+  return database.queryRows<{ id: string }>(sql, [conversationId])[0]?.id;
+}
+
+export function listImageKeys(database: AccountDatabase): string[] {
+  const sql = `SELECT body ->> 'imageKey' AS imageKey FROM messages WHERE imageKey IS NOT NULL`;
+  return database.queryRows<{ imageKey: string }>(sql).map(({ imageKey }) => imageKey);
 }

@@ -4,6 +4,7 @@ import type { AccountDatabase } from '../../db/accountDatabase';
 import type { ApiErrorCode } from '../api/ApiError';
 import type { RealtimeClient } from '../api/createRealtimeClient';
 import type { HttpClient } from '../api/httpClient';
+import type { FileService } from '../files/FileService';
 
 /** Within a channel, a lower value is sent first. */
 export const OUTBOX_PRIORITIES = { helpAlert: 0, message: 1, ping: 2 } as const;
@@ -25,6 +26,7 @@ export interface OutboxContext {
   http: HttpClient;
   realtime: RealtimeClient;
   database: AccountDatabase;
+  files: FileService;
   queryClient: QueryClient;
   reportUnexpectedError: (error: unknown) => void;
 }

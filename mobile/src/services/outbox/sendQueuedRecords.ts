@@ -1,15 +1,7 @@
 import type { AnyOutboxKind, OutboxBatch, OutboxContext } from './OutboxKind';
 import { deleteOutboxRecords, readNextBatch, updateOutboxErrorCode } from './outboxStore';
-import { ApiError, hasErrorCode, type ApiErrorCode } from '../api/ApiError';
-
-const TRANSIENT_ERROR_CODES: ApiErrorCode[] = [
-  'OFFLINE',
-  'SERVER_UNREACHABLE',
-  'UNAUTHENTICATED',
-  'RATE_LIMITED',
-  'SERVICE_UNAVAILABLE',
-  'INTERNAL_ERROR',
-];
+import { ApiError } from '../api/ApiError';
+import { isTransientError } from '../api/isTransientError';
 
 interface PendingBatch {
   kind: AnyOutboxKind;
@@ -31,7 +23,7 @@ async function settleBatch(context: OutboxContext, { kind, records }: PendingBat
     await kind.sendBatch(context, records);
     deleteOutboxRecords(context.database, kind, recordIds);
   } catch (error) {
-    if (hasErrorCode(error, ...TRANSIENT_ERROR_CODES)) return false;
+    if (isTransientError(error)) return false;
     context.reportUnexpectedError(error);
     const errorCode = error instanceof ApiError ? error.code : 'INTERNAL_ERROR';
     if (kind.keepsFailedRecords) updateOutboxErrorCode(context.database, kind, recordIds, errorCode);

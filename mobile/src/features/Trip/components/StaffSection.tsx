@@ -6,6 +6,7 @@ import type { SectionProps } from './SectionProps';
 import { AppText, Avatar, CallButton, Card, ListGroup, ListRow } from '../../../components';
 import { useSession } from '../../../context/SessionContext';
 import { useFormatters } from '../../../i18n/useFormatters';
+import { ChatButton } from '../../Chat/components/ChatButton';
 import { AgencyContact } from '../../Tours/components/AgencyContact';
 
 export function StaffSection({ tour, content: { staff } }: SectionProps): ReactElement {
@@ -34,7 +35,12 @@ export function StaffSection({ tour, content: { staff } }: SectionProps): ReactE
               </AppText>
             ) : null}
           </View>
-          {phone && userId !== session.userId ? <CallButton name={fullName} phone={phone} /> : null}
+          {userId !== session.userId && (
+            <View className="flex-row gap-2">
+              {phone ? <CallButton name={fullName} phone={phone} /> : null}
+              <ChatButton tourId={tour.id} userId={userId} name={fullName} />
+            </View>
+          )}
         </Card>
       ))}
       <AgencyContact tour={tour} />

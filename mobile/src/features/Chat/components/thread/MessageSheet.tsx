@@ -1,0 +1,69 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { AppText, ListGroup, ListRow, Sheet } from '../../../../components';
+import { useConfirm } from '../../../../context/ConfirmContext';
+import { useServices } from '../../../../context/ServicesContext';
+import { useSession } from '../../../../context/SessionContext';
+import { useAppMutation } from '../../../../hooks/useAppMutation';
+import { deleteMessage } from '../../../../services/api/chat';
+import { getTextDirection } from '../../../../utils/getTextDirection';
+import { getSenderLabel } from '../../chatLabels';
+import type { ThreadMessage } from '../../threadRows';
+
+interface MessageSheetProps {
+  message: ThreadMessage;
+  canModerate: boolean;
+  onClose: () => void;
+}
+
+export function MessageSheet({ message, canModerate, onClose }: MessageSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { copyText } = useServices();
+  const { http } = useSession();
+  const requestConfirmation = useConfirm();
+  const { id, text, imageKey, status } = message;
+  const isStored = status === 'sent' || status === 'received';
+
+  const copyMutation = useAppMutation({ mutationFn: copyText, getSuccessMessage: () => t('chat.copied') });
+  const deleteMutation = useAppMutation({
+    mutationFn: (messageId: string) => deleteMessage(http, messageId),
+    getSuccessMessage: () => t('common.deleted'),
+  });
+
+  function openImage(): void {
+    onClose();
+    navigation.navigate('ChatImage', { messageId: id });
+  }
+
+  async function handleDelete(): Promise<void> {
+    const isConfirmed = await requestConfirmation({
+      title: t('chat.delete.title'),
+      message: t('chat.delete.message'),
+      confirmLabel: t('common.delete'),
+      isDestructive: true,
+    });
+    if (isConfirmed) deleteMutation.mutate(id, onClose);
+  }
+
+  return (
+    <Sheet title={getSenderLabel(t, message)} onClose={onClose}>
+      {text !== '' && (
+        <AppText color="textMuted" direction={getTextDirection(text)} numberOfLines={3}>
+          {text}
+        </AppText>
+      )}
+      <ListGroup>
+        {imageKey !== null && <ListRow icon="expand" title={t('chat.photo.open')} onPress={openImage} />}
+        {text !== '' && (
+          <ListRow icon="copy" title={t('chat.copy')} onPress={() => copyMutation.mutate(text, onClose)} />
+        )}
+        {canModerate && isStored && (
+          <ListRow icon="trash" tone="error" title={t('chat.delete.action')} onPress={handleDelete} />
+        )}
+      </ListGroup>
+    </Sheet>
+  );
+}

@@ -1,0 +1,60 @@
+import type { ChatContact } from '@qafila/domain';
+import { skipToken, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useCallback } from 'react';
+
+import type { QueryState } from '../../../components';
+import { useSession } from '../../../context/SessionContext';
+import { useLocalQuery } from '../../../db/useLocalQuery';
+import { ApiError } from '../../../services/api/ApiError';
+import { fetchChatContacts } from '../../../services/api/chat';
+import { getUploadProgressKey } from '../../../services/chat/imageMessageKind';
+import { refreshConversations, syncConversation } from '../../../services/chat/syncConversation';
+import { readConversations, type LocalConversation } from '../../../services/local/conversationStore';
+import { CHAT_TOPIC } from '../../../services/local/messageStore';
+import { listOutdatedCursors } from '../../../services/local/syncCursorStore';
+import { PERSISTED_QUERY } from '../../../services/session/queryCache';
+import { tripKeys } from '../../Trip/hooks/tripQueries';
+
+/** The data comes from SQLite. The query only refreshes it, and supplies the loading and error states. */
+export function useConversationsQuery(tourId: string): QueryState<LocalConversation[]> & { isFetching: boolean } {
+  const session = useSession();
+  const conversations = useLocalQuery(
+    CHAT_TOPIC,
+    useCallback((database) => readConversations(database, tourId), [tourId]),
+  );
+  const { error, isFetching, refetch } = useQuery({
+    queryKey: [...tripKeys.tour(tourId), 'conversations'],
+    staleTime: 0,
+    async queryFn({ signal }) {
+      await refreshConversations(session, tourId, signal);
+      // While the socket is connected, maintainChatSync downloads the messages.
+      const cursors = session.realtime.socket.connected ? [] : listOutdatedCursors(session.database);
+      await Promise.all(cursors.map((cursor) => syncConversation(session, cursor, signal)));
+      return null;
+    },
+  });
+  // Every tour has a group conversation, so an empty list has not been downloaded yet.
+  return { data: conversations.length > 0 ? conversations : undefined, error, isFetching, refetch };
+}
+
+export function useConversationQuery(tourId: string, conversationId: string): QueryState<LocalConversation> {
+  const { data, error, isFetching, refetch } = useConversationsQuery(tourId);
+  const conversation = data?.find(({ id }) => id === conversationId);
+  if (conversation || isFetching || error) return { data: conversation, error, refetch };
+  const message = `tourId=${tourId} has no conversationId=${conversationId}`;
+  return { data: undefined, error: new ApiError({ code: 'NOT_FOUND', message }), refetch };
+}
+
+export function useChatContactsQuery(tourId: string): UseQueryResult<ChatContact[]> {
+  const { http } = useSession();
+  return useQuery({
+    ...PERSISTED_QUERY,
+    queryKey: [...tripKeys.tour(tourId), 'chatContacts'],
+    queryFn: () => fetchChatContacts(http, tourId),
+  });
+}
+
+/** Returns a fraction while the message's image is uploading, and null otherwise. */
+export function useUploadProgress(messageId: string): number | null {
+  return useQuery<number | null>({ queryKey: getUploadProgressKey(messageId), queryFn: skipToken }).data ?? null;
+}

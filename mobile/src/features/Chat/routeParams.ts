@@ -1,0 +1,5 @@
+export type ChatRouteParams = {
+  Thread: { tourId: string; conversationId: string };
+  NewChat: { tourId: string };
+  ChatImage: { messageId: string };
+};

@@ -1,0 +1,83 @@
+import type { Translation } from '../../Translation';
+import type { en } from './en';
+
+export const id: Translation<typeof en> = {
+  title: 'Obrolan',
+  groupTitle: 'Grup {{title}}',
+  memberCount_other: '{{count}} anggota',
+  unreadCount_other: '{{count}} pesan baru',
+  formerMember: 'Tidak lagi ikut perjalanan ini',
+  deletedAccount: 'Akun dihapus',
+  deletedMessage: 'Pesan ini telah dihapus',
+  messagePerson: 'Kirim pesan ke {{name}}',
+  privacyNote: 'Grup dibaca semua peserta. Obrolan pribadi hanya dibaca Anda berdua.',
+  newChat: 'Obrolan baru',
+  contacts: {
+    empty: 'Belum ada yang bisa dikirimi pesan',
+    emptyHint: 'Jemaah yang disetujui dan petugas akan muncul di sini.',
+    noMatch: 'Nama ini tidak ditemukan',
+    noMatchHint: 'Periksa ejaannya, atau ketik huruf awalnya saja.',
+  },
+  noTour: {
+    title: 'Belum ada obrolan',
+    pilgrim: 'Setelah permintaan disetujui, Anda bisa mengirim pesan ke rombongan dan pembimbing di sini.',
+    staff: 'Setelah Anda bertugas di perjalanan yang diterbitkan, obrolan grupnya muncul di sini.',
+  },
+  empty: {
+    title: 'Belum ada pesan',
+    group: 'Ucapkan salam kepada rombongan. Semua peserta akan melihatnya.',
+    direct: 'Tulis pesan pertama Anda. Obrolan ini hanya bisa dibaca Anda berdua.',
+  },
+  connection: {
+    offline: 'Tidak ada internet. Pesan Anda dikirim saat tersambung lagi.',
+    unreachable: 'Server tidak terjangkau. Pesan Anda dikirim saat tersambung lagi.',
+  },
+  closed: 'Anda tidak bisa lagi mengirim pesan ke orang ini di perjalanan ini.',
+  message: 'Pesan',
+  messages: 'Daftar pesan',
+  send: 'Kirim',
+  tooLong_other: 'Pesan ini kelebihan {{count}} karakter.',
+  yesterday: 'Kemarin',
+  newMessages: 'Pesan baru',
+  jumpToNewest: 'Ke pesan terbaru',
+  older: {
+    load: 'Tampilkan pesan sebelumnya',
+    offline: 'Pesan sebelumnya perlu internet.',
+  },
+  viaBluetooth: 'Lewat Bluetooth',
+  status: {
+    queued: 'Menunggu',
+    sent: 'Terkirim',
+    failed: 'Gagal',
+  },
+  failure: {
+    noAccess: 'Saat dikirim, Anda tidak bisa menulis di obrolan ini.',
+    invalid: 'Pesan tidak bisa diterima. Periksa teks dan tanggal di ponsel Anda.',
+  },
+  discard: {
+    action: 'Buang',
+    title: 'Buang pesan ini?',
+    message: 'Pesan ini belum terkirim dan akan dihapus dari ponsel Anda.',
+  },
+  options: 'Pilihan pesan',
+  copy: 'Salin teks',
+  copied: 'Tersalin',
+  delete: {
+    action: 'Hapus untuk semua',
+    title: 'Hapus pesan ini?',
+    message: 'Pesan akan dihapus dari semua ponsel di grup. Ini tidak bisa dibatalkan.',
+  },
+  photo: {
+    title: 'Foto',
+    add: 'Tambah foto',
+    ready: 'Foto siap dikirim',
+    remove: 'Batalkan foto',
+    caption: 'Tambah keterangan',
+    open: 'Lihat foto',
+    share: 'Bagikan atau simpan',
+    uploading: 'Mengirim foto',
+    downloading: 'Memuat foto',
+    notDownloaded: 'Foto ini belum ada di ponsel Anda. Ketuk untuk memuatnya.',
+  },
+  unsentWarning_other: '{{count}} pesan belum terkirim. Jika keluar sekarang, pesan itu akan hilang.',
+};
