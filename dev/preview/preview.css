@@ -14,6 +14,11 @@ textarea {
   outline: none;
 }
 
+/* A multiline TextInput grows with its text. */
+textarea {
+  field-sizing: content;
+}
+
 * {
   scrollbar-width: none;
 }

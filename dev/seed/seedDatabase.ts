@@ -7,6 +7,7 @@ import { createInProcessApi } from '../testing/createInProcessApi';
 import { registerFixtureRoutes } from '../testing/registerFixtureRoutes';
 import { TEST_LOGINS } from '../testLogins';
 import { seedActiveTour } from './seedActiveTour';
+import { seedChat } from './seedChat';
 import { seedCompanionNames } from './seedCompanionNames';
 import type { SeedContext } from './SeedContext';
 import { seedLocations } from './seedLocations';
@@ -42,6 +43,7 @@ export async function seedDatabase(databaseUrl: string, now: Date): Promise<void
     };
     const activeTour = await seedActiveTour(context);
     await seedLocations(context, activeTour);
+    await seedChat(context, activeTour);
     const upcomingTour = await seedUpcomingTours(context);
     await seedCompanionNames(activeTour);
     await seedCompanionNames(upcomingTour);

@@ -45,6 +45,7 @@ export function createFakeDevice({
   };
   const lastOpenedUrl = createObservable<string | null>(null);
   const lastSharedText = createObservable<string | null>(null);
+  const clipboardText = createObservable('');
   const layoutDirection = createObservable<'ltr' | 'rtl'>('ltr');
 
   const services = {
@@ -64,6 +65,7 @@ export function createFakeDevice({
     MapView: FakeMapView,
     pushGateway: createFakePushGateway(serverUrl, deviceId, context.permissions.notifications),
     crashReporter: { setUserId: () => undefined, reportError: (error) => console.error(error) },
+    copyText: async (text) => clipboardText.setValue(text),
     openUrl: async (url) => lastOpenedUrl.setValue(url),
     shareText: async (text) => lastSharedText.setValue(text),
     openSystemSettings: async () => lastOpenedUrl.setValue('app-settings:'),
@@ -71,7 +73,7 @@ export function createFakeDevice({
     TimePicker: FakeTimePicker,
   } satisfies DeviceServices;
 
-  return { ...context, lastOpenedUrl, lastSharedText, layoutDirection, services };
+  return { ...context, lastOpenedUrl, lastSharedText, clipboardText, layoutDirection, services };
 }
 
 export type FakeDevice = ReturnType<typeof createFakeDevice>;

@@ -5,11 +5,13 @@ import { insertAgency } from '@qafila/server/src/features/agencies/queries';
 import { hashPassword } from '@qafila/server/src/features/auth/secrets';
 import { createSession } from '@qafila/server/src/features/auth/service';
 
+import { registerChatFixtureRoutes } from './registerChatFixtureRoutes';
 import { TEST_PASSWORD } from '../testLogins';
 
 /** Lets the seed and the tests create a signed-in user of any role. An admin without `agencyId` gets a new agency. */
 export async function registerFixtureRoutes({ app, context }: Server): Promise<void> {
   const passwordHash = await hashPassword(TEST_PASSWORD);
+  registerChatFixtureRoutes({ app, context });
 
   app.post<{ Body: Omit<NewUser, 'passwordHash'> }>('/fixtures/users', async ({ body }) => {
     const needsAgency = body.role === 'admin' && !body.agencyId;

@@ -2,6 +2,7 @@ import type { Locale } from '@qafila/domain';
 
 import { account } from './locales/account';
 import { auth } from './locales/auth';
+import { chat } from './locales/chat';
 import { common } from './locales/common';
 import { drafts } from './locales/drafts';
 import { errors } from './locales/errors';
@@ -19,6 +20,7 @@ import { validation } from './locales/validation';
 const NAMESPACES = {
   account,
   auth,
+  chat,
   common,
   drafts,
   errors,

@@ -2,6 +2,7 @@ import { useProfileSync } from '../features/Account/hooks/useProfileSync';
 import { useHelpUpdates } from '../features/Help/hooks/useHelpUpdates';
 import { useLocationUpdates } from '../features/Map/hooks/useLocationUpdates';
 import { useSharingMaintenance } from '../features/Map/hooks/useSharingMaintenance';
+import { useChatSync } from '../features/Chat/hooks/useChatSync';
 import { usePushNavigation } from '../features/Push/hooks/usePushNavigation';
 import { usePushRegistration } from '../features/Push/hooks/usePushRegistration';
 import { useRelay } from '../features/Relay/hooks/useRelay';
@@ -24,6 +25,7 @@ export function SessionTasks(): null {
   useHelpUpdates();
   useSharingMaintenance();
   useRequestUpdates();
+  useChatSync();
   useOfflineTourCache();
   return null;
 }

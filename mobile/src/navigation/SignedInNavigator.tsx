@@ -8,6 +8,7 @@ import { Stack } from './Stack';
 import { TabNavigator } from './TabNavigator';
 import { accountRoutes } from '../features/Account/routes';
 import { helpRoutes } from '../features/Help/routes';
+import { chatRoutes } from '../features/Chat/routes';
 import { manageRoutes } from '../features/Manage/routes';
 import { requestsRoutes } from '../features/Requests/routes';
 import { teamRoutes } from '../features/Team/routes';
@@ -24,6 +25,7 @@ const routes = (
     {requestsRoutes}
     {tripRoutes}
     {helpRoutes}
+    {chatRoutes}
     {manageRoutes}
   </>
 );

@@ -5,6 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { createTabOptions, FloatingTabBar } from './FloatingTabBar';
 import type { TabParams } from './types';
 import { useCurrentUser } from '../context/SessionContext';
+import { useChatTabOptions } from '../features/Chat/hooks/useChatTabOptions';
+import { ChatScreen } from '../features/Chat/screens/ChatScreen';
 import { ManageScreen } from '../features/Manage/screens/ManageScreen';
 import { useMapTabOptions } from '../features/Map/hooks/useMapTabOptions';
 import { MapScreen } from '../features/Map/screens/MapScreen';
@@ -18,6 +20,7 @@ export function TabNavigator(): ReactElement {
   const { t } = useTranslation();
   const isPilgrim = useCurrentUser().role === 'pilgrim';
   const { tripTour } = useTourSelection();
+  const chatTabOptions = useChatTabOptions();
   const mapTabOptions = useMapTabOptions();
   const [initialRouteName] = useState<keyof TabParams>(tripTour ? 'MyTrip' : 'Tours');
 
@@ -36,6 +39,7 @@ export function TabNavigator(): ReactElement {
           isPilgrim ? createTabOptions(t('tours.tab'), 'airplane') : createTabOptions(t('manage.title'), 'briefcase')
         }
       />
+      <Tab.Screen name="Chat" component={ChatScreen} options={chatTabOptions} />
       <Tab.Screen name="Map" component={MapScreen} options={mapTabOptions} />
     </Tab.Navigator>
   );

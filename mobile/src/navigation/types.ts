@@ -3,6 +3,7 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 import type { AccountRouteParams } from '../features/Account/routeParams';
 import type { AuthRouteParams } from '../features/Auth/routeParams';
+import type { ChatRouteParams } from '../features/Chat/routeParams';
 import type { HelpRouteParams } from '../features/Help/routeParams';
 import type { ManageRouteParams } from '../features/Manage/routeParams';
 import type { RequestsRouteParams } from '../features/Requests/routeParams';
@@ -14,6 +15,7 @@ export type TabParams = {
   MyTrip: { section: TripSection } | undefined;
   /** The tour list for pilgrims, and Manage for staff. */
   Tours: undefined;
+  Chat: undefined;
   /** `userId` selects a member. */
   Map: { userId?: string } | undefined;
 };
@@ -24,6 +26,7 @@ export type RootStackParams = { Tabs: NavigatorScreenParams<TabParams> | undefin
   ToursRouteParams &
   RequestsRouteParams &
   TripRouteParams &
+  ChatRouteParams &
   HelpRouteParams &
   ManageRouteParams;
 

@@ -40,6 +40,7 @@ export interface DeviceServices extends FileDeviceServices {
   /** Cryptographically secure. */
   generateRandomBytes: (byteCount: number) => Uint8Array;
   relayTransport: RelayTransport;
+  copyText: (text: string) => Promise<void>;
   openUrl: (url: string) => Promise<void>;
   /** Opens the system share sheet. */
   shareText: (text: string) => Promise<void>;

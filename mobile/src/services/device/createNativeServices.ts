@@ -12,6 +12,7 @@ import { createNativePushGateway } from './push/createNativePushGateway';
 import { createNativeRelayTransport } from './relay/createNativeRelayTransport';
 import { nativeSqlite } from './sqlite/nativeSqlite';
 import { nativeSecureStorage } from './storage/nativeSecureStorage';
+import { copyNativeText } from './system/copyNativeText';
 import { getNativeDeviceInfo } from './system/getNativeDeviceInfo';
 import { observeForegroundStatus, observeNetworkStatus } from './system/observeDeviceStatus';
 import { setNativeLayoutDirection } from './system/setNativeLayoutDirection';
@@ -38,6 +39,7 @@ export function createNativeServices(): DeviceServices {
     // getRandomBytes can fall back to Math.random in development.
     generateRandomBytes: (byteCount) => getRandomValues(new Uint8Array(byteCount)),
     relayTransport: createNativeRelayTransport(crashReporter.reportError),
+    copyText: copyNativeText,
     openUrl: (url) => Linking.openURL(url),
     shareText: shareNativeText,
     openSystemSettings: () => Linking.openSettings(),

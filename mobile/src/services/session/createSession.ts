@@ -93,7 +93,7 @@ export function createSession(
     tokenProvider,
     realtime,
     database,
-    outbox: createOutbox({ userId, http, realtime, database, queryClient, reportUnexpectedError }, OUTBOX_KINDS),
+    outbox: createOutbox({ userId, http, realtime, database, files, queryClient, reportUnexpectedError }, OUTBOX_KINDS),
     queryClient,
     files,
     persistOptions: createPersistOptions(database, () => isSignedIn),

@@ -9,6 +9,8 @@ import { runInTransaction } from '../../db/runInTransaction';
 import { lockAgency } from '../agencies/queries';
 import { assertNotLastAdmin } from '../agencies/service';
 import type { Actor } from '../auth/Actor';
+import { deleteUnreferencedFiles } from '../files/fileDeletion';
+import { anonymizeUserMessages } from '../messages/anonymizeUserMessages';
 import { listUserRequests } from '../requests/queries';
 import { incrementApprovedCount } from '../tours/queries';
 import { emitTourUpdated, getToday } from '../tours/service';
@@ -26,17 +28,19 @@ export async function deleteAccount(context: ServerContext, actor: Actor, passwo
   const { userId, agencyId } = actor;
   await assertCurrentPassword(context, userId, password);
 
-  const tourIds = await runInTransaction(context.pool, async (client) => {
+  const { tourIds, fileKeys } = await runInTransaction(context.pool, async (client) => {
     if (agencyId) await lockAgency(client, agencyId);
     await assertNotLastAdmin(client, await lockUser(client, userId));
     const affectedTourIds = await lockUserTours(client, userId);
 
     await releaseFutureSeats(client, userId, getToday(context));
     await incrementUserTourRevisions(client, userId);
+    const messages = await anonymizeUserMessages(client, userId);
     await deleteUser(client, userId);
-    return affectedTourIds;
+    return { tourIds: new Set([...affectedTourIds, ...messages.tourIds]), fileKeys: messages.imageKeys };
   });
 
   await context.realtime.syncUserAccess([userId]);
   for (const tourId of tourIds) emitTourUpdated(context, tourId);
+  await deleteUnreferencedFiles(context, fileKeys);
 }

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useConfirm } from '../../../context/ConfirmContext';
 import { useSession } from '../../../context/SessionContext';
 import { useAppMutation } from '../../../hooks/useAppMutation';
+import { countUnsentMessages } from '../../../services/chat/unsentMessages';
 
 interface SignOutControl {
   /** Asks first, because a chosen sign-out erases the account's local data. */
@@ -17,9 +18,10 @@ export function useSignOut(): SignOutControl {
   const signOutMutation = useAppMutation({ mutationFn: session.signOut });
 
   async function confirmSignOut(): Promise<void> {
+    const count = countUnsentMessages(session);
     const isConfirmed = await requestConfirmation({
       title: t('account.signOutTitle'),
-      message: t('account.signOutMessage'),
+      message: count > 0 ? t('chat.unsentWarning', { count }) : t('account.signOutMessage'),
       confirmLabel: t('account.signOut'),
       isDestructive: true,
     });

@@ -4,12 +4,14 @@ import { useEffect, useEffectEvent } from 'react';
 
 import { useServices } from '../../../context/ServicesContext';
 import { useTabNavigation } from '../../../navigation/useTabNavigation';
+import { useOpenPushedThread } from '../../Chat/hooks/useOpenPushedThread';
 import { useOpenMap } from '../../Map/hooks/useOpenMap';
 
 export function usePushNavigation(): void {
   const { pushGateway } = useServices();
   const navigation = useNavigation();
   const { openTrip } = useTabNavigation();
+  const openThread = useOpenPushedThread();
   const openMap = useOpenMap();
 
   const screenOpeners: Record<PushScreen, (target: PushTarget) => void> = {
@@ -17,6 +19,7 @@ export function usePushNavigation(): void {
     map: ({ tourId, recordId }) => openMap(tourId, recordId),
     help: ({ tourId }) => navigation.navigate('Help', { tourId }),
     requests: () => navigation.navigate('MyRequests'),
+    chat: openThread,
   };
 
   const openRoute = useEffectEvent((route: string) => {
