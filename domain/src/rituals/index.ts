@@ -1,2 +1,5 @@
+export * from './counter';
+export * from './hijriDate';
+export * from './prayerTimes';
 export * from './schemas';
 export * from './types';

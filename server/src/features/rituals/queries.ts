@@ -1,6 +1,6 @@
 import type { RitualContent, RitualInput } from '@qafila/domain';
 
-import { executeStatement, queryOptionalRow, queryRow, type DatabaseClient } from '../../db/query';
+import { executeStatement, queryOptionalRow, queryRow, queryRows, type DatabaseClient } from '../../db/query';
 import { NotFoundError } from '../../errors';
 import type { TourItemIds } from '../../plugins/validation';
 
@@ -9,6 +9,18 @@ export const RITUAL_COLUMNS = `id, tour_id AS "tourId", author_id AS "authorId",
 
 function listInputValues(ritual: RitualInput): unknown[] {
   return [ritual.title, ritual.arabic, ritual.transliteration, ritual.translation, ritual.reference, ritual.audioKey];
+}
+
+export function listRituals(client: DatabaseClient, tourId: string): Promise<RitualContent[]> {
+  return queryRows(client, `SELECT ${RITUAL_COLUMNS} FROM rituals WHERE tour_id = $1 ORDER BY sort_order, id`, [
+    tourId,
+  ]);
+}
+
+export async function updateRitualOrder(client: DatabaseClient, orderedIds: string[]): Promise<void> {
+  await executeStatement(client, 'UPDATE rituals SET sort_order = array_position($1::uuid[], id) WHERE id = ANY($1)', [
+    orderedIds,
+  ]);
 }
 
 export async function isAudioKeyInTour(client: DatabaseClient, tourId: string, audioKey: string): Promise<boolean> {

@@ -1,6 +1,6 @@
-import { ritualSchema } from '@qafila/domain';
+import { createSinglePage, ritualPositionSchema, ritualSchema, starterRitualsSchema } from '@qafila/domain';
 
-import { addRitual, editRitual } from './service';
+import { addRitual, addStarterRituals, editRitual, moveRitual } from './service';
 import type { ServerContext } from '../../context';
 import { tourItemParams, tourParams, type ApiApp } from '../../plugins/validation';
 import { deleteContentItem } from '../content/service';
@@ -17,6 +17,22 @@ export function registerRitualRoutes(app: ApiApp, context: ServerContext): void 
     '/tours/:tourId/rituals/:itemId',
     { schema: { params: tourItemParams, body: ritualSchema } },
     ({ actor, params, body }) => editRitual(context, actor, params, body),
+  );
+
+  app.post(
+    '/tours/:tourId/rituals/starter',
+    { schema: { params: tourParams, body: starterRitualsSchema } },
+    async ({ actor, params, body }) =>
+      createSinglePage(await addStarterRituals(context, actor, params.tourId, body.locale)),
+  );
+
+  app.put(
+    '/tours/:tourId/rituals/:itemId/position',
+    { schema: { params: tourItemParams, body: ritualPositionSchema } },
+    async ({ actor, params, body }, reply) => {
+      await moveRitual(context, actor, params, body.position);
+      return reply.code(204).send();
+    },
   );
 
   app.delete(

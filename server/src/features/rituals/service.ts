@@ -1,8 +1,10 @@
-import { AUDIO_MIME_TYPES, type RitualContent, type RitualInput } from '@qafila/domain';
+import { AUDIO_MIME_TYPES, type Locale, type RitualContent, type RitualInput } from '@qafila/domain';
 
-import { insertRitual, isAudioKeyInTour, updateRitual } from './queries';
+import { insertRitual, isAudioKeyInTour, listRituals, updateRitual, updateRitualOrder } from './queries';
+import { getStarterRituals } from './starter/getStarterRituals';
 import type { ServerContext } from '../../context';
 import type { DatabaseClient } from '../../db/query';
+import { NotFoundError } from '../../errors';
 import type { TourItemIds } from '../../plugins/validation';
 import type { Actor } from '../auth/Actor';
 import { assertItemCapacity } from '../content/queries';
@@ -42,5 +44,40 @@ export function editRitual(
   return changeTourContent(context, actor, ids.tourId, async (client) => {
     await attachAudio(client, actor, ids.tourId, input.audioKey);
     return updateRitual(client, ids, input);
+  });
+}
+
+/** `position` starts at 1. One past the end of the list means the end. */
+export function moveRitual(
+  context: ServerContext,
+  actor: Actor,
+  { tourId, itemId }: TourItemIds,
+  position: number,
+): Promise<void> {
+  return changeTourContent(context, actor, tourId, async (client) => {
+    const currentIds = (await listRituals(client, tourId)).map(({ id }) => id);
+    if (!currentIds.includes(itemId)) throw new NotFoundError('RitualContent', itemId);
+    const orderedIds = currentIds.filter((id) => id !== itemId);
+    orderedIds.splice(position - 1, 0, itemId);
+    await updateRitualOrder(client, orderedIds);
+  });
+}
+
+/** Appends and returns the starter prayers whose title and Arabic text the tour does not have yet. */
+export function addStarterRituals(
+  context: ServerContext,
+  actor: Actor,
+  tourId: string,
+  locale: Locale,
+): Promise<RitualContent[]> {
+  return changeTourContent(context, actor, tourId, async (client) => {
+    const existingRituals = await listRituals(client, tourId);
+    const addedRituals: RitualContent[] = [];
+    for (const input of getStarterRituals(locale)) {
+      if (existingRituals.some(({ title, arabic }) => title === input.title || arabic === input.arabic)) continue;
+      await assertItemCapacity(client, 'rituals', tourId);
+      addedRituals.push(await insertRitual(client, { ...input, tourId, authorId: actor.userId }));
+    }
+    return addedRituals;
   });
 }
