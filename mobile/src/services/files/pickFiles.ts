@@ -1,4 +1,5 @@
 import { ApiError } from '../api/ApiError';
+import { assertUploadSize } from '../api/createFileClient';
 import type { FileDeviceServices } from '../device/files/FileDeviceServices';
 import type { PickedFile } from '../device/files/FilePicker';
 import type { EncodedImage } from '../device/files/ImageEncoder';
@@ -27,13 +28,25 @@ export async function pickImage(services: FileDeviceServices, maxDimension?: num
   return uri === null ? null : prepareImage(services, uri, maxDimension);
 }
 
-/** Returns null when the user cancels. An image becomes a JPEG. The caller deletes the returned cache file. */
+/**
+ * Returns null when the user cancels. An image becomes a JPEG; any other file that is empty or too large is refused
+ * with an ApiError. The caller deletes the returned cache file.
+ */
 export async function pickDocument(
   services: FileDeviceServices,
   mimeTypes: readonly string[],
 ): Promise<PickedFile | null> {
   const file = await services.filePicker.pickDocument(mimeTypes);
-  if (!file?.mimeType.startsWith('image/')) return file;
-  const { uri } = await prepareImage(services, file.uri);
-  return { uri, name: file.name, mimeType: 'image/jpeg' };
+  if (!file) return null;
+  if (file.mimeType.startsWith('image/')) {
+    const { uri } = await prepareImage(services, file.uri);
+    return { uri, name: file.name, mimeType: 'image/jpeg' };
+  }
+  try {
+    assertUploadSize(services.fileSystem.getFileSize(file.uri));
+    return file;
+  } catch (error) {
+    services.fileSystem.deleteFile(file.uri);
+    throw error;
+  }
 }

@@ -1,32 +1,39 @@
+import { hasTourPermission } from '@qafila/domain';
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { SectionProps } from './SectionProps';
-import { AppText, Card, EmptyState } from '../../../components';
-import { PRAYER_TEXT } from '../../../theme/tokens';
+import { Button } from '../../../components';
+import { NoPrayers } from '../../Rituals/components/prayers/NoPrayers';
+import { PrayerGroup } from '../../Rituals/components/prayers/PrayerGroup';
 
-export function PrayersSection({ content: { rituals } }: SectionProps): ReactElement {
+/** This section is not virtualised, so a longer list continues on its own screen. */
+const MAX_ROW_COUNT = 30;
+
+export function PrayersSection({ tour, content: { rituals } }: SectionProps): ReactElement {
   const { t } = useTranslation();
-  if (rituals.length === 0) {
-    return <EmptyState cover="madinahDawn" icon="book" title={t('trip.noPrayers')} message={t('trip.notAddedYet')} />;
-  }
+  const navigation = useNavigation();
+  const params = { tourId: tour.id };
 
   return (
     <>
-      {rituals.map((ritual) => (
-        <Card key={ritual.id}>
-          <AppText variant="item" color="primary">
-            {ritual.title}
-          </AppText>
-          {ritual.arabic ? (
-            <AppText direction="rtl" align="center" style={PRAYER_TEXT}>
-              {ritual.arabic}
-            </AppText>
-          ) : null}
-          {ritual.transliteration ? <AppText>{ritual.transliteration}</AppText> : null}
-          {ritual.translation ? <AppText color="textMuted">{ritual.translation}</AppText> : null}
-        </Card>
-      ))}
+      {hasTourPermission(tour.membership, 'editContent') && (
+        <Button
+          variant="tonal"
+          icon="create-outline"
+          label={t('rituals.editor.title')}
+          onPress={() => navigation.navigate('PrayerEditor', params)}
+        />
+      )}
+      {rituals.length > 0 ? <PrayerGroup rituals={rituals.slice(0, MAX_ROW_COUNT)} /> : <NoPrayers />}
+      {rituals.length > MAX_ROW_COUNT && (
+        <Button
+          variant="outline"
+          label={t('common.allCount', { total: rituals.length })}
+          onPress={() => navigation.navigate('PrayerList', params)}
+        />
+      )}
     </>
   );
 }

@@ -6,7 +6,9 @@ import { AppText } from '../../../components';
 import { useCurrentUser } from '../../../context/SessionContext';
 import { useCurrentTime } from '../../../hooks/useCurrentTime';
 import { useFormatters } from '../../../i18n/useFormatters';
+import { joinDetails } from '../../../utils/joinDetails';
 import { getFirstName } from '../../../utils/names';
+import { formatHijriDate } from '../../Rituals/formatHijriDate';
 
 export function TripGreeting({ tour }: { tour: MemberTour }): ReactElement {
   const { t } = useTranslation();
@@ -20,7 +22,7 @@ export function TripGreeting({ tour }: { tour: MemberTour }): ReactElement {
         {t('trip.greeting', { name: getFirstName(user.fullName) })}
       </AppText>
       <AppText variant="secondary" color="textMuted">
-        {formatWeekdayDate(date)}
+        {joinDetails(formatWeekdayDate(date), formatHijriDate(t, date))}
       </AppText>
     </>
   );

@@ -1,0 +1,28 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { PrayerPreview } from './prayers/PrayerPreview';
+import { PrayerTimesLink } from './times/PrayerTimesLink';
+import { SectionHeader } from '../../../components';
+import { useTripQuery } from '../../Trip/hooks/tripQueries';
+
+/** The prayers and prayer times below the counter, for a member of a tour. */
+export function TourSections({ tourId }: { tourId: string }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const tripQuery = useTripQuery(tourId);
+  const prayerCount = tripQuery.data?.content.rituals.length ?? 0;
+  const showAllAction = {
+    label: t('common.allCount', { total: prayerCount }),
+    onPress: () => navigation.navigate('PrayerList', { tourId }),
+  };
+
+  return (
+    <>
+      <SectionHeader title={t('trip.section.prayers')} action={prayerCount > 0 ? showAllAction : undefined} />
+      <PrayerPreview tripQuery={tripQuery} />
+      <PrayerTimesLink trip={tripQuery.data} />
+    </>
+  );
+}
