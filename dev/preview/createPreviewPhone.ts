@@ -1,5 +1,6 @@
 import { logInUser } from '@qafila/mobile/src/services/api/auth';
 import { createPublicClient } from '@qafila/mobile/src/services/api/httpClient';
+import { createNativeAudioPlayer } from '@qafila/mobile/src/services/device/audio/createNativeAudioPlayer';
 import type { DeviceServices } from '@qafila/mobile/src/services/device/DeviceServices';
 import { createObservable, type Observable } from '@qafila/mobile/src/utils/createObservable';
 import { randomUUID } from 'expo-crypto';
@@ -44,6 +45,7 @@ export async function createPreviewPhone(): Promise<PreviewPhone> {
   });
   const services: DeviceServices = {
     ...device.services,
+    createAudioPlayer: createNativeAudioPlayer,
     ...createBrowserFileServices(device.services.fileSystem),
   };
   const launchCount = createObservable(0);

@@ -1,6 +1,8 @@
 import type { DeviceInfo, DeviceServices } from '@qafila/mobile/src/services/device/DeviceServices';
 import { createObservable } from '@qafila/mobile/src/utils/createObservable';
 
+import { createFakeAudioPlayer } from './createFakeAudioPlayer';
+import { createFakeFeedbackServices } from './createFakeFeedbackServices';
 import { createFakeFileServices } from './createFakeFileServices';
 import { createFakeLocationProvider } from './createFakeLocationProvider';
 import { createFakePushGateway } from './createFakePushGateway';
@@ -59,6 +61,8 @@ export function createFakeDevice({
     secureStorage: createFakeKeyValueStorage(storage, 'secure/'),
     keyValueStorage: createFakeKeyValueStorage(storage, 'async/'),
     ...createFakeFileServices(storage),
+    ...createFakeFeedbackServices(),
+    createAudioPlayer: createFakeAudioPlayer,
     isOnline: context.isOnline,
     isInForeground: context.isInForeground,
     location: createFakeLocationProvider(context.permissions.location),

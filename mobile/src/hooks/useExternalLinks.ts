@@ -7,6 +7,7 @@ import { useToast } from '../context/ToastContext';
 import { getDirectionsUrl } from '../utils/getDirectionsUrl';
 
 interface ExternalLinks {
+  openLink: (url: string) => void;
   callPhone: (phone: string) => void;
   composeEmail: (email: string) => void;
   /** A string is an address. */
@@ -21,6 +22,7 @@ export function useExternalLinks(): ExternalLinks {
   return useMemo(() => {
     const openLink = (url: string): void => void openUrl(url).catch(() => showToast(t('common.noAppForLink'), 'error'));
     return {
+      openLink,
       callPhone: (phone) => openLink(`tel:${phone}`),
       composeEmail: (email) => openLink(`mailto:${encodeURIComponent(email).replace('%40', '@')}`),
       openDirections: (destination) => openLink(getDirectionsUrl(deviceInfo.platform, destination)),

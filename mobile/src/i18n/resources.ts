@@ -12,6 +12,7 @@ import { map } from './locales/map';
 import { privacy } from './locales/privacy';
 import { relay } from './locales/relay';
 import { requests } from './locales/requests';
+import { rituals } from './locales/rituals';
 import { team } from './locales/team';
 import { tours } from './locales/tours';
 import { trip } from './locales/trip';
@@ -30,6 +31,7 @@ const NAMESPACES = {
   privacy,
   relay,
   requests,
+  rituals,
   team,
   tours,
   trip,

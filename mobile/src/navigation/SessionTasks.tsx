@@ -7,6 +7,7 @@ import { usePushNavigation } from '../features/Push/hooks/usePushNavigation';
 import { usePushRegistration } from '../features/Push/hooks/usePushRegistration';
 import { useRelay } from '../features/Relay/hooks/useRelay';
 import { useRequestUpdates } from '../features/Requests/hooks/useRequestUpdates';
+import { useOfflinePrayerAudio } from '../features/Rituals/hooks/useOfflinePrayerAudio';
 import { useOfflineTourCache } from '../features/Trip/hooks/useOfflineTourCache';
 import { useTourUpdates } from '../features/Trip/hooks/useTourUpdates';
 import { useQueryCatchUp } from '../hooks/useQueryCatchUp';
@@ -27,5 +28,6 @@ export function SessionTasks(): null {
   useRequestUpdates();
   useChatSync();
   useOfflineTourCache();
+  useOfflinePrayerAudio();
   return null;
 }

@@ -12,6 +12,7 @@ import { chatRoutes } from '../features/Chat/routes';
 import { manageRoutes } from '../features/Manage/routes';
 import { requestsRoutes } from '../features/Requests/routes';
 import { teamRoutes } from '../features/Team/routes';
+import { ritualsRoutes } from '../features/Rituals/routes';
 import { toursRoutes } from '../features/Tours/routes';
 import { useMemberToursQuery } from '../features/Trip/hooks/tripQueries';
 import { tripRoutes } from '../features/Trip/routes';
@@ -23,6 +24,7 @@ const routes = (
     {teamRoutes}
     {toursRoutes}
     {requestsRoutes}
+    {ritualsRoutes}
     {tripRoutes}
     {helpRoutes}
     {chatRoutes}

@@ -8,6 +8,7 @@ import { useCurrentUser } from '../context/SessionContext';
 import { useChatTabOptions } from '../features/Chat/hooks/useChatTabOptions';
 import { ChatScreen } from '../features/Chat/screens/ChatScreen';
 import { ManageScreen } from '../features/Manage/screens/ManageScreen';
+import { RitualsScreen } from '../features/Rituals/screens/RitualsScreen';
 import { useMapTabOptions } from '../features/Map/hooks/useMapTabOptions';
 import { MapScreen } from '../features/Map/screens/MapScreen';
 import { TourListScreen } from '../features/Tours/screens/TourListScreen';
@@ -38,6 +39,11 @@ export function TabNavigator(): ReactElement {
         options={
           isPilgrim ? createTabOptions(t('tours.tab'), 'airplane') : createTabOptions(t('manage.title'), 'briefcase')
         }
+      />
+      <Tab.Screen
+        name="Rituals"
+        component={RitualsScreen}
+        options={createTabOptions(t('rituals.title'), 'sync-circle')}
       />
       <Tab.Screen name="Chat" component={ChatScreen} options={chatTabOptions} />
       <Tab.Screen name="Map" component={MapScreen} options={mapTabOptions} />

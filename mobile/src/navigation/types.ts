@@ -7,6 +7,7 @@ import type { ChatRouteParams } from '../features/Chat/routeParams';
 import type { HelpRouteParams } from '../features/Help/routeParams';
 import type { ManageRouteParams } from '../features/Manage/routeParams';
 import type { RequestsRouteParams } from '../features/Requests/routeParams';
+import type { RitualsRouteParams } from '../features/Rituals/routeParams';
 import type { TeamRouteParams } from '../features/Team/routeParams';
 import type { ToursRouteParams } from '../features/Tours/routeParams';
 import type { TripRouteParams, TripSection } from '../features/Trip/routeParams';
@@ -15,6 +16,7 @@ export type TabParams = {
   MyTrip: { section: TripSection } | undefined;
   /** The tour list for pilgrims, and Manage for staff. */
   Tours: undefined;
+  Rituals: undefined;
   Chat: undefined;
   /** `userId` selects a member. */
   Map: { userId?: string } | undefined;
@@ -25,6 +27,7 @@ export type RootStackParams = { Tabs: NavigatorScreenParams<TabParams> | undefin
   TeamRouteParams &
   ToursRouteParams &
   RequestsRouteParams &
+  RitualsRouteParams &
   TripRouteParams &
   ChatRouteParams &
   HelpRouteParams &

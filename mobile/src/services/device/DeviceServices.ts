@@ -1,7 +1,9 @@
 import type { DevicePlatform } from '@qafila/domain';
 import type { ComponentType } from 'react';
 
+import type { CreateAudioPlayer } from './audio/AudioPlayer';
 import type { CrashReporter } from './crashReporter/CrashReporter';
+import type { FeedbackServices } from './feedback/FeedbackServices';
 import type { FileDeviceServices } from './files/FileDeviceServices';
 import type { LocationProvider } from './location/LocationProvider';
 import type { MapViewProps } from './map/MapViewProps';
@@ -22,7 +24,7 @@ export interface DeviceInfo {
 }
 
 /** Everything that the app needs from the phone. An entry point hands it to App. */
-export interface DeviceServices extends FileDeviceServices {
+export interface DeviceServices extends FileDeviceServices, FeedbackServices {
   serverUrl: string;
   deviceInfo: DeviceInfo;
   secureStorage: KeyValueStorage;
@@ -36,6 +38,7 @@ export interface DeviceServices extends FileDeviceServices {
   MapView: ComponentType<MapViewProps> | null;
   pushGateway: PushGateway;
   crashReporter: CrashReporter;
+  createAudioPlayer: CreateAudioPlayer;
   generateUuid: () => string;
   /** Cryptographically secure. */
   generateRandomBytes: (byteCount: number) => Uint8Array;

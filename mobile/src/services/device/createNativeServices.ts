@@ -3,8 +3,10 @@ import Constants from 'expo-constants';
 import { getRandomValues, randomUUID } from 'expo-crypto';
 import { Linking } from 'react-native';
 
+import { createNativeAudioPlayer } from './audio/createNativeAudioPlayer';
 import { createNativeCrashReporter } from './crashReporter/createNativeCrashReporter';
 import type { DeviceServices } from './DeviceServices';
+import { nativeFeedbackServices } from './feedback/nativeFeedbackServices';
 import { nativeFileServices } from './files/nativeFileServices';
 import { createNativeLocationProvider } from './location/createNativeLocationProvider';
 import { getNativeMapView } from './map/getNativeMapView';
@@ -29,6 +31,8 @@ export function createNativeServices(): DeviceServices {
     keyValueStorage: AsyncStorage,
     sqlite: nativeSqlite,
     ...nativeFileServices,
+    ...nativeFeedbackServices,
+    createAudioPlayer: createNativeAudioPlayer,
     isOnline: observeNetworkStatus(),
     isInForeground: observeForegroundStatus(),
     location: createNativeLocationProvider(),

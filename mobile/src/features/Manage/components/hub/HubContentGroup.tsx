@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ListGroup, ListRow } from '../../../../components';
 import { joinDetails } from '../../../../utils/joinDetails';
+import { PrayersHubRow } from '../../../Rituals/components/editor/PrayersHubRow';
 import { TourStaffRow } from '../../../Team/components/TourStaffRow';
 import type { Trip } from '../../../Trip/hooks/tripQueries';
 
@@ -42,6 +43,7 @@ export function HubContentGroup({ tour, content }: Trip): ReactElement {
         subtitle={joinDetails(...legSummaries) || emptyText}
         onPress={() => navigation.navigate('LegList', params)}
       />
+      <PrayersHubRow tour={tour} content={content} />
       <ListRow
         icon="megaphone"
         title={t('trip.announcements.title')}

@@ -4,12 +4,13 @@ import { View } from 'react-native';
 
 import { AppText, ButtonRow, HeroCard } from '../../../../components';
 import { canRequestHelp, HelpButton } from '../../../Help/components/HelpButton';
+import { NextPrayerButton } from '../../../Rituals/components/times/NextPrayerButton';
 import type { SectionProps } from '../SectionProps';
 import { getDayHeadline } from './getDayHeadline';
 import { HeroOrnament } from './HeroOrnament';
 import { TourSwitcher } from './TourSwitcher';
 
-export function FullHero({ tour, clock }: SectionProps): ReactElement {
+export function FullHero({ tour, content, clock, now }: SectionProps): ReactElement {
   const { t } = useTranslation();
   const { title, suffix } = getDayHeadline(t, tour, clock.dayNumber);
 
@@ -29,6 +30,7 @@ export function FullHero({ tour, clock }: SectionProps): ReactElement {
               </AppText>
             ) : null}
           </View>
+          <NextPrayerButton tour={tour} content={content} now={now} />
         </View>
       </View>
       <ButtonRow>{canRequestHelp({ tour, clock }) && <HelpButton tourId={tour.id} />}</ButtonRow>
