@@ -37,8 +37,9 @@ export async function copyTourContent(
   );
   await executeStatement(
     client,
-    `INSERT INTO rituals (tour_id, title, arabic, transliteration, translation, reference, audio_key, sort_order)
-     SELECT $2, title, arabic, transliteration, translation, reference, audio_key, sort_order FROM rituals WHERE tour_id = $1`,
+    `INSERT INTO rituals (tour_id, author_id, title, arabic, transliteration, translation, reference, audio_key, sort_order)
+     SELECT $2, author_id, title, arabic, transliteration, translation, reference, audio_key, sort_order
+     FROM rituals WHERE tour_id = $1`,
     [sourceTourId, targetTourId],
   );
 }

@@ -1,0 +1,26 @@
+import { LOCALES } from '@qafila/domain';
+
+import { getFirebaseConfig } from '../firebase';
+import permissionPrompts from '../permissionPrompts.json';
+
+const EXISTING_FILE = './package.json';
+const MISSING_FILE = './missing-file';
+
+const getConfig = (androidFile, iosFile) =>
+  getFirebaseConfig({ GOOGLE_SERVICES_JSON: androidFile, GOOGLE_SERVICE_INFO_PLIST: iosFile });
+
+it('adds no Firebase plugin without the google-services files', () => {
+  expect(getConfig(MISSING_FILE, MISSING_FILE)).toEqual({ isCrashReportingEnabled: false, plugins: [] });
+});
+
+it("keeps Android's file for push when iOS's is missing", () => {
+  expect(getConfig(EXISTING_FILE, MISSING_FILE)).toMatchObject({ androidFile: EXISTING_FILE, plugins: [] });
+});
+
+it('adds Crashlytics with both files', () => {
+  expect(getConfig(EXISTING_FILE, EXISTING_FILE).plugins).toContain('@react-native-firebase/crashlytics');
+});
+
+it.each(LOCALES)('has every permission prompt in locale %s', (locale) => {
+  expect(Object.keys(permissionPrompts[locale].ios)).toEqual(Object.keys(permissionPrompts.en.ios));
+});
