@@ -139,18 +139,18 @@ describe('notifications', () => {
 });
 
 it('reports an error that cached data causes on every launch, and recovers from it', async () => {
-  const { phone, database } = await startPilgrimOnTour();
-  phone.setOnline(false);
-  phone.stopApp();
-  const reportError = jest.spyOn(phone.device.services.crashReporter, 'reportError');
+  const { pilgrim, database } = await startPilgrimOnTour();
+  const corruptCache = readStoredValue(database, 'queryCache').replace('"legTimes":[]', '"legTimes":null');
+  const reportError = jest.fn();
   // React logs the errors that a boundary catches.
   console.error = jest.fn();
-  writeStoredValue(
-    database,
-    'queryCache',
-    readStoredValue(database, 'queryCache').replace('"legTimes":[]', '"legTimes":null'),
-  );
-  phone.startApp();
+  const phone = await startPhone(server, pilgrim, {
+    prepareDevice({ services, isOnline }) {
+      isOnline.setValue(false);
+      services.crashReporter.reportError = reportError;
+      writeStoredValue(openAccountDatabase(services.sqlite, pilgrim.id), 'queryCache', corruptCache);
+    },
+  });
 
   await phone.press('Back to the app');
   await waitFor(() => expect(reportError).toHaveBeenCalledTimes(2));

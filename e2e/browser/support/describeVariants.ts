@@ -1,6 +1,9 @@
-import { createI18n } from '@qafila/mobile/src/i18n/createI18n';
+import { createRequire } from 'node:module';
 
 import { test } from './test';
+
+// Playwright compiles mobile/ to CommonJS, whose named exports an import statement cannot resolve.
+const { createI18n } = createRequire(import.meta.url)('@qafila/mobile/src/i18n/createI18n.ts');
 
 const VARIANTS = {
   default: { locale: 'en' },
@@ -12,7 +15,7 @@ const VARIANTS = {
 
 interface Variant {
   /** Translates into the variant's language. */
-  t: ReturnType<typeof createI18n>['t'];
+  t: (key: string, variables?: object) => string;
   /** Prefix of the variant's screenshot names. */
   outputDirectory: string;
 }

@@ -129,3 +129,17 @@ describe('POST /auth/logout', () => {
     expect((await pilgrim.get('/me')).statusCode).toBe(401);
   });
 });
+
+describe('POST /auth/revoke', () => {
+  it('ends the login of the refresh token', async () => {
+    const pilgrim = await createPilgrim(server);
+
+    await postPublic('/auth/revoke', { refreshToken: pilgrim.refreshToken });
+
+    expect((await pilgrim.get('/me')).statusCode).toBe(401);
+  });
+
+  it('succeeds for a login that has already ended', async () => {
+    expect((await postPublic('/auth/revoke', { refreshToken: 'unknown' })).statusCode).toBe(204);
+  });
+});

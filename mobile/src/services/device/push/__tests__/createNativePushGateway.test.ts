@@ -10,6 +10,8 @@ jest.mock('expo-notifications', () => ({
   addNotificationResponseReceivedListener: jest.fn(),
   getLastNotificationResponse: jest.fn(),
   clearLastNotificationResponse: jest.fn(),
+  dismissAllNotificationsAsync: jest.fn(),
+  unregisterForNotificationsAsync: jest.fn(),
 }));
 
 const response = { notification: { request: { content: { data: { route: '/tours/1/today' } } } } };
@@ -55,4 +57,18 @@ it('reports a tap while the app is running', () => {
   Notifications.addNotificationResponseReceivedListener.mock.lastCall[0](response);
 
   expect(listener).toHaveBeenCalledWith('/tours/1/today');
+});
+
+it('reads the permission without a prompt', async () => {
+  Notifications.getPermissionsAsync.mockResolvedValue({ granted: false, canAskAgain: true });
+
+  expect(await createNativePushGateway().hasPermission()).toBe(false);
+  expect(Notifications.requestPermissionsAsync).not.toHaveBeenCalled();
+});
+
+it('removes the delivered notifications when it unregisters', async () => {
+  await createNativePushGateway().unregister();
+
+  expect(Notifications.dismissAllNotificationsAsync).toHaveBeenCalled();
+  expect(Notifications.unregisterForNotificationsAsync).toHaveBeenCalled();
 });
