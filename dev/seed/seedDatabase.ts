@@ -11,6 +11,7 @@ import { seedChat } from './seedChat';
 import { seedCompanionNames } from './seedCompanionNames';
 import type { SeedContext } from './SeedContext';
 import { seedLocations } from './seedLocations';
+import { seedTeam } from './seedTeam';
 import { seedUpcomingTours } from './seedUpcomingTours';
 
 async function createLoginUsers(api: TestApi): Promise<SeedContext['users']> {
@@ -41,6 +42,7 @@ export async function seedDatabase(databaseUrl: string, now: Date): Promise<void
       users: await createLoginUsers(createInProcessApi(server)),
       setMinutesAgo: (minuteCount) => (serverTime = new Date(now.getTime() - minuteCount * MINUTE_MS)),
     };
+    await seedTeam(context);
     const activeTour = await seedActiveTour(context);
     await seedLocations(context, activeTour);
     await seedChat(context, activeTour);
