@@ -1,5 +1,6 @@
 import { createServer, startServer } from './app';
 import { readServerConfig } from './config';
+import { assertDatabaseMigrated } from './db/assertDatabaseMigrated';
 import { createPool } from './db/createPool';
 import { createGorushSender } from './push/createGorushSender';
 import { runCommand } from './runCommand';
@@ -7,6 +8,7 @@ import { createDiskFileStorage } from './storage/createDiskFileStorage';
 
 await runCommand(async () => {
   const config = readServerConfig(process.env);
+  await assertDatabaseMigrated(config.databaseUrl);
   const server = await createServer({
     pool: createPool(config.databaseUrl),
     jwtSecret: config.jwtSecret,
@@ -15,5 +17,6 @@ await runCommand(async () => {
     getCurrentTime: () => new Date(),
     logger: { level: config.logLevel },
   });
+  if (!config.pushGatewayUrl) server.app.log.warn('PUSH_GATEWAY_URL is not set, so push notifications are discarded');
   await startServer(server, config);
 });
