@@ -14,6 +14,7 @@ import { registerResponseHeaders } from './plugins/responseHeaders';
 import { registerValidation } from './plugins/validation';
 import { createAttemptLimiter } from './rateLimits';
 import { createRealtime } from './realtime/createRealtime';
+import { registerShutdownSignals } from './registerShutdownSignals';
 
 /** Large enough for a whole fleet of phones that reconnects after a restart. */
 const LISTEN_BACKLOG = 4096;
@@ -33,6 +34,8 @@ export async function createServer(
     bodyLimit: LIMITS.jsonBytes,
     trustProxy: 'loopback, uniquelocal',
     frameworkErrors: sendError,
+    // The pool outlives the listener, so a request that arrives during a shutdown can still be served.
+    return503OnClosing: false,
   });
   await app.register(jwt, { secret: jwtSecret });
   await app.register(compress, { encodings: ['gzip'], globalDecompression: false });
@@ -62,6 +65,6 @@ export async function startServer(
 ): Promise<string> {
   const jobWorker = await startJobWorker(context);
   app.addHook('onClose', () => jobWorker.stop());
-  for (const signal of ['SIGTERM', 'SIGINT']) process.once(signal, () => void app.close());
+  registerShutdownSignals(app);
   return app.listen({ host, port, backlog: LISTEN_BACKLOG });
 }

@@ -13,12 +13,17 @@ function convertFrameworkError(error: unknown): ApiError | undefined {
   return error.statusCode < 500 ? new ApiError(400, 'VALIDATION_FAILED', error.message) : undefined;
 }
 
+function isStorageFullError(error: unknown): boolean {
+  return error instanceof Error && 'code' in error && (error.code === 'ENOSPC' || error.code === 'EDQUOT');
+}
+
 /** Returns the error for the client. An unexpected error is logged, and its details are withheld. */
 export function convertToApiError(error: unknown, logger: FastifyBaseLogger): ApiError {
   const clientError = error instanceof ApiError ? error : convertFrameworkError(error);
   if (clientError) return clientError;
 
   logger.error({ err: error }, 'Operation failed');
+  if (isStorageFullError(error)) return new ApiError(503, 'SERVICE_UNAVAILABLE', 'The file storage is full');
   return isConnectionError(error)
     ? new ApiError(503, 'SERVICE_UNAVAILABLE', 'The database is unavailable')
     : new ApiError(500, 'INTERNAL_ERROR', 'Internal server error');
