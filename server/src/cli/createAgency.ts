@@ -4,6 +4,7 @@ import { newAgencySchema } from '@qafila/domain';
 import { read } from 'read';
 
 import { readDatabaseUrl } from '../config';
+import { assertDatabaseMigrated } from '../db/assertDatabaseMigrated';
 import { createPool } from '../db/createPool';
 import { createAgency } from '../features/agencies/service';
 import { parseInput } from '../plugins/validation';
@@ -18,7 +19,9 @@ await runCommand(async () => {
       'admin-email': { type: 'string' },
     },
   });
-  const pool = createPool(readDatabaseUrl(process.env));
+  const databaseUrl = readDatabaseUrl(process.env);
+  await assertDatabaseMigrated(databaseUrl);
+  const pool = createPool(databaseUrl);
   const input = parseInput(newAgencySchema, {
     name: values.name,
     phone: values.phone,

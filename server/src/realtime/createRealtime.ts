@@ -4,6 +4,7 @@ import type { Pool } from 'pg';
 import { Server, type DefaultEventsMap, type Socket } from 'socket.io';
 
 import { createEventRouter, type EventRouter } from './createEventRouter';
+import { registerSocketDrain } from './registerSocketDrain';
 import { getUserRoom, listAllowedRooms } from './rooms';
 import { authenticateToken, type AccessTokens } from '../features/auth/accessTokens';
 import type { Actor } from '../features/auth/Actor';
@@ -39,6 +40,7 @@ export function createRealtime(app: FastifyInstance, pool: Pool, accessTokens: A
     maxHttpBufferSize: LIMITS.jsonBytes,
   });
   const { registerEvent, listEventNames, dispatchEvent } = createEventRouter(app.log);
+  const { trackEvent } = registerSocketDrain(app, io.engine);
   let accessVersion = 0;
 
   async function syncSocketAccess(socket: RealtimeSocket): Promise<void> {
@@ -87,14 +89,11 @@ export function createRealtime(app: FastifyInstance, pool: Pool, accessTokens: A
     void socket.join(socket.data.initialRooms ?? []);
     socket.data.initialRooms = undefined;
     socket.onAny((eventName: string, ...eventArguments: unknown[]) => {
-      void dispatchEvent(socket.data.actor, eventName, eventArguments);
+      trackEvent(() => dispatchEvent(socket.data.actor, eventName, eventArguments));
     });
     // syncUserAccess cannot find a socket that is still in its handshake.
     if (socket.data.accessVersion !== accessVersion) void syncOrCloseSocket(socket);
   });
-
-  // Closing the transports, unlike a server-side disconnect, makes the clients reconnect by themselves.
-  app.addHook('preClose', async () => void io.engine.close());
 
   return {
     io,
