@@ -4,6 +4,7 @@ import {
   createStringField,
   isEmailIdentifier,
   LIMITS,
+  normalizeUnicode,
   parseEmail,
   parseIdentifier,
   parsePhone,
@@ -40,7 +41,7 @@ export function createEmailField(): Field<string> {
 /** NFKC makes a password independent of how a keyboard composes accented letters. */
 export function createPasswordField(): Field<string> {
   const { passwordMaxLength } = LIMITS;
-  return createStringField((text) => text.normalize('NFKC')).test(
+  return createStringField(normalizeUnicode).test(
     createRule('tooLong', (text: string) => countCodePoints(text) <= passwordMaxLength, passwordMaxLength),
   );
 }

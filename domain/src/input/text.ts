@@ -1,10 +1,11 @@
+import { normalizeUnicode } from './normalizeUnicode';
+
 /** Bidirectional controls and zero-width characters, which contact apps add to copied text. */
 const FORMAT_CHARACTER_PATTERN = /[\u061C\u200B-\u200F\u202A-\u202E\u2066-\u2069\uFEFF]/g;
 
 /** Converts Arabic-Indic, Persian and full-width digits to ASCII, and removes padding and format characters. */
 export function normalizeDigits(text: string): string {
-  return text
-    .normalize('NFKC')
+  return normalizeUnicode(text)
     .replace(FORMAT_CHARACTER_PATTERN, '')
     .replace(/[\u0660-\u0669\u06F0-\u06F9]/g, (digit) => String(digit.charCodeAt(0) % 16))
     .trim();

@@ -1,11 +1,9 @@
-import { array } from 'yup';
-
 import {
+  createArrayField,
   createDateTimeField,
   createDecimalField,
   createEnumField,
   createObjectSchema,
-  createRule,
   createUuidField,
 } from '../input';
 import { MAX_ACCURACY_M, MAX_PING_BATCH_SIZE } from './positions';
@@ -21,10 +19,7 @@ const positionFields = {
 export const pingSchema = createObjectSchema({ id: createUuidField(), tourId: createUuidField(), ...positionFields });
 
 export const pingBatchSchema = createObjectSchema({
-  pings: array(createObjectSchema({ id: createUuidField(), ...positionFields }))
-    .typeError('invalid')
-    .required('required')
-    .test(createRule('tooLarge', (pings: unknown[]) => pings.length <= MAX_PING_BATCH_SIZE, MAX_PING_BATCH_SIZE)),
+  pings: createArrayField(createObjectSchema({ id: createUuidField(), ...positionFields }), MAX_PING_BATCH_SIZE),
 });
 
 export const helpEventSchema = createObjectSchema({

@@ -1,6 +1,6 @@
-import { array, type InferType } from 'yup';
+import type { InferType } from 'yup';
 
-import { createObjectSchema, createRule, createStringField, createUuidField } from '../input';
+import { createArrayField, createObjectSchema, createRule, createStringField, createUuidField } from '../input';
 import { RELAY_LIMITS } from './limits';
 
 const { envelopeBytes, uploadBatchSize } = RELAY_LIMITS;
@@ -13,11 +13,9 @@ export const signingPublicKeyField = hexField.test(createRule('invalid', (hex: s
 
 export const envelopeUploadSchema = createObjectSchema({
   tourId: createUuidField(),
-  envelopes: array(
+  envelopes: createArrayField(
     hexField.test(createRule('tooLarge', (hex: string) => hex.length / 2 <= envelopeBytes, envelopeBytes)),
-  )
-    .typeError('invalid')
-    .required('required')
-    .test(createRule('tooLarge', (envelopes: unknown[]) => envelopes.length <= uploadBatchSize, uploadBatchSize)),
+    uploadBatchSize,
+  ),
 });
 export type EnvelopeUploadInput = InferType<typeof envelopeUploadSchema>;
