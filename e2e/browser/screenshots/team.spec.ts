@@ -34,6 +34,10 @@ describeVariants('team', ['default', 'arabicDark', 'turkishNarrow'], ({ t, outpu
     await phone.captureScreen(`${outputDirectory}/assignment`, t('team.staff.role'));
     await phone.press(t('common.close'));
     await phone.press(t('common.back'));
+    await phone.press(matchRow(t('requests.review.title')));
+    await phone.press(matchRow(t('requests.status.approved')));
+    await phone.captureScreen(`${outputDirectory}/approved-requests`);
+    await phone.press(t('common.back'));
     await phone.press(matchRow(t('drafts.duplicate.title')));
     await phone.captureScreen(`${outputDirectory}/duplicate-tour`, t('drafts.duplicate.omitted'));
   });

@@ -8,6 +8,7 @@ import { useServerEvent } from '../../../hooks/useServerEvent';
 import { useLocale } from '../../../i18n/useLocale';
 import { updateProfile } from '../../../services/api/account';
 import { updateUser } from '../../../store/authSlice';
+import { teamKeys } from '../../Team/hooks/teamQueries';
 
 /** Takes the user's name and role from the server, and gives the server this phone's language for push text. */
 export function useProfileSync(): void {
@@ -21,8 +22,11 @@ export function useProfileSync(): void {
   useServerEvent('team:updated', () => void queryClient.invalidateQueries());
 
   useEffect(() => {
-    if (user) dispatch(updateUser(user));
-  }, [dispatch, user]);
+    if (!user) return;
+    dispatch(updateUser(user));
+    // A removed admin must not keep the team's contact details in the persisted cache.
+    if (user.role !== 'admin') queryClient.removeQueries({ queryKey: teamKeys.members });
+  }, [dispatch, queryClient, user]);
 
   // dataUpdatedAt changes on each reconnection, which repeats an update that failed offline.
   useEffect(() => {

@@ -30,9 +30,9 @@ export function SettingsScreen({ navigation }: RouteProps<'Settings'>): ReactEle
             onPress={() => navigation.navigate('Notifications')}
           />
         </ListGroup>
-        <RelaySettingsCard />
         <SectionHeader title={t('account.settings.privacy')} />
         <SharingCard icon="location" />
+        <RelaySettingsCard />
         <ListGroup>
           <ListRow
             icon="shield-checkmark"

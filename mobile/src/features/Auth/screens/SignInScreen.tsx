@@ -28,6 +28,9 @@ import { useAuthentication } from '../hooks/useAuthentication';
 /** Space kept below the focused field, so that the button stays above the keyboard. */
 const KEYBOARD_CLEARANCE = 230;
 
+/** The cover takes the height that the form leaves, which keeps the language button visible on a short phone. */
+const CONTENT_STYLE = { flexGrow: 1 };
+
 export function SignInScreen({ navigation }: RouteProps<'SignIn'>): ReactElement {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
@@ -41,8 +44,13 @@ export function SignInScreen({ navigation }: RouteProps<'SignIn'>): ReactElement
 
   return (
     <View className="flex-1 bg-background">
-      <KeyboardAwareScrollView bottomOffset={KEYBOARD_CLEARANCE} bounces={false} keyboardShouldPersistTaps="handled">
-        <Cover name="makkahNight" className="h-[290px] rounded-b-hero" />
+      <KeyboardAwareScrollView
+        bottomOffset={KEYBOARD_CLEARANCE}
+        bounces={false}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={CONTENT_STYLE}
+      >
+        <Cover name="makkahNight" className="max-h-[290px] min-h-40 grow rounded-b-hero" />
         <View className="gap-3.5 px-5 pt-5" style={{ paddingBottom: insets.bottom + 12 }}>
           <View className="flex-row items-center gap-3.5 pb-1">
             <Logo size={58} />

@@ -13,7 +13,7 @@ export const en = {
     phone: 'Phone number',
     phoneHint: 'Use a number that works during the tour.',
     email: 'E-mail',
-    emailHint: 'You can sign in with your phone number or your e-mail.',
+    emailHint: 'You can sign in with this or your phone number.',
     passwordHint: 'Needed to change your phone number or e-mail.',
   },
   password: {
@@ -56,7 +56,7 @@ export const en = {
     },
     helpAlert: {
       title: 'Calls for help',
-      hint: 'When help is needed or on its way',
+      hint: 'When help is needed or coming',
     },
     directMessage: {
       title: 'Private messages',

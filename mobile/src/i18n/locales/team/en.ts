@@ -5,7 +5,7 @@ export const en = {
   memberCount_other: '{{count}} members',
   you: 'You',
   noPhone: 'No phone number',
-  footer: 'To put someone on a tour, open the tour and choose Staff.',
+  footer: 'To assign someone, open a tour and tap Staff.',
   agency: {
     edit: 'Edit agency',
     name: 'Agency name',
