@@ -7,6 +7,7 @@ import { useServices } from '../../../context/ServicesContext';
 import { useCurrentUser } from '../../../context/SessionContext';
 import { useForm } from '../../../hooks/useForm';
 import { useLocale } from '../../../i18n/useLocale';
+import { FullNameField } from '../../Auth/components/FullNameField';
 import { PhoneField } from '../components/PhoneField';
 import { useProfileMutation } from '../hooks/accountQueries';
 
@@ -31,13 +32,7 @@ export function ProfileScreen(): ReactElement {
 
   return (
     <FormScreen title={t('account.profile.title')} form={form} submitLabel={t('common.save')}>
-      <TextField
-        {...form.getFieldProps('fullName')}
-        label={t('auth.fullName')}
-        hint={t('auth.fullNameHint')}
-        autoComplete="name"
-        autoCapitalize="words"
-      />
+      <FullNameField {...form.getFieldProps('fullName')} />
       <PhoneField
         {...form.getFieldProps('phone')}
         label={t('account.profile.phone')}

@@ -2,11 +2,12 @@ import { signupSchema } from '@qafila/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Cover, FormScreen, TextField } from '../../../components';
+import { Cover, FormScreen } from '../../../components';
 import { useServices } from '../../../context/ServicesContext';
 import { useForm } from '../../../hooks/useForm';
 import { useLocale } from '../../../i18n/useLocale';
 import { signUpUser } from '../../../services/api/auth';
+import { FullNameField } from '../components/FullNameField';
 import { IdentifierField } from '../components/IdentifierField';
 import { NewPasswordField } from '../components/NewPasswordField';
 import { useAuthentication } from '../hooks/useAuthentication';
@@ -29,13 +30,7 @@ export function SignUpScreen(): ReactElement {
       submitLabel={t('auth.signUp')}
     >
       <Cover name="madinahDawn" className="h-44 rounded-hero" />
-      <TextField
-        {...form.getFieldProps('fullName')}
-        label={t('auth.fullName')}
-        hint={t('auth.fullNameHint')}
-        autoComplete="name"
-        autoCapitalize="words"
-      />
+      <FullNameField {...form.getFieldProps('fullName')} />
       <IdentifierField {...form.getFieldProps('identifier')} hint={t('auth.identifierHint')} />
       <NewPasswordField
         {...form.getFieldProps('password')}

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 
 import type { ReasonPrompt } from './ReasonSheet';
 import { RequestActions } from './RequestActions';
-import { AppText, Avatar, CallButton, Card, IconButton, Quote } from '../../../components';
+import { AppText, Avatar, ButtonRow, CallButton, Card, IconButton, Quote } from '../../../components';
 import { useExternalLinks } from '../../../hooks/useExternalLinks';
 import { useFormatters } from '../../../i18n/useFormatters';
 import { joinDetails } from '../../../utils/joinDetails';
@@ -24,6 +24,9 @@ export function ReceivedRequestCard({ request, tour, now, onPromptReason }: Rece
   const { composeEmail } = useExternalLinks();
   const { fullName, phone, email } = request.applicant;
   const canResetPassword = request.status === 'approved' && hasTourPermission(tour.membership, 'manageTour');
+  const requestActions = (
+    <RequestActions key={request.id} request={request} tour={tour} onPromptReason={onPromptReason} />
+  );
 
   return (
     <Card>
@@ -52,10 +55,14 @@ export function ReceivedRequestCard({ request, tour, now, onPromptReason }: Rece
       {request.reason ? (
         <AppText color="textMuted">{t('requests.review.givenReason', { reason: request.reason })}</AppText>
       ) : null}
-      {canResetPassword && (
-        <ResetCodeButton key={request.userId} userId={request.userId} fullName={fullName} size="compact" />
+      {canResetPassword ? (
+        <ButtonRow>
+          <ResetCodeButton key={request.userId} userId={request.userId} fullName={fullName} size="compact" />
+          {requestActions}
+        </ButtonRow>
+      ) : (
+        requestActions
       )}
-      <RequestActions key={request.id} request={request} tour={tour} onPromptReason={onPromptReason} />
     </Card>
   );
 }

@@ -45,7 +45,13 @@ export function ResetCodeButton({ userId, fullName, size }: ResetCodeButtonProps
   const [isOpen, setIsOpen] = useState(false);
   return (
     <>
-      <Button variant="tonal" size={size} icon="key" label={t('team.reset.title')} onPress={() => setIsOpen(true)} />
+      <Button
+        variant="tonal"
+        size={size}
+        icon={size === 'compact' ? undefined : 'key'}
+        label={t('team.reset.title')}
+        onPress={() => setIsOpen(true)}
+      />
       {isOpen && (
         <Sheet title={t('team.reset.title')} subtitle={fullName} onClose={() => setIsOpen(false)}>
           <ResetCodeForm userId={userId} />
