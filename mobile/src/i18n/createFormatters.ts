@@ -56,7 +56,8 @@ export function createFormatters(t: TFunction, locale: Locale): Formatters {
   return {
     formatWithPattern,
     formatLeftToRight,
-    formatPhone: (phone) => formatLeftToRight(formatPhone(phone)),
+    // No-break spaces keep the number on one line.
+    formatPhone: (phone) => formatLeftToRight(formatPhone(phone).replaceAll(' ', '\u00A0')),
     formatWeekdayDate,
     formatTourDay: (tour, day) =>
       joinDetails(t('common.dayNumber', { day }), formatWeekdayDate(getDateOfDay(tour, day))),

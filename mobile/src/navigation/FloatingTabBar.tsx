@@ -35,7 +35,7 @@ export function FloatingTabBar({ state, descriptors, navigation, insets }: Botto
     >
       <View
         role="tablist"
-        className="flex-row rounded-full border border-divider bg-surface p-1.5"
+        className="flex-row rounded-full border border-outline bg-surface p-1.5"
         style={SHADOWS.floating}
       >
         {state.routes.map((route, index) => {

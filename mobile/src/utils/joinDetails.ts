@@ -1,4 +1,11 @@
-/** Joins the non-empty parts of a detail line with a middle dot. */
+const ARABIC_SCRIPT_PATTERN = /[\u0600-\u06FF]/;
+
+/**
+ * Joins the non-empty parts of a detail line with a middle dot. In a line with Arabic text, the first part sets the
+ * direction and each later one is a bidirectional isolate; otherwise its leading number would join the previous part.
+ */
 export function joinDetails(...parts: (string | null | undefined | false)[]): string {
-  return parts.filter(Boolean).join(' · ');
+  const texts = parts.flatMap((part) => part || []);
+  const hasArabicText = texts.some((text) => ARABIC_SCRIPT_PATTERN.test(text));
+  return texts.map((text, index) => (hasArabicText && index > 0 ? `\u2068${text}\u2069` : text)).join(' · ');
 }

@@ -27,5 +27,5 @@ it('formats a timestamp ahead of the phone clock as "just now"', () => {
 it('isolates a phone number as left-to-right text in Arabic', () => {
   const arabicFormatters = createFormatters(createI18n('ar').t, 'ar');
 
-  expect(arabicFormatters.formatPhone('+905321234567')).toBe('\u2066+90 532 123 45 67\u2069');
+  expect(arabicFormatters.formatPhone('+905321234567')).toBe('\u2066+90\u00A0532\u00A0123\u00A045\u00A067\u2069');
 });
