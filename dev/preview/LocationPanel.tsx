@@ -1,15 +1,16 @@
+import { HOLY_CITY_COORDINATES } from '@qafila/domain';
 import type { ReactElement } from 'react';
 
 import { PanelButton, PanelSection, PanelSwitch } from './panelControls';
 import type { FakeLocationProvider } from '../standIns/createFakeLocationProvider';
-import { KAABA_COORDINATES, offsetCoordinates } from '../standIns/map/projection';
+import { offsetCoordinates } from '../standIns/map/projection';
 
 const AREA_WIDTH_M = 700;
 
 export function LocationPanel({ location }: { location: FakeLocationProvider }): ReactElement {
   function movePhone(): void {
     const offset = { x: (Math.random() - 0.5) * AREA_WIDTH_M, y: (Math.random() - 0.5) * AREA_WIDTH_M };
-    location.coordinates.setValue(offsetCoordinates(KAABA_COORDINATES, offset));
+    location.coordinates.setValue(offsetCoordinates(HOLY_CITY_COORDINATES.makkah, offset));
   }
 
   return (

@@ -1,12 +1,13 @@
-import type { Tour } from '@qafila/domain';
+import { HOLY_CITY_COORDINATES, type Tour } from '@qafila/domain';
 
 import type { SeedContext, SeededTour } from './SeedContext';
-import { KAABA_COORDINATES, offsetCoordinates, type Offset } from '../standIns/map/projection';
+import { offsetCoordinates, type Offset } from '../standIns/map/projection';
 import type { TestUser } from '../testing';
 import { uploadPing } from '../testing/locationFixtures';
 
 /** Successive multiples of this angle spread points evenly on a spiral. */
 const GOLDEN_ANGLE_RADIANS = 2.39996;
+const START_ANGLE_RADIANS = 0.45;
 const PILGRIM_PING_AGES_MINUTES = [0, 2, 1, 4, 26, 0, 3, 1, 5, 48, 2, 1, 0, 3];
 
 async function seedPing(
@@ -17,7 +18,7 @@ async function seedPing(
   minutesAgo: number,
 ): Promise<void> {
   await uploadPing(user, tour, {
-    ...offsetCoordinates(KAABA_COORDINATES, offset),
+    ...offsetCoordinates(HOLY_CITY_COORDINATES.makkah, offset),
     accuracyM: 10 + minutesAgo,
     at: context.setMinutesAgo(minutesAgo).toISOString(),
   });
@@ -34,7 +35,7 @@ export async function seedLocations(context: SeedContext, { tour, pilgrims }: Se
     const minutesAgo = PILGRIM_PING_AGES_MINUTES[index];
     if (minutesAgo === undefined) break;
     const radiusM = 75 * Math.sqrt(index + 2);
-    const angle = index * GOLDEN_ANGLE_RADIANS;
+    const angle = START_ANGLE_RADIANS + index * GOLDEN_ANGLE_RADIANS;
     await seedPing(
       context,
       tour,

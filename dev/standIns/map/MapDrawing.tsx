@@ -1,11 +1,9 @@
-import type { Coordinates } from '@qafila/domain';
+import { HOLY_CITY_COORDINATES, type Coordinates } from '@qafila/domain';
 import { useTheme } from '@qafila/mobile/src/theme/ThemeProvider';
 import type { ReactElement } from 'react';
 import Svg, { Circle, G, Path, Rect } from 'react-native-svg';
 
-import { KAABA_COORDINATES, type Offset } from './projection';
-
-const PROPHETS_MOSQUE_COORDINATES = { lat: 24.4686, lng: 39.6111 };
+import type { Offset } from './projection';
 
 const PALETTES = {
   light: { ground: '#EDF0EE', hill: '#E1E9E0', road: '#FFFFFF', mosque: '#E7DECA', court: '#FBF7EC', kaaba: '#1B1F2A' },
@@ -56,13 +54,13 @@ export function MapDrawing({ scale, getViewOffset }: MapDrawingProps): ReactElem
   return (
     <Svg width="100%" height="100%">
       <Rect width="100%" height="100%" fill={palette.ground} />
-      <G transform={getTransform(KAABA_COORDINATES)}>
+      <G transform={getTransform(HOLY_CITY_COORDINATES.makkah)}>
         {surroundings}
         <Circle r={190} fill={palette.mosque} />
         <Circle r={90} fill={palette.court} />
         <Path d="M-6 -22L22 -6 6 22-22 6Z" fill={palette.kaaba} />
       </G>
-      <G transform={getTransform(PROPHETS_MOSQUE_COORDINATES)}>
+      <G transform={getTransform(HOLY_CITY_COORDINATES.madinah)}>
         {surroundings}
         <Rect x={-210} y={-150} width={420} height={300} rx={30} fill={palette.mosque} />
         <Rect x={-50} y={-50} width={100} height={110} rx={12} fill={palette.court} />

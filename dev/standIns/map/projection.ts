@@ -2,8 +2,6 @@ import type { Coordinates } from '@qafila/domain';
 
 export const METRES_PER_DEGREE = 111_195;
 
-export const KAABA_COORDINATES = { lat: 21.4225, lng: 39.8262 };
-
 /** Distances to the east and to the south, which are a screen's axes. */
 export interface Offset {
   x: number;

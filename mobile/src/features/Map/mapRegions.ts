@@ -1,16 +1,18 @@
-import { getCoordinates, getDistanceM, getHolyCity, type Coordinates, type HolyCity, type Hotel } from '@qafila/domain';
+import {
+  getCoordinates,
+  getDistanceM,
+  getHolyCity,
+  HOLY_CITY_COORDINATES,
+  type Coordinates,
+  type Hotel,
+} from '@qafila/domain';
 
 import type { MapRegion } from '../../services/device/map/MapViewProps';
-
-export const CITY_CENTERS: Record<HolyCity, Coordinates> = {
-  makkah: { lat: 21.4225, lng: 39.8262 },
-  madinah: { lat: 24.4686, lng: 39.6111 },
-};
 
 /** About 700 m. */
 const MIN_SPAN_DEGREES = 0.0065;
 const SPAN_MARGIN_RATIO = 1.45;
-const MAX_FITTED_DISTANCE_M = 5000;
+const MAX_NEARBY_DISTANCE_M = 5000;
 
 /** Returns a region that shows all of `points`, which must not be empty. */
 export function getBoundingRegion(points: Coordinates[]): MapRegion {
@@ -26,13 +28,15 @@ export function getBoundingRegion(points: Coordinates[]): MapRegion {
   };
 }
 
-/** Fits everyone. The hotel is included only when someone is near it, since the group may still be at home. */
+/** Shows `extraPoint` too, unless it is so far from `points` that their streets would be lost. */
+export function getRegionWithNearbyPoint(points: Coordinates[], extraPoint: Coordinates | null): MapRegion {
+  const isNearby = extraPoint && points.some((point) => getDistanceM(point, extraPoint) < MAX_NEARBY_DISTANCE_M);
+  return getBoundingRegion(isNearby ? [...points, extraPoint] : points);
+}
+
+/** Shows everyone, or else the hotel, or else its city. */
 export function getGroupRegion(positions: Coordinates[], hotel: Hotel | undefined): MapRegion {
-  const hotelCoordinates = hotel && getCoordinates(hotel);
-  if (positions.length === 0) {
-    return getBoundingRegion([hotelCoordinates ?? CITY_CENTERS[hotel ? getHolyCity(hotel) : 'makkah']]);
-  }
-  const isHotelNear =
-    hotelCoordinates && positions.some((position) => getDistanceM(position, hotelCoordinates) < MAX_FITTED_DISTANCE_M);
-  return getBoundingRegion(isHotelNear ? [...positions, hotelCoordinates] : positions);
+  const hotelCoordinates = hotel ? getCoordinates(hotel) : null;
+  if (positions.length > 0) return getRegionWithNearbyPoint(positions, hotelCoordinates);
+  return getBoundingRegion([hotelCoordinates ?? HOLY_CITY_COORDINATES[hotel ? getHolyCity(hotel) : 'makkah']]);
 }

@@ -19,7 +19,7 @@ export function BilingualCard({
         <AppText variant="secondary" color="textMuted">
           {t(`help.${reader}.instruction`)}
         </AppText>
-        <AppText variant="title" direction="rtl" accessibilityLanguage="ar">
+        <AppText variant="headline" direction="rtl" accessibilityLanguage="ar">
           {help.ar[reader].request}
         </AppText>
         {locale !== 'ar' && (

@@ -1,4 +1,6 @@
-import { CITY_CENTERS, getGroupRegion } from '../mapRegions';
+import { HOLY_CITY_COORDINATES } from '@qafila/domain';
+
+import { getGroupRegion } from '../mapRegions';
 
 const hotel = { city: 'Makkah', lat: 21.4, lng: 39.82 };
 
@@ -14,5 +16,5 @@ it('leaves out the hotel while the group is at home', () => {
 });
 
 it('shows the hotel’s city when nothing has coordinates', () => {
-  expect(getGroupRegion([], { city: 'Medine', lat: null, lng: null })).toMatchObject(CITY_CENTERS.madinah);
+  expect(getGroupRegion([], { city: 'Medine', lat: null, lng: null })).toMatchObject(HOLY_CITY_COORDINATES.madinah);
 });

@@ -6,8 +6,10 @@ import { SharingCard } from './SharingCard';
 import { ConnectionBanner } from '../../../components';
 import { useBottomInset } from '../../../components/layout/useBottomInset';
 import type { MapViewProps } from '../../../services/device/map/MapViewProps';
+import { SHADOWS } from '../../../theme/tokens';
 
 const OVERLAY_GAP = 10;
+const CONTROL_HEIGHT = 48;
 
 interface MapOverlaysProps {
   renderMap: (padding: MapViewProps['padding']) => ReactElement;
@@ -23,11 +25,12 @@ export function MapOverlays({ renderMap, controls, card, sheet }: MapOverlaysPro
   const bottom = useBottomInset() + OVERLAY_GAP;
   const [topHeight, setTopHeight] = useState(0);
   const [cardHeight, setCardHeight] = useState(0);
+  const controlsBottom = bottom + cardHeight + OVERLAY_GAP;
 
   return (
     <View className="flex-1 bg-background">
       <View className="flex-1" aria-hidden={Boolean(sheet)}>
-        {renderMap({ top: top + topHeight, bottom: bottom + cardHeight })}
+        {renderMap({ top: top + topHeight, bottom: controlsBottom + CONTROL_HEIGHT })}
       </View>
       {sheet || (
         <>
@@ -43,7 +46,10 @@ export function MapOverlays({ renderMap, controls, card, sheet }: MapOverlaysPro
               <ConnectionBanner />
             </ScrollView>
           </View>
-          <View className="absolute end-3 flex-row gap-2.5" style={{ bottom: bottom + cardHeight + OVERLAY_GAP }}>
+          <View
+            className="absolute end-3 flex-row rounded-full border border-divider bg-surface px-1"
+            style={{ bottom: controlsBottom, ...SHADOWS.floating }}
+          >
             {controls}
           </View>
           <View

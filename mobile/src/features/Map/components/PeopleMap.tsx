@@ -37,7 +37,12 @@ export function PeopleMap({
   const selectedHotel = openPanel === 'hotel' ? hotel : undefined;
   const positions = people.flatMap(({ position }) => position ?? []);
   const groupRegion = getGroupRegion(positions, hotel);
-  const [region, setRegion] = useMapRegion(groupRegion, positions.length > 0, selectedPerson);
+  const [region, setRegion] = useMapRegion({
+    groupRegion,
+    hasPositions: positions.length > 0,
+    selectedPerson,
+    ownPosition,
+  });
   const pins = useMapPins(people, hotel, now);
   const { requestPosition, isLocating } = usePositionRequest();
 
@@ -85,8 +90,19 @@ export function PeopleMap({
       )}
       controls={
         <>
-          <IconButton icon="scan" label={t('map.fitEveryone')} onPress={() => setRegion({ ...groupRegion })} />
-          <IconButton icon="locate" label={t('map.centerOnMe')} isDisabled={isLocating} onPress={centerOnUser} />
+          <IconButton
+            icon="scan"
+            variant="text"
+            label={t('map.fitEveryone')}
+            onPress={() => setRegion({ ...groupRegion })}
+          />
+          <IconButton
+            icon="locate"
+            variant="text"
+            label={t('map.centerOnMe')}
+            isDisabled={isLocating}
+            onPress={centerOnUser}
+          />
         </>
       }
       card={renderCard()}

@@ -4,11 +4,34 @@ import { useWindowDimensions, View } from 'react-native';
 
 import type { PeopleViewProps } from './PeopleViewProps';
 import { PersonRow } from './PersonRow';
-import { AppText, Card, ListRow, TextLink } from '../../../components';
+import { AppText, Badge, Card, ListRow, TextLink, type BadgeAppearance } from '../../../components';
+import { joinDetails } from '../../../utils/joinDetails';
+import { PERSON_STATUSES, type MapPerson, type PersonStatus } from '../mapPeople';
 
 /** In points divided by the text scale. A shorter screen keeps the second row's space for the map. */
 const MIN_TWO_ROW_SCREEN_HEIGHT = 720;
 
+const STATUS_BADGES: Record<PersonStatus, BadgeAppearance> = {
+  needsHelp: { tone: 'error', icon: 'help-buoy' },
+  recent: { tone: 'success', icon: 'location' },
+  stale: { tone: 'warning', icon: 'time' },
+  notSharing: { tone: 'neutral', icon: 'eye-off' },
+};
+
+function StatusCounts({ people }: { people: MapPerson[] }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <View className="flex-row flex-wrap gap-2">
+      {PERSON_STATUSES.map((status) => {
+        const personCount = people.filter((person) => person.status === status).length;
+        const label = joinDetails(t(`map.status.${status}`), String(personCount));
+        return personCount > 0 && <Badge key={status} {...STATUS_BADGES[status]} label={label} />;
+      })}
+    </View>
+  );
+}
+
+/** Shows a pilgrim the first guides, and staff the counts and whoever needs help. */
 export function PeopleSummaryCard({
   people,
   onOpenList,
@@ -18,6 +41,8 @@ export function PeopleSummaryCard({
   const { height, fontScale } = useWindowDimensions();
   const rowCount = height / fontScale < MIN_TWO_ROW_SCREEN_HEIGHT ? 1 : 2;
   const locatedCount = people.filter(({ position }) => position).length;
+  const hasPilgrims = people.some(({ role }) => role === 'pilgrim');
+  const listedPeople = hasPilgrims ? people.filter(({ alert }) => alert) : people;
 
   if (people.length === 0) {
     return (
@@ -35,9 +60,10 @@ export function PeopleSummaryCard({
         </AppText>
         <TextLink label={t('map.showList')} onPress={onOpenList} />
       </View>
-      {people.slice(0, rowCount).map((person) => (
+      {listedPeople.slice(0, rowCount).map((person) => (
         <PersonRow key={person.userId} person={person} {...rowProps} />
       ))}
+      {hasPilgrims && <StatusCounts people={people} />}
     </Card>
   );
 }

@@ -6,13 +6,14 @@ import { PersonHeading } from './PersonHeading';
 import type { PersonProps } from './PersonRow';
 import { AppText, Button, CallButton, Card, IconButton, IconText } from '../../../components';
 import { useExternalLinks } from '../../../hooks/useExternalLinks';
+import { ChatButton } from '../../Chat/components/ChatButton';
 import { AlertResponse } from '../../Help/components/AlertResponse';
 import { formatDistance } from '../formatDistance';
 
 export function PersonCard({ person, viewpoint, onSelect }: PersonProps): ReactElement {
   const { t } = useTranslation();
   const { openDirections } = useExternalLinks();
-  const { fullName, phone, position, alert } = person;
+  const { userId, fullName, phone, position, alert } = person;
 
   return (
     <Card>
@@ -48,6 +49,7 @@ export function PersonCard({ person, viewpoint, onSelect }: PersonProps): ReactE
           </AppText>
         )}
         {phone ? <CallButton name={fullName} phone={phone} /> : null}
+        <ChatButton tourId={viewpoint.tourId} userId={userId} name={fullName} />
       </View>
     </Card>
   );

@@ -1,11 +1,11 @@
-import type { Coordinates } from '@qafila/domain';
+import { HOLY_CITY_COORDINATES, type Coordinates } from '@qafila/domain';
 import { useState, type ComponentType, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
 import { Button, ButtonRow, Sheet } from '../../../components';
 import type { MapPin, MapViewProps } from '../../../services/device/map/MapViewProps';
-import { CITY_CENTERS, getBoundingRegion } from '../mapRegions';
+import { getBoundingRegion } from '../mapRegions';
 
 const MAP_HEIGHT_RATIO = 0.45;
 
@@ -20,7 +20,7 @@ export function PinDropSheet({ MapView, initialCoordinates, onConfirm, onClose }
   const { t } = useTranslation();
   const { height } = useWindowDimensions();
   const [coordinates, setCoordinates] = useState(initialCoordinates);
-  const [region, setRegion] = useState(() => getBoundingRegion([initialCoordinates ?? CITY_CENTERS.makkah]));
+  const [region, setRegion] = useState(() => getBoundingRegion([initialCoordinates ?? HOLY_CITY_COORDINATES.makkah]));
   const pins: MapPin[] = coordinates
     ? [{ ...coordinates, id: 'dropped', kind: 'dropped', title: t('map.pin.label'), description: '' }]
     : [];
@@ -39,7 +39,7 @@ export function PinDropSheet({ MapView, initialCoordinates, onConfirm, onClose }
             variant="outline"
             size="compact"
             label={t(`map.city.${city}`)}
-            onPress={() => setRegion(getBoundingRegion([CITY_CENTERS[city]]))}
+            onPress={() => setRegion(getBoundingRegion([HOLY_CITY_COORDINATES[city]]))}
           />
         ))}
       </ButtonRow>

@@ -1,3 +1,4 @@
+import { TEST_PASSWORD } from '@qafila/dev/testLogins';
 import { DAY_MS, getDateOfDay, MAX_PING_BATCH_SIZE, MINUTE_MS } from '@qafila/domain';
 import { describe, expect, it, vi } from 'vitest';
 
@@ -130,6 +131,15 @@ describe('storage', () => {
     const [location] = await fetchLocations(leader, tour);
     expect(location.id).toBe(pings[1].id);
     expect(Date.parse(location.at)).toBeLessThanOrEqual(Date.now());
+  });
+
+  it('deletes the pings of a deleted account', async () => {
+    const { pilgrim, tour } = await createTravellingGroup(server);
+    await uploadPing(pilgrim, tour);
+
+    await pilgrim.delete('/me', { password: TEST_PASSWORD });
+
+    expect(await listStoredPings(tour)).toEqual([]);
   });
 
   it('purges the pings that are older than 7 days', async () => {
