@@ -1,7 +1,7 @@
 import { CalculationMethod, Coordinates, PrayerTimes } from 'adhan';
 
 import { getHijriDate } from './hijriDate';
-import type { HolyCity } from '../content';
+import { HOLY_CITY_COORDINATES, type HolyCity } from '../content';
 import {
   addCalendarDays,
   formatOffsetDateTime,
@@ -15,12 +15,6 @@ export const PRAYER_TIME_NAMES = ['fajr', 'sunrise', 'dhuhr', 'asr', 'maghrib', 
 
 export type PrayerTimeName = (typeof PRAYER_TIME_NAMES)[number];
 
-/** Of the Kaaba and of the Prophet's Mosque. */
-const CITY_COORDINATES: Record<HolyCity, Coordinates> = {
-  makkah: new Coordinates(21.4225, 39.8262),
-  madinah: new Coordinates(24.4672, 39.6111),
-};
-
 /** Umm al-Qura sets Isha this long after Maghrib in Ramadan. adhan uses 90 minutes all year. */
 const RAMADAN_ISHA_INTERVAL_MINUTES = 120;
 
@@ -30,10 +24,11 @@ function formatSaudiTime(instant: Date): string {
 
 /** Returns the Umm al-Qura times as `HH:mm` in Saudi time, whatever the device's time zone. */
 export function getPrayerTimes(city: HolyCity, date: CalendarDate): Record<PrayerTimeName, string> {
+  const { lat, lng } = HOLY_CITY_COORDINATES[city];
   const parameters = CalculationMethod.UmmAlQura();
   if (getHijriDate(date).month === 'ramadan') parameters.ishaInterval = RAMADAN_ISHA_INTERVAL_MINUTES;
   // adhan reads the year, month and day in the device's time zone, so it gets local noon.
-  const times = new PrayerTimes(CITY_COORDINATES[city], new Date(`${date}T12:00:00`), parameters);
+  const times = new PrayerTimes(new Coordinates(lat, lng), new Date(`${date}T12:00:00`), parameters);
   return {
     fajr: formatSaudiTime(times.fajr),
     sunrise: formatSaudiTime(times.sunrise),
