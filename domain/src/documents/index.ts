@@ -1,0 +1,5 @@
+export * from './nationalities';
+export * from './readiness';
+export * from './rules';
+export * from './schemas';
+export * from './types';

@@ -1,0 +1,26 @@
+import type { DocumentStatus } from './types';
+import { addCalendarDays, type CalendarDate } from '../dates';
+import type { TourDates } from '../tours';
+
+const REQUIRED_VALIDITY_DAY_COUNT = 180;
+
+/** Identity documents and personal files are deleted this many days after the tour's last day. */
+export const DOCUMENT_RETENTION_DAY_COUNT = 90;
+
+export function getRequiredExpiryDate({ endDate }: Pick<TourDates, 'endDate'>): CalendarDate {
+  return addCalendarDays(endDate, REQUIRED_VALIDITY_DAY_COUNT);
+}
+
+export function isExpiringTooSoon(expiryDate: CalendarDate, tour: Pick<TourDates, 'endDate'>): boolean {
+  return expiryDate < getRequiredExpiryDate(tour);
+}
+
+/** `currentStatus` is that of the traveller's document of the same type, or null when there is none. */
+export function canSubmitDocument(currentStatus: DocumentStatus | null): boolean {
+  return currentStatus === null || currentStatus === 'rejected';
+}
+
+/** An approved document can still be rejected, which is how a mistake is corrected or a renewed passport sent. */
+export function canReviewDocument(currentStatus: DocumentStatus, nextStatus: 'approved' | 'rejected'): boolean {
+  return currentStatus === 'submitted' || (currentStatus === 'approved' && nextStatus === 'rejected');
+}

@@ -1,0 +1,46 @@
+import type { InferType } from 'yup';
+
+import { isNationalityCode } from './nationalities';
+import { DOCUMENT_TYPES, SEXES, SHARED_FILE_KINDS } from './types';
+import {
+  allowNull,
+  createDateField,
+  createEnumField,
+  createObjectSchema,
+  createOptionalTextField,
+  createRule,
+  createStringField,
+  createTextField,
+  createUuidField,
+  LIMITS,
+  normalizeDigits,
+} from '../input';
+
+/** The longest number that fits a TD1 zone. */
+const MAX_NUMBER_LENGTH = 23;
+
+/** A Turkish keyboard capitalises i as İ. */
+function normalizeCode(text: string): string {
+  return normalizeDigits(text).toUpperCase().replaceAll('İ', 'I').replace(/[\s./-]/g, '');
+}
+
+/** The Review form. Its photo has no key until it is uploaded. */
+export const documentFieldsSchema = createObjectSchema({
+  travellerId: createUuidField(),
+  type: createEnumField(DOCUMENT_TYPES),
+  surname: createOptionalTextField(LIMITS.nameLength)
+    .optional()
+    .test('nameRequired', 'required', (surname, { parent }) => Boolean(surname || parent.givenNames)),
+  givenNames: createOptionalTextField(LIMITS.nameLength),
+  number: createStringField(normalizeCode)
+    .test(createRule('invalidDocumentNumber', (number: string) => /^[A-Z\d]+$/.test(number)))
+    .test(createRule('tooLong', (number: string) => number.length <= MAX_NUMBER_LENGTH, MAX_NUMBER_LENGTH)),
+  nationality: createStringField(normalizeCode).test(createRule('invalid', isNationalityCode)),
+  birthDate: createDateField(),
+  expiryDate: createDateField(),
+  sex: createEnumField(SEXES),
+});
+export type DocumentFieldsInput = InferType<typeof documentFieldsSchema>;
+
+export const documentSchema = createObjectSchema({ ...documentFieldsSchema.fields, imageKey: createUuidField() });
+export type DocumentInput = InferType<typeof documentSchema>;

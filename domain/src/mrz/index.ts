@@ -1,0 +1,2 @@
+export { computeCheckDigit } from './checkDigit';
+export * from './parseMrz';
