@@ -14,3 +14,38 @@ CREATE VIEW tour_travellers AS
   FROM travellers
   JOIN join_requests ON join_requests.id = request_id AND join_requests.status = 'approved'
   JOIN users ON users.id = user_id;
+
+CREATE TABLE identity_documents (
+  id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
+  traveller_id uuid NOT NULL REFERENCES travellers ON DELETE CASCADE,
+  type text NOT NULL CHECK (type IN ('passport', 'id_card')),
+  surname text NOT NULL,
+  given_names text NOT NULL,
+  number text NOT NULL,
+  nationality text NOT NULL,
+  birth_date date NOT NULL,
+  expiry_date date NOT NULL,
+  sex text NOT NULL CHECK (sex IN ('F', 'M', 'X')),
+  image_key text NOT NULL REFERENCES files,
+  status text NOT NULL DEFAULT 'submitted' CHECK (status IN ('submitted', 'approved', 'rejected')),
+  review_note text,
+  submitted_at timestamptz NOT NULL,
+  UNIQUE (traveller_id, type)
+);
+CREATE INDEX identity_documents_image_key_index ON identity_documents (image_key);
+
+CREATE TABLE shared_files (
+  id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
+  tour_id uuid NOT NULL REFERENCES tours ON DELETE CASCADE,
+  -- NULL for a file of the whole group.
+  traveller_id uuid REFERENCES travellers ON DELETE CASCADE,
+  kind text NOT NULL CHECK (kind IN ('visa', 'ticket', 'other')),
+  title text NOT NULL,
+  file_key text NOT NULL REFERENCES files,
+  mime text NOT NULL,
+  byte_count integer NOT NULL,
+  created_at timestamptz NOT NULL
+);
+CREATE INDEX shared_files_tour_id_index ON shared_files (tour_id, traveller_id);
+CREATE INDEX shared_files_traveller_id_index ON shared_files (traveller_id);
+CREATE INDEX shared_files_file_key_index ON shared_files (file_key);

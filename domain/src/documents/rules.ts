@@ -1,8 +1,12 @@
-import type { DocumentStatus } from './types';
+import type { DocumentStatus, ReviewedStatus } from './types';
 import { addCalendarDays, type CalendarDate } from '../dates';
+import { IMAGE_MIME_TYPES, type FileMimeType } from '../files';
 import type { TourDates } from '../tours';
 
-const REQUIRED_VALIDITY_DAY_COUNT = 180;
+export const SHARED_FILE_MIME_TYPES: readonly FileMimeType[] = ['application/pdf', ...IMAGE_MIME_TYPES];
+
+/** A document must stay valid for this many days after the tour's last day. */
+export const REQUIRED_VALIDITY_DAY_COUNT = 180;
 
 /** Identity documents and personal files are deleted this many days after the tour's last day. */
 export const DOCUMENT_RETENTION_DAY_COUNT = 90;
@@ -21,6 +25,6 @@ export function canSubmitDocument(currentStatus: DocumentStatus | null): boolean
 }
 
 /** An approved document can still be rejected, which is how a mistake is corrected or a renewed passport sent. */
-export function canReviewDocument(currentStatus: DocumentStatus, nextStatus: 'approved' | 'rejected'): boolean {
+export function canReviewDocument(currentStatus: DocumentStatus, nextStatus: ReviewedStatus): boolean {
   return currentStatus === 'submitted' || (currentStatus === 'approved' && nextStatus === 'rejected');
 }

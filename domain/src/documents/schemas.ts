@@ -2,6 +2,7 @@ import type { InferType } from 'yup';
 
 import { isNationalityCode } from './nationalities';
 import { DOCUMENT_TYPES, SEXES, SHARED_FILE_KINDS } from './types';
+import { createFileKeyField } from '../files';
 import {
   allowNull,
   createDateField,
@@ -21,7 +22,10 @@ const MAX_NUMBER_LENGTH = 23;
 
 /** A Turkish keyboard capitalises i as İ. */
 function normalizeCode(text: string): string {
-  return normalizeDigits(text).toUpperCase().replaceAll('İ', 'I').replace(/[\s./-]/g, '');
+  return normalizeDigits(text)
+    .toUpperCase()
+    .replaceAll('İ', 'I')
+    .replace(/[\s./-]/g, '');
 }
 
 /** The Review form. Its photo has no key until it is uploaded. */
@@ -42,5 +46,16 @@ export const documentFieldsSchema = createObjectSchema({
 });
 export type DocumentFieldsInput = InferType<typeof documentFieldsSchema>;
 
-export const documentSchema = createObjectSchema({ ...documentFieldsSchema.fields, imageKey: createUuidField() });
+export const documentSchema = createObjectSchema({ ...documentFieldsSchema.fields, imageKey: createFileKeyField() });
 export type DocumentInput = InferType<typeof documentSchema>;
+
+/** `travellerId` has no default, so that an omission cannot show one person's visa to the whole group. */
+export const sharedFileFieldsSchema = createObjectSchema({
+  travellerId: createUuidField().nullable(),
+  kind: createEnumField(SHARED_FILE_KINDS),
+  title: createTextField(LIMITS.nameLength),
+});
+export type SharedFileFieldsInput = InferType<typeof sharedFileFieldsSchema>;
+
+export const sharedFileSchema = createObjectSchema({ ...sharedFileFieldsSchema.fields, fileKey: createFileKeyField() });
+export type SharedFileInput = InferType<typeof sharedFileSchema>;

@@ -9,7 +9,10 @@ import type { Actor } from '../auth/Actor';
 import { assertTourPermission } from '../membership/service';
 
 /** Tells the traveller's account holder and the tour's staff to refetch. The event holds no personal data. */
-export function emitTravellerUpdated({ realtime }: ServerContext, { tourId, userId }: Traveller): void {
+export function emitTravellerUpdated(
+  { realtime }: ServerContext,
+  { tourId, userId }: Pick<Traveller, 'tourId' | 'userId'>,
+): void {
   realtime.io.to([getUserRoom(userId), getStaffRoom(tourId)]).emit('tour:updated', { tourId });
 }
 

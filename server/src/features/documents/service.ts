@@ -1,0 +1,60 @@
+import { IMAGE_MIME_TYPES, type DocumentInput, type IdentityDocument } from '@qafila/domain';
+
+import { getVisibleAccountHolderId } from './access';
+import { assertSufficientValidity } from './assertSufficientValidity';
+import { deleteRejectedDocument, insertDocument, listDocuments } from './queries';
+import type { ServerContext } from '../../context';
+import { runInTransaction } from '../../db/runInTransaction';
+import { ConflictError, InvalidInputError, NotFoundError } from '../../errors';
+import type { Actor } from '../auth/Actor';
+import { attachFile } from '../files/attachFile';
+import { deleteUnreferencedFiles } from '../files/fileDeletion';
+import { assertTourPermission } from '../membership/service';
+import { lockTour } from '../tours/queries';
+import { getToday } from '../tours/service';
+import { updateCompanionName } from '../travellers/queries';
+import { emitTravellerUpdated, getOwnTraveller } from '../travellers/service';
+
+/** Converts the capitals of a machine-readable zone to title case, and leaves any other spelling as typed. */
+function formatFullName({ givenNames, surname }: DocumentInput): string {
+  const fullName = `${givenNames} ${surname}`.trim();
+  return /^[A-Z ]+$/.test(fullName) ? fullName.replace(/\B[A-Z]/g, (letter) => letter.toLowerCase()) : fullName;
+}
+
+export async function getDocuments({ pool }: ServerContext, actor: Actor, tourId: string): Promise<IdentityDocument[]> {
+  return listDocuments(pool, tourId, await getVisibleAccountHolderId(pool, actor, tourId));
+}
+
+/** A resubmission gets a new id, so that a reviewer who still shows the old one cannot approve it unseen. */
+export async function submitDocument(
+  context: ServerContext,
+  actor: Actor,
+  tourId: string,
+  input: DocumentInput,
+): Promise<IdentityDocument> {
+  if (input.birthDate > getToday(context)) throw new InvalidInputError({ birthDate: { code: 'invalidDate' } });
+
+  const { document, releasedKeys } = await runInTransaction(context.pool, async (client) => {
+    await assertTourPermission(client, actor, tourId, 'readContent');
+    const tour = await lockTour(client, tourId);
+    const traveller = await getOwnTraveller(client, actor, input.travellerId);
+    if (traveller.tourId !== tourId) throw new NotFoundError('Traveller', input.travellerId);
+    assertSufficientValidity(input.expiryDate, tour);
+    await attachFile(client, actor, input.imageKey, IMAGE_MIME_TYPES);
+
+    const releasedKeys = await deleteRejectedDocument(client, input);
+    const insertedRow = await insertDocument(client, input, context.getCurrentTime());
+    if (!insertedRow) {
+      throw new ConflictError(
+        'DOCUMENT_ALREADY_EXISTS',
+        `travellerId=${traveller.id} already has a document of type=${input.type}`,
+      );
+    }
+    if (traveller.fullName === null) await updateCompanionName(client, traveller.id, formatFullName(input));
+    return { document: { ...input, ...insertedRow, tourId, userId: actor.userId }, releasedKeys };
+  });
+
+  emitTravellerUpdated(context, document);
+  await deleteUnreferencedFiles(context, releasedKeys);
+  return document;
+}
