@@ -5,15 +5,19 @@ import { useTranslation } from 'react-i18next';
 import { HubStat } from './HubStat';
 import { HeroCard } from '../../../../components';
 import { useCurrentTime } from '../../../../hooks/useCurrentTime';
+import { RequirementStat } from '../../../Documents/components/staff/RequirementStat';
+import { useTourReadiness } from '../../../Documents/hooks/documentQueries';
 
 export function HubStats({ tour }: { tour: MemberTour }): ReactElement {
   const { t } = useTranslation();
   const { dayNumber } = getTourClock(tour, useCurrentTime());
   const dayCount = getDayCount(tour);
+  const travellers = useTourReadiness(tour);
 
   return (
     <HeroCard className="flex-row flex-wrap justify-between gap-x-3 gap-y-2 px-6 py-[18px]">
       <HubStat value={`${tour.approvedCount}/${tour.quota}`} label={t('manage.hub.seatsTaken')} />
+      {travellers.length > 0 && <RequirementStat travellers={travellers} requirement="passport" />}
       {dayNumber < 1 ? (
         <HubStat value={String(1 - dayNumber)} label={t('manage.hub.daysToGo')} />
       ) : (

@@ -1,0 +1,55 @@
+import type { DocumentType, IdentityDocument, PassportState, Traveller } from '@qafila/domain';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Button, ListRow, Quote } from '../../../../components';
+import { useFormatters } from '../../../../i18n/useFormatters';
+import { DOCUMENT_ICONS } from '../../appearance';
+import { getTravellerName } from '../../travellerText';
+import { DocumentStateBadge } from '../DocumentStateBadge';
+
+interface DocumentRowProps {
+  traveller: Traveller;
+  type: DocumentType;
+  state: PassportState;
+  /** Undefined for a missing document, and while offline. */
+  document: IdentityDocument | undefined;
+}
+
+export function DocumentRow({ traveller, type, state, document }: DocumentRowProps): ReactElement {
+  const { t } = useTranslation();
+  const { formatLeftToRight } = useFormatters();
+  const navigation = useNavigation();
+  const params = { tourId: traveller.tourId, travellerId: traveller.id };
+  const typeName = t(`documents.type.${type}`);
+
+  function handlePress(): void {
+    if (state === 'missing') navigation.navigate('DocumentSubmission', params);
+    else navigation.navigate('DocumentDetail', { ...params, type });
+  }
+
+  return (
+    <View>
+      <ListRow
+        icon={DOCUMENT_ICONS[type]}
+        title={getTravellerName(t, traveller)}
+        subtitle={document ? `${typeName} ${formatLeftToRight(`···· ${document.number.slice(-4)}`)}` : typeName}
+        trailing={<DocumentStateBadge state={state} />}
+        onPress={handlePress}
+      />
+      {state === 'rejected' && (
+        <View className="gap-2.5 px-4 pb-3.5">
+          {document?.reviewNote ? <Quote text={document.reviewNote} /> : null}
+          <Button
+            variant="tonal"
+            size="compact"
+            label={t('documents.sendAgain')}
+            onPress={() => navigation.navigate('DocumentSubmission', { ...params, rejectedType: type })}
+          />
+        </View>
+      )}
+    </View>
+  );
+}

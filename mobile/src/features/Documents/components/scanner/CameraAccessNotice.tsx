@@ -1,0 +1,34 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { EmptyState, ScreenScrollView } from '../../../../components';
+import { useServices } from '../../../../context/ServicesContext';
+
+interface CameraAccessNoticeProps {
+  reason: 'undetermined' | 'denied' | 'unavailable';
+  onRequestPermission: () => void;
+  onRetry: () => void;
+}
+
+export function CameraAccessNotice({ reason, onRequestPermission, onRetry }: CameraAccessNoticeProps): ReactElement {
+  const { t } = useTranslation();
+  const { openSystemSettings } = useServices();
+  const actions = {
+    undetermined: { label: t('documents.scanner.openCamera'), onPress: onRequestPermission },
+    denied: { label: t('common.openSettings'), onPress: openSystemSettings },
+    unavailable: { label: t('common.retry'), onPress: onRetry },
+  };
+
+  return (
+    <ScreenScrollView>
+      <EmptyState
+        cover="makkahDay"
+        icon="camera"
+        tone={reason === 'undetermined' ? 'primary' : 'warning'}
+        title={t(`documents.scanner.${reason}.title`)}
+        message={t(`documents.scanner.${reason}.message`)}
+        action={actions[reason]}
+      />
+    </ScreenScrollView>
+  );
+}
