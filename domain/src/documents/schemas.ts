@@ -4,7 +4,6 @@ import { isNationalityCode } from './nationalities';
 import { DOCUMENT_TYPES, SEXES, SHARED_FILE_KINDS } from './types';
 import { createFileKeyField } from '../files';
 import {
-  allowNull,
   createDateField,
   createEnumField,
   createObjectSchema,
@@ -28,8 +27,7 @@ function normalizeCode(text: string): string {
     .replace(/[\s./-]/g, '');
 }
 
-/** The Review form. Its photo has no key until it is uploaded. */
-export const documentFieldsSchema = createObjectSchema({
+const documentShape = {
   travellerId: createUuidField(),
   type: createEnumField(DOCUMENT_TYPES),
   surname: createOptionalTextField(LIMITS.nameLength)
@@ -43,19 +41,23 @@ export const documentFieldsSchema = createObjectSchema({
   birthDate: createDateField(),
   expiryDate: createDateField(),
   sex: createEnumField(SEXES),
-});
-export type DocumentFieldsInput = InferType<typeof documentFieldsSchema>;
+};
 
-export const documentSchema = createObjectSchema({ ...documentFieldsSchema.fields, imageKey: createFileKeyField() });
+/** For the Review form, whose photo has no key until it is uploaded. */
+export const documentFieldsSchema = createObjectSchema(documentShape);
+
+export const documentSchema = createObjectSchema({ ...documentShape, imageKey: createFileKeyField() });
 export type DocumentInput = InferType<typeof documentSchema>;
 
 /** `travellerId` has no default, so that an omission cannot show one person's visa to the whole group. */
-export const sharedFileFieldsSchema = createObjectSchema({
+const sharedFileShape = {
   travellerId: createUuidField().nullable(),
   kind: createEnumField(SHARED_FILE_KINDS),
   title: createTextField(LIMITS.nameLength),
-});
+};
+
+export const sharedFileFieldsSchema = createObjectSchema(sharedFileShape);
 export type SharedFileFieldsInput = InferType<typeof sharedFileFieldsSchema>;
 
-export const sharedFileSchema = createObjectSchema({ ...sharedFileFieldsSchema.fields, fileKey: createFileKeyField() });
+export const sharedFileSchema = createObjectSchema({ ...sharedFileShape, fileKey: createFileKeyField() });
 export type SharedFileInput = InferType<typeof sharedFileSchema>;
