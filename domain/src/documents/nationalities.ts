@@ -1,4 +1,4 @@
-import countryCodes from 'i18n-iso-countries/codes.json';
+import countryCodes from 'i18n-iso-countries/codes.json' with { type: 'json' };
 
 /** The ICAO code for an unspecified nationality, which stateless travellers and refugees choose. */
 export const UNSPECIFIED_NATIONALITY = 'XXX';
