@@ -8,7 +8,7 @@ import { createDocument } from '../testing/documentFixtures';
 import { fetchTravellers } from '../testing/travellerFixtures';
 
 const REJECTION_REASON = 'The bottom line is cut off. Please take the photo again.';
-const FEMALE_NAME_PATTERN = /[AE]$|^(ELIF|GULSUM|NESRIN)$/;
+const FEMALE_NAMES = 'AISHA ELIF EMINE ESRA FATMA GULSUM HATICE HAVVA NESRIN RABIA SERIFE SUMEYYE ZEHRA'.split(' ');
 
 function createPassportSpecimen({ fullName }: Traveller, index: number): Specimen {
   const [givenNames = '', surname = ''] = normalizeSearchText(fullName ?? '')
@@ -19,7 +19,7 @@ function createPassportSpecimen({ fullName }: Traveller, index: number): Specime
     surname,
     number: `U${20_345_678 + index * 174_734}`,
     birthDate: `${1950 + ((index * 7) % 30)}-0${1 + (index % 9)}-${10 + (index % 19)}`,
-    sex: FEMALE_NAME_PATTERN.test(givenNames) && givenNames !== 'MUSTAFA' ? 'F' : 'M',
+    sex: FEMALE_NAMES.includes(givenNames) ? 'F' : 'M',
   });
 }
 

@@ -20,9 +20,12 @@ function reportFailure(error: unknown): void {
 }
 
 async function showContent(content: ViewerContent): Promise<void> {
-  if (content.mime === 'application/pdf') await showPdf(content.base64, reportFailure);
-  else await showImage(content);
-  postEvent({ type: 'loaded', pageCount: document.body.childElementCount });
+  if (content.mime === 'application/pdf') {
+    postEvent({ type: 'loaded', pageCount: await showPdf(content.base64, reportFailure) });
+  } else {
+    await showImage(content);
+    postEvent({ type: 'loaded', pageCount: 1 });
+  }
 }
 
 // react-native-webview dispatches on `document` on Android and on `window` on iOS; the capture phase receives both.

@@ -52,7 +52,8 @@ function createPageElement(page: PDFPageProxy, onRenderError: (error: unknown) =
   return element;
 }
 
-export async function showPdf(base64: string, onRenderError: (error: unknown) => void): Promise<void> {
+/** Returns the page count. */
+export async function showPdf(base64: string, onRenderError: (error: unknown) => void): Promise<number> {
   const pdf = await getDocument({
     data: decodeBase64(base64),
     isEvalSupported: false,
@@ -66,4 +67,5 @@ export async function showPdf(base64: string, onRenderError: (error: unknown) =>
   for (let pageNumber = 1; pageNumber <= pdf.numPages; pageNumber += 1) {
     document.body.append(createPageElement(await pdf.getPage(pageNumber), onRenderError));
   }
+  return pdf.numPages;
 }

@@ -11,6 +11,7 @@ test('renders every page of a PDF without a network request from the viewer page
 
   await openSharedFile(phone, server, await createSpecimenPdf(headings.map((heading) => ({ heading, rows: {} }))));
 
+  await phone.waitForText('5 pages · Pinch to zoom');
   for (const [index, heading] of headings.entries()) {
     const pdfPage = phone.page.frameLocator('iframe').locator('section').nth(index);
     await pdfPage.scrollIntoViewIfNeeded();

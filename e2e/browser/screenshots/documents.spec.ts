@@ -92,6 +92,10 @@ test("a reviewer's screens", async ({ phone }) => {
   await phone.press(/Passport ·/);
   await phone.page.frameLocator('iframe').locator('img').waitFor();
   await phone.captureScreen('documents/review');
+  await phone.press('Show the photo full screen');
+  await phone.page.locator('iframe').nth(1).contentFrame().locator('img').waitFor();
+  await phone.captureScreen('documents/photo');
+  await phone.press('Back');
   await phone.press('Reject');
   await phone.press('Blurred');
   await phone.captureScreen('documents/rejection');
@@ -161,6 +165,16 @@ test.describe('in dark Arabic on a narrow phone', () => {
 
 defineLoadStateScreenshots([
   { name: 'documents/party', login: 'pilgrim', urlPattern: /readiness$/, controlNames: ['Documents'] },
-  { name: 'documents/queue', login: 'admin', urlPattern: /\d\/documents$/, controlNames: ['Documents', /^Document review/] },
-  { name: 'documents/viewer', login: 'pilgrim', urlPattern: /\/files\/.*pdf$/, controlNames: ['Documents', /^Packing list/] },
+  {
+    name: 'documents/queue',
+    login: 'admin',
+    urlPattern: /\d\/documents$/,
+    controlNames: ['Documents', /^Document review/],
+  },
+  {
+    name: 'documents/viewer',
+    login: 'pilgrim',
+    urlPattern: /\/files\/.*pdf$/,
+    controlNames: ['Documents', /^Packing list/],
+  },
 ]);

@@ -1,8 +1,9 @@
-import type { DocumentFields } from '@qafila/domain';
+import type { IdentityDocument } from '@qafila/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { DocumentStateBadge } from './DocumentStateBadge';
 import { AppText, Card } from '../../../components';
 import { useFormatters } from '../../../i18n/useFormatters';
 import { useNationalityOptions } from '../hooks/useNationalityOptions';
@@ -20,7 +21,7 @@ function FieldValue({ label, value }: { label: string; value: string | undefined
   );
 }
 
-export function DocumentFieldsCard({ document }: { document: DocumentFields }): ReactElement {
+export function DocumentFieldsCard({ document }: { document: IdentityDocument }): ReactElement {
   const { t } = useTranslation();
   const { formatFullDate, formatLeftToRight } = useFormatters();
   const nationality = useNationalityOptions().find(({ value }) => value === document.nationality);
@@ -35,6 +36,9 @@ export function DocumentFieldsCard({ document }: { document: DocumentFields }): 
         <FieldValue label={t('documents.field.birthDate')} value={formatFullDate(document.birthDate)} />
         <FieldValue label={t('documents.field.expiryDate')} value={formatFullDate(document.expiryDate)} />
         <FieldValue label={t('documents.field.sex')} value={t(`documents.sex.${document.sex}`)} />
+        <View className="justify-center">
+          <DocumentStateBadge state={document.status} />
+        </View>
       </View>
     </Card>
   );

@@ -20,9 +20,9 @@ import {
   submitDocument,
   type DocumentReview,
 } from '../../../services/api/documents';
+import type { HttpClient } from '../../../services/api/httpClient';
 import { PERSISTED_QUERY } from '../../../services/session/queryCache';
 import { tripKeys } from '../../Trip/hooks/tripQueries';
-import type { HttpClient } from '../../../services/api/httpClient';
 
 export const documentKeys = {
   all: (tourId: string): QueryKey => [...tripKeys.tour(tourId), 'documents'],

@@ -10,13 +10,17 @@ import { combineQueries } from '../../../utils/combineQueries';
 import { joinDetails } from '../../../utils/joinDetails';
 import { useMemberTourQuery } from '../../Trip/hooks/tripQueries';
 import { DocumentFieldsCard } from '../components/DocumentFieldsCard';
-import { DocumentStateBadge } from '../components/DocumentStateBadge';
 import { PendingScreen } from '../components/PendingScreen';
 import { ReviewActions } from '../components/staff/ReviewActions';
 import { RemoteFileViewer } from '../components/viewer/FileViewer';
 import { useDocumentsQuery, useReadinessQuery } from '../hooks/documentQueries';
 import { selectRecord } from '../selectRecord';
 import { findTravellerName } from '../travellerText';
+
+/** Continues after `document`, and then from the start of the queue. */
+function findNextDocument(queue: IdentityDocument[], document: IdentityDocument): IdentityDocument | undefined {
+  return queue[queue.indexOf(document) + 1] ?? queue.find(({ id }) => id !== document.id);
+}
 
 export function DocumentDetailScreen({ route, navigation }: RouteProps<'DocumentDetail'>): ReactElement {
   const { tourId, travellerId, type } = route.params;
@@ -45,18 +49,17 @@ export function DocumentDetailScreen({ route, navigation }: RouteProps<'Document
     <Screen
       title={title}
       subtitle={joinDetails(typeName, isInQueue && t('documents.review.count', { total: queue.length }))}
-      headerAction={<DocumentStateBadge state={document.status} />}
+      headerAction={
+        <IconButton
+          icon="expand"
+          label={t('documents.viewer.fullScreen')}
+          onPress={() => navigation.navigate('DocumentPhoto', { imageKey: document.imageKey, title })}
+        />
+      }
       footer={canReview && <ReviewActions key={document.id} document={document} onReviewed={openNextDocument} />}
     >
       <View className="mx-5 mb-3.5 h-[44%] overflow-hidden rounded-card bg-surfaceVariant">
         <RemoteFileViewer fileKey={document.imageKey} mime="image/jpeg" label={typeName} />
-        <View className="absolute end-2 top-2">
-          <IconButton
-            icon="expand"
-            label={t('documents.viewer.fullScreen')}
-            onPress={() => navigation.navigate('DocumentPhoto', { imageKey: document.imageKey, title })}
-          />
-        </View>
       </View>
       <ScreenScrollView>
         {isExpiringTooSoon(document.expiryDate, tour) && (
@@ -70,9 +73,4 @@ export function DocumentDetailScreen({ route, navigation }: RouteProps<'Document
       </ScreenScrollView>
     </Screen>
   );
-}
-
-/** Continues after `document`, and then from the start of the queue. */
-function findNextDocument(queue: IdentityDocument[], document: IdentityDocument): IdentityDocument | undefined {
-  return queue[queue.indexOf(document) + 1] ?? queue.find(({ id }) => id !== document.id);
 }

@@ -56,7 +56,7 @@ export const en = {
     undetermined: {
       title: 'Let the camera do the typing',
       message:
-        'Qafila needs the camera to read your passport or ID card. It is read on this phone, and nothing is sent until you have checked it.',
+        'Qafila needs the camera to read your passport or ID card. It is read on this phone, and nothing is sent before you check it.',
     },
     denied: {
       title: 'Camera access is off',
@@ -89,7 +89,7 @@ export const en = {
     },
     missing: {
       title: 'No photo yet',
-      hint: 'The agency needs one',
+      hint: 'Required',
       action: 'Add photo',
     },
   },

@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText, Button, IconText, ProgressBar } from '../../../../components';
-import { getTravellerName } from '../../travellerText';
 import { joinDetails } from '../../../../utils/joinDetails';
+import { getTravellerName } from '../../travellerText';
 
 /** How many of a party's passports are sent, and whose are missing. `children` shares the line of the count. */
 export function PassportProgress({

@@ -4,8 +4,8 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AppText, Button, OptionSheet } from '../../../../components';
-import { getTravellerName } from '../../travellerText';
 import { joinDetails } from '../../../../utils/joinDetails';
+import { getTravellerName } from '../../travellerText';
 
 /** Asks whose document it is, unless only one traveller has one left to send. */
 export function ScanButton({ tourId, travellers }: { tourId: string; travellers: TravellerReadiness[] }): ReactElement {
