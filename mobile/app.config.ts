@@ -53,6 +53,7 @@ const config: ExpoConfig = {
       { icon: './assets/images/notification-icon.png', color: BRAND_COLOR, defaultChannel: 'default' },
     ],
     ['react-native-ble-plx', { modes: ['central', 'peripheral'] }],
+    ['expo-camera', { microphonePermission: false, recordAudioAndroid: false, barcodeScannerEnabled: false }],
     ['expo-secure-store', { faceIDPermission: false }],
     ['expo-image-picker', { microphonePermission: false }],
     './plugins/withBackupExclusion',

@@ -4,6 +4,11 @@ declare module '*.png' {
   export default assetId;
 }
 
+declare module '*.html' {
+  const assetId: number;
+  export default assetId;
+}
+
 declare module '*.webp' {
   const assetId: number;
   export default assetId;

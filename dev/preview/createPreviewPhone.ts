@@ -2,11 +2,14 @@ import { logInUser } from '@qafila/mobile/src/services/api/auth';
 import { createPublicClient } from '@qafila/mobile/src/services/api/httpClient';
 import { createNativeAudioPlayer } from '@qafila/mobile/src/services/device/audio/createNativeAudioPlayer';
 import type { DeviceServices } from '@qafila/mobile/src/services/device/DeviceServices';
+import { NativeDocumentView } from '@qafila/mobile/src/services/device/documentView/NativeDocumentView';
 import { createObservable, type Observable } from '@qafila/mobile/src/utils/createObservable';
 import { randomUUID } from 'expo-crypto';
 import { getLocales } from 'expo-localization';
+import { Platform } from 'react-native';
 import initSqlJs from 'sql.js/dist/sql-asm.js';
 
+import { BrowserDocumentView } from './BrowserDocumentView';
 import { createFakeDevice, type FakeDevice } from '../standIns/createFakeDevice';
 import { createFakeSqlite } from '../standIns/createFakeSqlite';
 import { storeLogin } from '../standIns/storeLogin';
@@ -47,6 +50,7 @@ export async function createPreviewPhone(): Promise<PreviewPhone> {
     ...device.services,
     createAudioPlayer: createNativeAudioPlayer,
     ...createBrowserFileServices(device.services.fileSystem),
+    DocumentView: Platform.OS === 'web' ? BrowserDocumentView : NativeDocumentView,
   };
   const launchCount = createObservable(0);
 

@@ -10,6 +10,7 @@ import { seedActiveTour } from './seedActiveTour';
 import { seedChat } from './seedChat';
 import { seedCompanionNames } from './seedCompanionNames';
 import type { SeedContext } from './SeedContext';
+import { seedDocuments } from './seedDocuments';
 import { seedLocations } from './seedLocations';
 import { seedTeam } from './seedTeam';
 import { seedUpcomingTours } from './seedUpcomingTours';
@@ -49,6 +50,7 @@ export async function seedDatabase(databaseUrl: string, now: Date): Promise<void
     const upcomingTour = await seedUpcomingTours(context);
     await seedCompanionNames(activeTour);
     await seedCompanionNames(upcomingTour);
+    await seedDocuments(context, activeTour, upcomingTour);
   }
   await server.app.close();
 }

@@ -6,6 +6,7 @@ import { createDiskFileStorage } from '@qafila/server/src/storage/createDiskFile
 
 import { createFakePushSender, type FakePushSender } from './createFakePushSender';
 import { getFileDirectory } from './fileDirectory';
+import { registerSpecimenRoute } from './registerSpecimenRoute';
 
 const DEV_JWT_SECRET = 'development-only-secret-0123456789';
 
@@ -34,6 +35,7 @@ export function createDevServer(
     server.app.get<{ Params: { token: string } }>('/dev/pushes/:token', async ({ params }) =>
       pushSender.deliveredPushes.filter(({ token }) => token === params.token),
     );
+    registerSpecimenRoute(server);
     await extendApp?.(server);
   });
 }

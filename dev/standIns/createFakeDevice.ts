@@ -8,7 +8,9 @@ import { createFakeLocationProvider } from './createFakeLocationProvider';
 import { createFakePushGateway } from './createFakePushGateway';
 import type { FakeRadio } from './createFakeRadio';
 import { createFakeRelayTransport } from './createFakeRelayTransport';
+import { createFakeScannerServices } from './createFakeScannerServices';
 import type { FakeDeviceContext } from './FakeDeviceContext';
+import { FakeDocumentView } from './FakeDocumentView';
 import { createFakeKeyValueStorage } from './fakeStorage';
 import { FakeTimePicker } from './FakeTimePicker';
 import { FakeMapView } from './map/FakeMapView';
@@ -45,6 +47,7 @@ export function createFakeDevice({
       bluetooth: createObservable(true),
     },
   };
+  const fileServices = createFakeFileServices(storage);
   const lastOpenedUrl = createObservable<string | null>(null);
   const lastSharedText = createObservable<string | null>(null);
   const clipboardText = createObservable('');
@@ -60,7 +63,9 @@ export function createFakeDevice({
     deviceInfo: { platform: 'android', languageCodes: ['en'], regionCode: 'TR', appVersion: '1.0.0', ...deviceInfo },
     secureStorage: createFakeKeyValueStorage(storage, 'secure/'),
     keyValueStorage: createFakeKeyValueStorage(storage, 'async/'),
-    ...createFakeFileServices(storage),
+    ...fileServices,
+    ...createFakeScannerServices(context, fileServices.fileSystem),
+    DocumentView: FakeDocumentView,
     ...createFakeFeedbackServices(),
     createAudioPlayer: createFakeAudioPlayer,
     isOnline: context.isOnline,

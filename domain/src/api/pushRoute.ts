@@ -1,4 +1,4 @@
-const PUSH_SCREENS = ['today', 'map', 'help', 'requests', 'chat'] as const;
+const PUSH_SCREENS = ['today', 'map', 'help', 'requests', 'chat', 'documents'] as const;
 
 export type PushScreen = (typeof PUSH_SCREENS)[number];
 

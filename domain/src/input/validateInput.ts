@@ -11,6 +11,7 @@ const ISSUE_CODES = [
   'invalidCode',
   'invalidPhone',
   'invalidIdentifier',
+  'invalidDocumentNumber',
   'tooShort',
   'tooLong',
   'tooSmall',

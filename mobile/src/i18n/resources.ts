@@ -4,6 +4,7 @@ import { account } from './locales/account';
 import { auth } from './locales/auth';
 import { chat } from './locales/chat';
 import { common } from './locales/common';
+import { documents } from './locales/documents';
 import { drafts } from './locales/drafts';
 import { errors } from './locales/errors';
 import { help } from './locales/help';
@@ -24,6 +25,7 @@ const NAMESPACES = {
   chat,
   common,
   drafts,
+  documents,
   errors,
   help,
   manage,

@@ -1,8 +1,9 @@
 import { useProfileSync } from '../features/Account/hooks/useProfileSync';
+import { useChatSync } from '../features/Chat/hooks/useChatSync';
+import { useSharedFileDownloads } from '../features/Documents/hooks/useSharedFileDownloads';
 import { useHelpUpdates } from '../features/Help/hooks/useHelpUpdates';
 import { useLocationUpdates } from '../features/Map/hooks/useLocationUpdates';
 import { useSharingMaintenance } from '../features/Map/hooks/useSharingMaintenance';
-import { useChatSync } from '../features/Chat/hooks/useChatSync';
 import { usePushNavigation } from '../features/Push/hooks/usePushNavigation';
 import { usePushRegistration } from '../features/Push/hooks/usePushRegistration';
 import { useRelay } from '../features/Relay/hooks/useRelay';
@@ -16,6 +17,7 @@ import { useTemporaryFileCleanup } from '../hooks/useTemporaryFileCleanup';
 /** Work that runs for as long as a user is signed in, whatever the screen. */
 export function SessionTasks(): null {
   useTemporaryFileCleanup();
+  useSharedFileDownloads();
   useQueryCatchUp();
   useProfileSync();
   usePushRegistration();

@@ -8,6 +8,7 @@ import { Stack } from './Stack';
 import { TabNavigator } from './TabNavigator';
 import { accountRoutes } from '../features/Account/routes';
 import { chatRoutes } from '../features/Chat/routes';
+import { documentsRoutes } from '../features/Documents/routes';
 import { helpRoutes } from '../features/Help/routes';
 import { manageRoutes } from '../features/Manage/routes';
 import { requestsRoutes } from '../features/Requests/routes';
@@ -25,6 +26,7 @@ const routes = (
     {toursRoutes}
     {requestsRoutes}
     {ritualsRoutes}
+    {documentsRoutes}
     {tripRoutes}
     {helpRoutes}
     {chatRoutes}

@@ -4,6 +4,7 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { AccountRouteParams } from '../features/Account/routeParams';
 import type { AuthRouteParams } from '../features/Auth/routeParams';
 import type { ChatRouteParams } from '../features/Chat/routeParams';
+import type { DocumentsRouteParams } from '../features/Documents/routeParams';
 import type { HelpRouteParams } from '../features/Help/routeParams';
 import type { ManageRouteParams } from '../features/Manage/routeParams';
 import type { RequestsRouteParams } from '../features/Requests/routeParams';
@@ -28,6 +29,7 @@ export type RootStackParams = { Tabs: NavigatorScreenParams<TabParams> | undefin
   ToursRouteParams &
   RequestsRouteParams &
   RitualsRouteParams &
+  DocumentsRouteParams &
   TripRouteParams &
   ChatRouteParams &
   HelpRouteParams &

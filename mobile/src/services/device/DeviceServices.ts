@@ -2,7 +2,9 @@ import type { DevicePlatform } from '@qafila/domain';
 import type { ComponentType } from 'react';
 
 import type { CreateAudioPlayer } from './audio/AudioPlayer';
+import type { Camera } from './camera/Camera';
 import type { CrashReporter } from './crashReporter/CrashReporter';
+import type { DocumentViewProps } from './documentView/DocumentViewProps';
 import type { FeedbackServices } from './feedback/FeedbackServices';
 import type { FileDeviceServices } from './files/FileDeviceServices';
 import type { LocationProvider } from './location/LocationProvider';
@@ -11,6 +13,7 @@ import type { PushGateway } from './push/PushGateway';
 import type { RelayTransport } from './relay/RelayTransport';
 import type { Sqlite } from './sqlite/Sqlite';
 import type { KeyValueStorage } from './storage/KeyValueStorage';
+import type { TextRecognizer } from './textRecognition/TextRecognizer';
 import type { TimePickerProps } from './timePicker/TimePickerProps';
 import type { Observable } from '../../utils/createObservable';
 
@@ -30,6 +33,9 @@ export interface DeviceServices extends FileDeviceServices, FeedbackServices {
   secureStorage: KeyValueStorage;
   keyValueStorage: KeyValueStorage;
   sqlite: Sqlite;
+  camera: Camera;
+  textRecognizer: TextRecognizer;
+  DocumentView: ComponentType<DocumentViewProps>;
   /** False when the phone has no network connection at all. */
   isOnline: Observable<boolean>;
   isInForeground: Observable<boolean>;

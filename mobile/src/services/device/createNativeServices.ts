@@ -4,8 +4,10 @@ import { getRandomValues, randomUUID } from 'expo-crypto';
 import { Linking } from 'react-native';
 
 import { createNativeAudioPlayer } from './audio/createNativeAudioPlayer';
+import { nativeCamera } from './camera/nativeCamera';
 import { createNativeCrashReporter } from './crashReporter/createNativeCrashReporter';
 import type { DeviceServices } from './DeviceServices';
+import { NativeDocumentView } from './documentView/NativeDocumentView';
 import { nativeFeedbackServices } from './feedback/nativeFeedbackServices';
 import { nativeFileServices } from './files/nativeFileServices';
 import { createNativeLocationProvider } from './location/createNativeLocationProvider';
@@ -19,6 +21,7 @@ import { getNativeDeviceInfo } from './system/getNativeDeviceInfo';
 import { observeForegroundStatus, observeNetworkStatus } from './system/observeDeviceStatus';
 import { setNativeLayoutDirection } from './system/setNativeLayoutDirection';
 import { shareNativeText } from './system/shareNativeText';
+import { nativeTextRecognizer } from './textRecognition/nativeTextRecognizer';
 import { NativeTimePicker } from './timePicker/NativeTimePicker';
 
 export function createNativeServices(): DeviceServices {
@@ -33,6 +36,9 @@ export function createNativeServices(): DeviceServices {
     ...nativeFileServices,
     ...nativeFeedbackServices,
     createAudioPlayer: createNativeAudioPlayer,
+    camera: nativeCamera,
+    textRecognizer: nativeTextRecognizer,
+    DocumentView: NativeDocumentView,
     isOnline: observeNetworkStatus(),
     isInForeground: observeForegroundStatus(),
     location: createNativeLocationProvider(),

@@ -9,6 +9,7 @@ import { runInTransaction } from '../../db/runInTransaction';
 import { lockAgency } from '../agencies/queries';
 import { assertNotLastAdmin } from '../agencies/service';
 import type { Actor } from '../auth/Actor';
+import { deleteAccountDocuments } from '../documents/documentDeletion';
 import { deleteUnreferencedFiles } from '../files/fileDeletion';
 import { anonymizeUserMessages } from '../messages/anonymizeUserMessages';
 import { listUserRequests } from '../requests/queries';
@@ -36,8 +37,12 @@ export async function deleteAccount(context: ServerContext, actor: Actor, passwo
     await releaseFutureSeats(client, userId, getToday(context));
     await incrementUserTourRevisions(client, userId);
     const messages = await anonymizeUserMessages(client, userId);
+    const documentKeys = await deleteAccountDocuments(client, userId);
     await deleteUser(client, userId);
-    return { tourIds: new Set([...affectedTourIds, ...messages.tourIds]), fileKeys: messages.imageKeys };
+    return {
+      tourIds: new Set([...affectedTourIds, ...messages.tourIds]),
+      fileKeys: [...messages.imageKeys, ...documentKeys],
+    };
   });
 
   await context.realtime.syncUserAccess([userId]);

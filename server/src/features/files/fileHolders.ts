@@ -1,6 +1,13 @@
 import type { FileHolder } from './FileHolder';
+import { documentImageHolder } from '../documents/access';
 import { messageImageHolder } from '../messages/messageImageHolder';
 import { ritualAudioHolder } from '../rituals/ritualAudioHolder';
+import { sharedFileHolder } from '../sharedFiles/sharedFileHolder';
 
 /** Every column that references `files`. Read access and the purge both follow this list. */
-export const FILE_HOLDERS: FileHolder[] = [ritualAudioHolder, messageImageHolder];
+export const FILE_HOLDERS: FileHolder[] = [
+  ritualAudioHolder,
+  messageImageHolder,
+  documentImageHolder,
+  sharedFileHolder,
+];

@@ -21,6 +21,12 @@ export function AccountScreen({ navigation }: RouteProps<'Account'>): ReactEleme
         <ProfileCard user={user} />
         {!isPilgrim && <MissingPhoneBanner />}
         <ListGroup>
+          <ListRow
+            icon="document-text"
+            title={t('documents.title')}
+            subtitle={t('documents.hint')}
+            onPress={() => navigation.navigate('Documents')}
+          />
           {(isPilgrim || requests.length > 0) && (
             <ListRow icon="paper-plane" title={t('requests.title')} onPress={() => navigation.navigate('MyRequests')} />
           )}

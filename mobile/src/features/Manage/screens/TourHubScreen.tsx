@@ -16,6 +16,7 @@ import {
 import { useFormatters } from '../../../i18n/useFormatters';
 import type { RouteProps } from '../../../navigation/types';
 import { joinDetails } from '../../../utils/joinDetails';
+import { HubDocumentsRow } from '../../Documents/components/staff/HubDocumentsRow';
 import { useMemberTourQuery, useTripQuery } from '../../Trip/hooks/tripQueries';
 import { HubAdminSection } from '../components/hub/HubAdminSection';
 import { HubContentGroup } from '../components/hub/HubContentGroup';
@@ -65,6 +66,7 @@ export function TourHubScreen({ route, navigation }: RouteProps<'TourHub'>): Rea
                   <SectionHeader title={t('manage.hub.needsYou')} />
                   <ListGroup>
                     <JoinRequestsRow tour={tour} />
+                    {hasTourPermission(tour.membership, 'reviewDocuments') && <HubDocumentsRow tour={tour} />}
                   </ListGroup>
                 </>
               )}

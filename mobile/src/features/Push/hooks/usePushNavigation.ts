@@ -20,6 +20,7 @@ export function usePushNavigation(): void {
     help: ({ tourId }) => navigation.navigate('Help', { tourId }),
     requests: () => navigation.navigate('MyRequests'),
     chat: openThread,
+    documents: ({ tourId }) => navigation.navigate('Documents', { tourId }),
   };
 
   const openRoute = useEffectEvent((route: string) => {

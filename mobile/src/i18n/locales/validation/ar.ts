@@ -12,6 +12,7 @@ export const ar: Translation<typeof en> = {
   invalidCode: 'يتكون الرمز من {{limit}} حرفًا ورقمًا.',
   invalidPhone: 'أدخل رقم الهاتف كاملًا مع رمز الدولة.',
   invalidIdentifier: 'أدخل بريدًا إلكترونيًا أو رقم هاتف مع رمز الدولة.',
+  invalidDocumentNumber: 'استخدم الحروف اللاتينية والأرقام فقط.',
   tooShort: 'الحد الأدنى لعدد الأحرف {{limit}}.',
   tooLong: 'الحد الأقصى لعدد الأحرف {{limit}}.',
   tooSmall: 'أدخل {{limit}} أو أكثر.',

@@ -9,6 +9,7 @@ export const en = {
   invalidCode: 'A code has {{limit}} letters and digits.',
   invalidPhone: 'Enter the full phone number with its country code.',
   invalidIdentifier: 'Enter an e-mail address, or a phone number with its country code.',
+  invalidDocumentNumber: 'Use only the letters A to Z and digits.',
   tooShort: 'Use at least {{limit}} characters.',
   tooLong: 'Use at most {{limit}} characters.',
   tooSmall: 'Enter {{limit}} or more.',

@@ -12,6 +12,7 @@ export const id: Translation<typeof en> = {
   invalidCode: 'Kode terdiri dari {{limit}} huruf dan angka.',
   invalidPhone: 'Masukkan nomor telepon lengkap dengan kode negara.',
   invalidIdentifier: 'Masukkan alamat email, atau nomor telepon dengan kode negara.',
+  invalidDocumentNumber: 'Gunakan hanya huruf A sampai Z dan angka.',
   tooShort: 'Gunakan minimal {{limit}} karakter.',
   tooLong: 'Gunakan maksimal {{limit}} karakter.',
   tooSmall: 'Masukkan minimal {{limit}}.',

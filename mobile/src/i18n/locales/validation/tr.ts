@@ -12,6 +12,7 @@ export const tr: Translation<typeof en> = {
   invalidCode: 'Kod {{limit}} harf ve rakamdan oluşur.',
   invalidPhone: 'Telefon numarasını ülke koduyla birlikte girin.',
   invalidIdentifier: 'Bir e-posta adresi ya da ülke koduyla telefon numarası girin.',
+  invalidDocumentNumber: 'Yalnızca A–Z harflerini ve rakamları kullanın.',
   tooShort: 'En az {{limit}} karakter kullanın.',
   tooLong: 'En fazla {{limit}} karakter kullanın.',
   tooSmall: 'En az {{limit}} girin.',

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText, ButtonRow, HeroCard } from '../../../../components';
+import { DocumentsButton } from '../../../Documents/components/DocumentsButton';
 import { canRequestHelp, HelpButton } from '../../../Help/components/HelpButton';
 import { NextPrayerButton } from '../../../Rituals/components/times/NextPrayerButton';
 import type { SectionProps } from '../SectionProps';
@@ -33,7 +34,10 @@ export function FullHero({ tour, content, clock, now }: SectionProps): ReactElem
           <NextPrayerButton tour={tour} content={content} now={now} />
         </View>
       </View>
-      <ButtonRow>{canRequestHelp({ tour, clock }) && <HelpButton tourId={tour.id} />}</ButtonRow>
+      <ButtonRow>
+        <DocumentsButton tourId={tour.id} />
+        {canRequestHelp({ tour, clock }) && <HelpButton tourId={tour.id} />}
+      </ButtonRow>
     </HeroCard>
   );
 }
