@@ -51,7 +51,7 @@ test('counters without a tour', async ({ phone }) => {
   for (const kind of ['Tawaf', 'Sa’i', 'Tawaf', 'Tawaf']) {
     await phone.press(kind);
     await tapCounter(phone, 7);
-    await phone.press('Reset');
+    await phone.press('New count');
     await phone.press('Start again');
   }
   await phone.getText('1 min').evaluate((element) => element.scrollIntoView());

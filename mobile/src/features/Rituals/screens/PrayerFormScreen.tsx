@@ -13,6 +13,7 @@ const ARABIC_INPUT_STYLE: TextStyle = {
   fontFamily: PRAYER_TEXT.fontFamily,
   fontSize: 22,
   lineHeight: 46,
+  minHeight: 140,
   textAlign: 'right',
   writingDirection: 'rtl',
 };

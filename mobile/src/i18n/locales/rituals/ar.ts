@@ -26,6 +26,7 @@ export const ar: Translation<typeof en> = {
   counter: {
     undo: 'تراجع',
     reset: 'تصفير',
+    newCount: 'عدّ جديد',
     resetTitle: 'هل تبدأ من الصفر؟',
     resetUnfinished: 'هذا العدّ لم يكتمل وسيُحذف.',
     resetFinished: 'يبقى العدّ المكتمل في قائمة «ما أتممته».',

@@ -23,6 +23,7 @@ export const en = {
   counter: {
     undo: 'Undo',
     reset: 'Reset',
+    newCount: 'New count',
     resetTitle: 'Start again from zero?',
     resetUnfinished: 'This count is not finished and will be lost.',
     resetFinished: 'The finished count stays in your Completed list.',

@@ -26,6 +26,7 @@ export const id: Translation<typeof en> = {
   counter: {
     undo: 'Urungkan',
     reset: 'Atur ulang',
+    newCount: 'Hitungan baru',
     resetTitle: 'Mulai lagi dari nol?',
     resetUnfinished: 'Hitungan ini belum selesai dan akan hilang.',
     resetFinished: 'Hitungan yang selesai tetap ada di daftar Sudah selesai.',

@@ -26,6 +26,7 @@ export const tr: Translation<typeof en> = {
   counter: {
     undo: 'Geri al',
     reset: 'Sıfırla',
+    newCount: 'Yeni sayım',
     resetTitle: 'Sıfırdan başlansın mı?',
     resetUnfinished: 'Bu sayım bitmedi ve silinecek.',
     resetFinished: 'Biten sayım Tamamlananlar listenizde kalır.',

@@ -24,7 +24,7 @@ export function CounterPanel({ kind }: { kind: CounterKind }): ReactElement {
         <Button
           variant="outline"
           icon="refresh"
-          label={t('rituals.counter.reset')}
+          label={isFinished ? t('rituals.counter.newCount') : t('rituals.counter.reset')}
           isDisabled={count === 0}
           onPress={confirmReset}
         />
