@@ -6,6 +6,7 @@ import type { AccountDatabase } from '../../db/accountDatabase';
 /** How far one conversation is synchronised. Move it only after storing the messages that it covers. */
 export interface SyncCursor {
   conversationId: string;
+  tourId: string;
   lastSequence: number;
   syncedSequence: number | null;
   readSequence: number;
@@ -15,7 +16,7 @@ export interface SyncCursor {
 /** Returns the conversations with changes to download or a read marker to upload. */
 export function listOutdatedCursors(database: AccountDatabase): SyncCursor[] {
   return database.queryRows(
-    `SELECT id AS conversationId, last_sequence AS lastSequence, synced_sequence AS syncedSequence,
+    `SELECT id AS conversationId, tour_id AS tourId, last_sequence AS lastSequence, synced_sequence AS syncedSequence,
        read_sequence AS readSequence, server_read_sequence AS serverReadSequence
      FROM conversations
      WHERE synced_sequence IS NULL OR synced_sequence < last_sequence OR server_read_sequence < read_sequence`,

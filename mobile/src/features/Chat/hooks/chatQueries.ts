@@ -15,7 +15,7 @@ import { listOutdatedCursors } from '../../../services/local/syncCursorStore';
 import { PERSISTED_QUERY } from '../../../services/session/queryCache';
 import { tripKeys } from '../../Trip/hooks/tripQueries';
 
-/** The data comes from SQLite. The query only refreshes it, and supplies the loading and error states. */
+/** The data comes from SQLite. The query refreshes it without a socket, and supplies the loading and error states. */
 export function useConversationsQuery(tourId: string): QueryState<LocalConversation[]> & { isFetching: boolean } {
   const session = useSession();
   const conversations = useLocalQuery(
@@ -27,8 +27,7 @@ export function useConversationsQuery(tourId: string): QueryState<LocalConversat
     staleTime: 0,
     async queryFn({ signal }) {
       await refreshConversations(session, tourId, signal);
-      // While the socket is connected, maintainChatSync downloads the messages.
-      const cursors = session.realtime.socket.connected ? [] : listOutdatedCursors(session.database);
+      const cursors = listOutdatedCursors(session.database).filter((cursor) => cursor.tourId === tourId);
       await Promise.all(cursors.map((cursor) => syncConversation(session, cursor, signal)));
       return null;
     },

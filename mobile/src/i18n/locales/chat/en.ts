@@ -26,6 +26,7 @@ export const en = {
     title: 'No messages yet',
     group: 'Say salam to your group. Everyone on the tour will see it.',
     direct: 'Write your first message. Only the two of you can read this chat.',
+    closed: 'You can still write to the group.',
   },
   connection: {
     offline: 'No internet. What you write is sent when it is back.',

@@ -27,6 +27,7 @@ export const id: Translation<typeof en> = {
     title: 'Belum ada pesan',
     group: 'Ucapkan salam kepada rombongan. Semua peserta akan melihatnya.',
     direct: 'Tulis pesan pertama Anda. Obrolan ini hanya bisa dibaca Anda berdua.',
+    closed: 'Anda tetap bisa menulis di grup.',
   },
   connection: {
     offline: 'Tidak ada internet. Pesan Anda dikirim saat tersambung lagi.',

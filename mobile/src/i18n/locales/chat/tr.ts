@@ -29,6 +29,7 @@ export const tr: Translation<typeof en> = {
     title: 'Henüz mesaj yok',
     group: 'Kafilenize selam verin. Turdaki herkes görecek.',
     direct: 'İlk mesajınızı yazın. Bu sohbeti yalnızca ikiniz okuyabilirsiniz.',
+    closed: 'Gruba yazmaya devam edebilirsiniz.',
   },
   connection: {
     offline: 'İnternet yok. Yazdıklarınız bağlantı gelince gönderilir.',

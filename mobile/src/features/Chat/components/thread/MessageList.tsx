@@ -46,8 +46,13 @@ export function MessageList({ listRef, conversation, thread, onSelect }: Message
     listRef.current?.scrollToEnd({ animated: true });
   }
 
+  /** Keeps the newest message in view when the keyboard or a growing composer shortens the list. */
+  function handleLayout(): void {
+    if (isAtEnd) listRef.current?.scrollToEnd({ animated: false });
+  }
+
   return (
-    <View className="flex-1">
+    <View className="flex-1" onLayout={handleLayout}>
       <FlashList
         ref={listRef}
         aria-label={t('chat.messages')}

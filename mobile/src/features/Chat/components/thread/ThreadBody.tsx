@@ -48,7 +48,7 @@ export function ThreadBody({ conversation, membership, query }: ThreadBodyProps)
               <EmptyState
                 icon="chatbubbles"
                 title={t('chat.empty.title')}
-                message={t(`chat.empty.${conversation.kind}`)}
+                message={t(`chat.empty.${canWrite ? conversation.kind : 'closed'}`)}
               />
             </ScreenScrollView>
           )}
