@@ -18,8 +18,6 @@ export interface ThreadRow extends ThreadMessage {
   /** True when the message was written before the day of the separator above it. */
   isFromEarlierDay: boolean;
   isFirstUnread: boolean;
-  /** False when the row directly follows another of the same sender. */
-  startsSenderGroup: boolean;
 }
 
 export function convertStoredMessage(message: LocalMessage, userId: string): ThreadMessage {
@@ -38,12 +36,11 @@ export function buildThreadRows(
   // A message that was queued overnight is older than the rows before it, and starts no day.
   let latestDayMs = -Infinity;
 
-  return messages.map((message, index) => {
+  return messages.map((message) => {
     const dayMs = startOfDay(message.sentAt).getTime();
     const startsDay = dayMs > latestDayMs;
     latestDayMs = Math.max(latestDayMs, dayMs);
     const isFirstUnread = message.id === firstUnreadId;
-    const startsSenderGroup = startsDay || isFirstUnread || messages[index - 1]?.senderId !== message.senderId;
-    return { ...message, startsDay, isFromEarlierDay: dayMs < latestDayMs, isFirstUnread, startsSenderGroup };
+    return { ...message, startsDay, isFromEarlierDay: dayMs < latestDayMs, isFirstUnread };
   });
 }

@@ -17,15 +17,6 @@ it('starts each day once, although a message from an earlier day arrives late', 
   expect(rows.map(({ isFromEarlierDay }) => isFromEarlierDay)).toEqual([false, false, true, false]);
 });
 
-it('groups consecutive messages of one sender', () => {
-  const rows = buildThreadRows(
-    ['guide', 'guide', 'leader'].map((senderId) => buildThreadMessage({ senderId })),
-    [],
-  );
-
-  expect(rows.map(({ startsSenderGroup }) => startsSenderGroup)).toEqual([true, false, true]);
-});
-
 it('shows a message that is both stored and queued once, as sent', () => {
   const message = buildThreadMessage({ senderId: 'user' });
 

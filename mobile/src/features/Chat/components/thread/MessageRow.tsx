@@ -41,7 +41,7 @@ export const MessageRow = memo(function MessageRow({ isGroup, onSelect, ...row }
       {row.isFirstUnread && <UnreadSeparator />}
       <MessageBubble
         message={row}
-        showsSender={isGroup && row.status === 'received' && row.startsSenderGroup}
+        showsSender={isGroup && row.status === 'received'}
         onLongPress={() => onSelect(row.id)}
       />
       {row.errorCode && <FailedMessageActions messageId={row.id} errorCode={row.errorCode} />}
