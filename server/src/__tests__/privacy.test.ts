@@ -12,6 +12,9 @@ const AUDIENCES: Record<keyof typeof PERSONAL_DATA, string[]> = {
   latitude: ['pilgrim', ...STAFF],
   longitude: ['pilgrim', ...STAFF],
   directMessage: ['pilgrim', 'guide'],
+  passportNumber: ['pilgrim', 'admin', 'reviewer'],
+  birthDate: ['pilgrim', 'admin', 'reviewer'],
+  visaTitle: ['pilgrim', 'admin', 'reviewer'],
 };
 
 const server = setUpTestServer();

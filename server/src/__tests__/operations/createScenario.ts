@@ -19,6 +19,9 @@ export const PERSONAL_DATA = {
   phone: '+905329876543',
   requestNote: 'Needs a wheelchair',
   directMessage: 'I have lost my insulin',
+  passportNumber: 'U98127364',
+  birthDate: '1957-11-23',
+  visaTitle: 'Visa 6120458837',
   latitude: 21.4187654,
   longitude: 39.8254321,
 };

@@ -2,6 +2,7 @@ import { ACCOUNT_OPERATIONS } from './accountOperations';
 import { AGENCY_OPERATIONS } from './agencyOperations';
 import { CHAT_OPERATIONS } from './chatOperations';
 import { CONTENT_OPERATIONS } from './contentOperations';
+import { DOCUMENT_OPERATIONS } from './documentOperations';
 import { FILE_OPERATIONS } from './fileOperations';
 import { LOCATION_OPERATIONS } from './locationOperations';
 import type { Operation } from './Operation';
@@ -17,6 +18,7 @@ export const OPERATIONS: Operation[] = [
   ...REQUEST_OPERATIONS,
   ...CONTENT_OPERATIONS,
   ...FILE_OPERATIONS,
+  ...DOCUMENT_OPERATIONS,
   ...CHAT_OPERATIONS,
   ...LOCATION_OPERATIONS,
   ...RELAY_OPERATIONS,
