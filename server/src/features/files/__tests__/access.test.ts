@@ -11,6 +11,7 @@ import {
   createPublishedTour,
   createSamplePng,
   createSilentMp3,
+  getRelativeDate,
   setUpTestServer,
   uploadFile,
 } from '../../../test-utils';
@@ -91,6 +92,14 @@ describe('attaching a file', () => {
     const audioKey = await uploadFile(admin, createSamplePng());
 
     expect((await admin.post(`/tours/${tour.id}/rituals`, { title: 'Image', audioKey })).statusCode).toBe(415);
+  });
+
+  it('keeps the key in a duplicated tour', async () => {
+    const { admin, tour, key } = await createPrayerWithAudio();
+
+    const response = await admin.post(`/tours/${tour.id}/duplicate`, { title: 'Copy', startDate: getRelativeDate(90) });
+
+    expect((await admin.get(`/tours/${response.json().id}/content`)).json().rituals).toMatchObject([{ audioKey: key }]);
   });
 
   it('keeps the key when a colleague edits the record', async () => {
