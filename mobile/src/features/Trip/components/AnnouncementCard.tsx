@@ -1,4 +1,4 @@
-import type { Announcement } from '@qafila/domain';
+import { hasTourPermission, type Announcement, type Membership } from '@qafila/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -6,17 +6,22 @@ import { View } from 'react-native';
 import { AppText, Badge, Card, Icon, TextLink, type Action } from '../../../components';
 import { useFormatters } from '../../../i18n/useFormatters';
 import { joinDetails } from '../../../utils/joinDetails';
+import { SeenByLink } from '../../Receipts/components/SeenByLink';
+import { useAnnouncementReceipt } from '../hooks/useAnnouncementReceipts';
 
 interface AnnouncementCardProps {
   announcement: Announcement;
+  membership: Membership;
   now: Date;
   isUnread: boolean;
   maxLineCount?: number;
   action?: Action;
 }
 
+/** Must be inside a Viewport. */
 export function AnnouncementCard({
   announcement,
+  membership,
   now,
   isUnread,
   maxLineCount,
@@ -24,27 +29,31 @@ export function AnnouncementCard({
 }: AnnouncementCardProps): ReactElement {
   const { t } = useTranslation();
   const { formatTimeAgo } = useFormatters();
+  const viewRef = useAnnouncementReceipt(announcement);
 
   return (
-    <Card className="flex-row">
-      <View className="items-center gap-2">
-        <View className="size-10 items-center justify-center rounded-full bg-warningContainer">
-          <Icon name="megaphone" size={20} color="warning" />
+    <Card isPadded={false}>
+      <View ref={viewRef} testID={`announcement-${announcement.id}`} collapsable={false} className="flex-row gap-3 p-4">
+        <View className="items-center gap-2">
+          <View className="size-10 items-center justify-center rounded-full bg-warningContainer">
+            <Icon name="megaphone" size={20} color="warning" />
+          </View>
+          {isUnread && <Badge tone="primary" label={t('trip.announcements.unread')} />}
         </View>
-        {isUnread && <Badge tone="primary" label={t('trip.announcements.unread')} />}
-      </View>
-      <View className="flex-1 gap-1">
-        <AppText variant="item">{announcement.title}</AppText>
-        <AppText color="textMuted" numberOfLines={maxLineCount}>
-          {announcement.body}
-        </AppText>
-        <View className="flex-row items-center gap-3 pt-1">
-          <AppText variant="secondary" color="textMuted" className="flex-1">
-            {joinDetails(announcement.authorName, formatTimeAgo(announcement.createdAt, now))}
+        <View className="flex-1 gap-1">
+          <AppText variant="item">{announcement.title}</AppText>
+          <AppText color="textMuted" numberOfLines={maxLineCount}>
+            {announcement.body}
           </AppText>
-          {action && <TextLink {...action} />}
+          <View className="flex-row items-center gap-3 pt-1">
+            <AppText variant="secondary" color="textMuted" className="flex-1">
+              {joinDetails(announcement.authorName, formatTimeAgo(announcement.createdAt, now))}
+            </AppText>
+            {action && <TextLink {...action} />}
+          </View>
         </View>
       </View>
+      {hasTourPermission(membership, 'superviseMembers') && <SeenByLink announcement={announcement} />}
     </Card>
   );
 }

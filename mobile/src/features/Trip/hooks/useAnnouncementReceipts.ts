@@ -1,11 +1,20 @@
 import type { Announcement } from '@qafila/domain';
 import { useIsFocused, useNavigation } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState, type RefObject } from 'react';
+import type { View } from 'react-native';
 
 import { useServices } from '../../../context/ServicesContext';
 import { useSession } from '../../../context/SessionContext';
 import { useObservable } from '../../../hooks/useObservable';
-import { insertAnnouncementReceipt, readSeenAnnouncementIds } from '../../../services/local/announcementReceiptStore';
+import {
+  hasAnnouncementReceipt,
+  insertAnnouncementReceipt,
+  readSeenAnnouncementIds,
+} from '../../../services/local/announcementReceiptStore';
+import { RECEIPT_KIND } from '../../../services/receipts/receiptKind';
+import { useVisibilityCheck } from '../../Receipts/components/Viewport';
+
+const VISIBILITY_CHECK_INTERVAL_MS = 400;
 
 /** Returns a predicate for the "New" mark. An announcement keeps the mark until the user leaves the screen. */
 export function useUnreadPredicate(): (announcement: Announcement) => boolean {
@@ -28,14 +37,35 @@ export function useUnreadPredicate(): (announcement: Announcement) => boolean {
   return ({ id, authorId }) => authorId !== userId && !seenIds.has(id);
 }
 
-/** Records `visibleAnnouncements` as seen while their screen is focused and the app is in the foreground. */
-export function useAnnouncementReceipts(visibleAnnouncements: Announcement[]): void {
-  const { database } = useSession();
+/**
+ * Returns a ref for the announcement's view. Once that view is visible, on the focused screen of an app in the
+ * foreground, the receipt is stored and queued. It polls, because a layout change above the view moves it without
+ * a scroll event.
+ */
+export function useAnnouncementReceipt({ id, tourId }: Announcement): RefObject<View | null> {
+  const { database, outbox, reportUnexpectedError } = useSession();
   const isFocused = useIsFocused();
   const isInForeground = useObservable(useServices().isInForeground);
+  const checkVisibility = useVisibilityCheck();
+  const viewRef = useRef<View>(null);
 
   useEffect(() => {
-    if (!isFocused || !isInForeground) return;
-    for (const announcement of visibleAnnouncements) insertAnnouncementReceipt(database, announcement);
-  }, [database, isFocused, isInForeground, visibleAnnouncements]);
+    if (!isFocused || !isInForeground || hasAnnouncementReceipt(database, id)) return;
+
+    async function recordReceiptIfVisible(): Promise<void> {
+      if (!(await checkVisibility(viewRef.current))) return;
+      clearInterval(timer);
+      // Queued first: an interruption between the two writes then repeats the receipt instead of losing it.
+      outbox.enqueueRecord(RECEIPT_KIND, { id, tourId, payload: null });
+      insertAnnouncementReceipt(database, { id, tourId });
+    }
+
+    const timer = setInterval(
+      () => void recordReceiptIfVisible().catch(reportUnexpectedError),
+      VISIBILITY_CHECK_INTERVAL_MS,
+    );
+    return () => clearInterval(timer);
+  }, [checkVisibility, database, id, isFocused, isInForeground, outbox, reportUnexpectedError, tourId]);
+
+  return viewRef;
 }

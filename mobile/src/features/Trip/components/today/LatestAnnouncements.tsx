@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useAnnouncementReceipts, useUnreadPredicate } from '../../hooks/useAnnouncementReceipts';
+import { useUnreadPredicate } from '../../hooks/useAnnouncementReceipts';
 import { AnnouncementCard } from '../AnnouncementCard';
 import type { SectionProps } from '../SectionProps';
 
@@ -22,7 +22,6 @@ export function LatestAnnouncements({ tour, content: { announcements }, now }: S
         index === 0 || (isUnread(announcement) && now.getTime() - Date.parse(announcement.createdAt) < DAY_MS),
     )
     .slice(0, MAX_CARD_COUNT);
-  useAnnouncementReceipts(shownAnnouncements);
 
   const openAllAction = {
     label: t('common.allCount', { total: announcements.length }),
@@ -35,6 +34,7 @@ export function LatestAnnouncements({ tour, content: { announcements }, now }: S
         <AnnouncementCard
           key={announcement.id}
           announcement={announcement}
+          membership={tour.membership}
           now={now}
           isUnread={isUnread(announcement)}
           maxLineCount={MAX_BODY_LINE_COUNT}

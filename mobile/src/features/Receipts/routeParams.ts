@@ -1,0 +1,5 @@
+import type { Announcement } from '@qafila/domain';
+
+export type ReceiptsRouteParams = {
+  SeenBy: { announcement: Announcement };
+};

@@ -1,0 +1,3 @@
+export type RosterRouteParams = {
+  Roster: { tourId: string };
+};
