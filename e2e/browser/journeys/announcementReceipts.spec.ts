@@ -3,7 +3,7 @@ import { fetchReceiptSummaries } from '@qafila/dev/testing/guideFixtures';
 
 import { expect, test } from '../support/test';
 
-test.use({ viewport: { width: 360, height: 640 } });
+test.use({ viewport: { width: 390, height: 680 } });
 
 test('a card below the visible part of Today counts as seen only after scrolling to it', async ({ phone, server }) => {
   const { admin, leader, pilgrim, tour } = await createTravellingGroup(server);

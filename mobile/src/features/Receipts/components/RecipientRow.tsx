@@ -1,7 +1,6 @@
 import type { RosterParty } from '@qafila/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { Avatar, CallButton, ListGroup, ListRow } from '../../../components';
 import { joinDetails } from '../../../utils/joinDetails';
@@ -18,10 +17,11 @@ export function RecipientRow({ tourId, party }: { tourId: string; party: RosterP
         title={fullName}
         subtitle={joinDetails(t('roster.travellerCount', { count: travellers.length }), !phone && t('roster.noPhone'))}
         trailing={
-          <View className="flex-row gap-2">
-            {phone ? <CallButton name={fullName} phone={phone} /> : null}
+          phone ? (
+            <CallButton name={fullName} phone={phone} />
+          ) : (
             <ChatButton tourId={tourId} userId={userId} name={fullName} />
-          </View>
+          )
         }
       />
     </ListGroup>

@@ -7,7 +7,7 @@ import { View } from 'react-native';
 import { AppText, CallButton, Icon, Touchable } from '../../../components';
 import { joinDetails } from '../../../utils/joinDetails';
 import { getFirstName } from '../../../utils/names';
-import { getTravellerName } from '../../Roster/getTravellerName';
+import { getTravellerName } from '../../Documents/travellerText';
 import { formatContactStatus } from '../../Roster/rosterText';
 import type { Attendance } from '../hooks/useAttendance';
 

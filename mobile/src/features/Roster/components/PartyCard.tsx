@@ -6,10 +6,10 @@ import { View } from 'react-native';
 import { RoomButton } from './RoomButton';
 import type { RoomPrompt } from './RoomSheet';
 import { AppText, Avatar, CallButton, Card, Icon, IconButton, Quote } from '../../../components';
-import { formatContactStatus } from '../rosterText';
 import { ChatButton } from '../../Chat/components/ChatButton';
-import { getTravellerName } from '../getTravellerName';
+import { getTravellerName } from '../../Documents/travellerText';
 import { useOpenMap } from '../../Map/hooks/useOpenMap';
+import { formatContactStatus } from '../rosterText';
 
 interface PartyCardProps {
   tourId: string;

@@ -7,8 +7,8 @@ import { combineQueries } from '../../../utils/combineQueries';
 import { useTripQuery } from '../../Trip/hooks/tripQueries';
 import { EmptyRoster } from '../components/EmptyRoster';
 import { PartyList } from '../components/PartyList';
-import { formatRosterSize } from '../rosterText';
 import { useRosterQuery } from '../hooks/rosterQueries';
+import { formatRosterSize } from '../rosterText';
 
 const skeleton = (
   <ListSkeleton>

@@ -21,7 +21,6 @@ export const ar: Translation<typeof en> = {
   empty: 'لا مسافرين بعد',
   emptyHint: 'يظهر المعتمرون ومرافقوهم هنا بعد قبول طلباتهم.',
   openRequests: 'عرض طلبات الانضمام',
-  unnamedCompanion: 'المرافق {{number}}',
   noLocation: 'لا يوجد موقع',
   noPhone: 'لا يوجد رقم هاتف',
   showOnMap: 'عرض {{name}} على الخريطة',

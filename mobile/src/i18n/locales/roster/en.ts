@@ -10,7 +10,6 @@ export const en = {
   empty: 'No travellers yet',
   emptyHint: 'Pilgrims and their companions appear here once their request is approved.',
   openRequests: 'See join requests',
-  unnamedCompanion: 'Companion {{number}}',
   noLocation: 'no location',
   noPhone: 'no phone number',
   showOnMap: 'Show {{name}} on the map',

@@ -11,7 +11,6 @@ export const id: Translation<typeof en> = {
   empty: 'Belum ada jemaah',
   emptyHint: 'Jemaah dan pendampingnya muncul di sini setelah permintaannya disetujui.',
   openRequests: 'Lihat permintaan',
-  unnamedCompanion: 'Pendamping {{number}}',
   noLocation: 'tanpa lokasi',
   noPhone: 'tanpa nomor telepon',
   showOnMap: 'Lihat {{name}} di peta',

@@ -13,7 +13,6 @@ export const tr: Translation<typeof en> = {
   empty: 'Henüz yolcu yok',
   emptyHint: 'Umreciler ve refakatçileri, başvuruları onaylanınca burada görünür.',
   openRequests: 'Başvuruları gör',
-  unnamedCompanion: 'Refakatçi {{number}}',
   noLocation: 'konum yok',
   noPhone: 'telefon numarası yok',
   showOnMap: 'Haritada göster: {{name}}',
