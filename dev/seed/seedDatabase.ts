@@ -11,6 +11,7 @@ import { seedChat } from './seedChat';
 import { seedCompanionNames } from './seedCompanionNames';
 import type { SeedContext } from './SeedContext';
 import { seedDocuments } from './seedDocuments';
+import { seedGuideTools } from './seedGuideTools';
 import { seedLocations } from './seedLocations';
 import { seedTeam } from './seedTeam';
 import { seedUpcomingTours } from './seedUpcomingTours';
@@ -45,6 +46,7 @@ export async function seedDatabase(databaseUrl: string, now: Date): Promise<void
     };
     await seedTeam(context);
     const activeTour = await seedActiveTour(context);
+    await seedGuideTools(context, activeTour);
     await seedLocations(context, activeTour);
     await seedChat(context, activeTour);
     const upcomingTour = await seedUpcomingTours(context);

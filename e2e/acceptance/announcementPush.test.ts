@@ -8,6 +8,7 @@ import {
 } from '@qafila/dev/testing';
 
 import { tapLatestPush, waitForPushRegistration } from './support/pushes';
+import { waitForLocalReceipt } from './support/receipts';
 import { setUpServer } from './support/setUpServer';
 import { startPhone } from './support/startPhone';
 
@@ -70,6 +71,7 @@ it('clears the unread mark after the pilgrim has left Today', async () => {
   const announcement = await createContentItem(admin, tour, 'announcements');
   const phone = await startPhone(server, pilgrim);
   await phone.findByText('New');
+  await waitForLocalReceipt(phone, pilgrim, announcement);
 
   await phone.press('Hotel');
   await phone.press('Today');

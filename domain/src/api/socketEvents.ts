@@ -1,6 +1,7 @@
 import type { Message } from '../chat';
 import type { Announcement } from '../content';
 import type { HelpEvent, LocationPing } from '../locations';
+import type { AnnouncementReceipt } from '../receipts';
 import type { RelayDevice } from '../relay';
 import type { JoinRequest } from '../requests';
 import type { ErrorBody } from './errors';
@@ -10,6 +11,7 @@ export type Acknowledgement<Data> = { ok: true; data: Data } | { ok: false; erro
 
 export interface ServerToClientEvents {
   'announcement:new': (announcement: Announcement) => void;
+  'announcement:seen': (receipt: AnnouncementReceipt) => void;
   'message:new': (message: Message) => void;
   'message:deleted': (message: Message) => void;
   'team:updated': (event: { userId: string }) => void;

@@ -11,9 +11,13 @@ import { help } from './locales/help';
 import { manage } from './locales/manage';
 import { map } from './locales/map';
 import { privacy } from './locales/privacy';
+import { receipts } from './locales/receipts';
 import { relay } from './locales/relay';
 import { requests } from './locales/requests';
 import { rituals } from './locales/rituals';
+import { rollCall } from './locales/rollCall';
+import { roster } from './locales/roster';
+import { shortcuts } from './locales/shortcuts';
 import { team } from './locales/team';
 import { tours } from './locales/tours';
 import { trip } from './locales/trip';
@@ -31,9 +35,13 @@ const NAMESPACES = {
   manage,
   map,
   privacy,
+  receipts,
   relay,
   requests,
   rituals,
+  rollCall,
+  roster,
+  shortcuts,
   team,
   tours,
   trip,

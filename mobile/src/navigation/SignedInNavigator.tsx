@@ -11,8 +11,11 @@ import { chatRoutes } from '../features/Chat/routes';
 import { documentsRoutes } from '../features/Documents/routes';
 import { helpRoutes } from '../features/Help/routes';
 import { manageRoutes } from '../features/Manage/routes';
+import { receiptsRoutes } from '../features/Receipts/routes';
 import { requestsRoutes } from '../features/Requests/routes';
 import { ritualsRoutes } from '../features/Rituals/routes';
+import { rollCallRoutes } from '../features/RollCall/routes';
+import { rosterRoutes } from '../features/Roster/routes';
 import { teamRoutes } from '../features/Team/routes';
 import { toursRoutes } from '../features/Tours/routes';
 import { useMemberToursQuery } from '../features/Trip/hooks/tripQueries';
@@ -23,6 +26,9 @@ const routes = (
     <Stack.Screen name="Tabs" component={TabNavigator} />
     {accountRoutes}
     {teamRoutes}
+    {rosterRoutes}
+    {rollCallRoutes}
+    {receiptsRoutes}
     {toursRoutes}
     {requestsRoutes}
     {ritualsRoutes}

@@ -7,8 +7,11 @@ import type { ChatRouteParams } from '../features/Chat/routeParams';
 import type { DocumentsRouteParams } from '../features/Documents/routeParams';
 import type { HelpRouteParams } from '../features/Help/routeParams';
 import type { ManageRouteParams } from '../features/Manage/routeParams';
+import type { ReceiptsRouteParams } from '../features/Receipts/routeParams';
 import type { RequestsRouteParams } from '../features/Requests/routeParams';
 import type { RitualsRouteParams } from '../features/Rituals/routeParams';
+import type { RollCallRouteParams } from '../features/RollCall/routeParams';
+import type { RosterRouteParams } from '../features/Roster/routeParams';
 import type { TeamRouteParams } from '../features/Team/routeParams';
 import type { ToursRouteParams } from '../features/Tours/routeParams';
 import type { TripRouteParams, TripSection } from '../features/Trip/routeParams';
@@ -26,6 +29,9 @@ export type TabParams = {
 export type RootStackParams = { Tabs: NavigatorScreenParams<TabParams> | undefined } & AuthRouteParams &
   AccountRouteParams &
   TeamRouteParams &
+  RosterRouteParams &
+  RollCallRouteParams &
+  ReceiptsRouteParams &
   ToursRouteParams &
   RequestsRouteParams &
   RitualsRouteParams &

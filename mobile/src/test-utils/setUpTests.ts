@@ -3,6 +3,8 @@ import { format } from 'node:util';
 import { configure } from '@testing-library/react-native';
 import { registerCSS, setupAllComponents } from 'react-native-css-interop/dist/test';
 
+import { mockViewBounds } from './mockViewBounds';
+
 configure({ asyncUtilTimeout: 20_000 });
 setupAllComponents();
 
@@ -10,6 +12,7 @@ let consoleProblems: string[] = [];
 
 beforeEach(() => {
   registerCSS(process.env.QAFILA_TEST_CSS, { inlineRem: 16, debugCompiled: false });
+  mockViewBounds();
   // Updates arrive from real sockets and timers, outside act().
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
   consoleProblems = [];

@@ -9,6 +9,7 @@ import { callOperation } from './operations/prepareCall';
 const AUDIENCES: Record<keyof typeof PERSONAL_DATA, string[]> = {
   phone: ['pilgrim', ...STAFF],
   requestNote: ['pilgrim', ...STAFF],
+  roomNumber: ['pilgrim', ...STAFF],
   latitude: ['pilgrim', ...STAFF],
   longitude: ['pilgrim', ...STAFF],
   directMessage: ['pilgrim', 'guide'],

@@ -1,5 +1,5 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
-import type { ReactElement, ReactNode } from 'react';
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import type { ReactElement, ReactNode, Ref } from 'react';
 import { View } from 'react-native';
 
 import { useBottomInset } from './useBottomInset';
@@ -10,6 +10,7 @@ import { SPACING } from '../../theme/tokens';
 const UNANCHORED_POSITION = { disabled: true };
 
 interface ScreenListProps<Item> extends Omit<FlashListProps<Item>, 'onRefresh'> {
+  ref?: Ref<FlashListRef<Item>>;
   header?: ReactNode;
   emptyState?: ReactElement;
   onRefresh?: () => Promise<unknown>;

@@ -4,6 +4,7 @@ import { CREATE_CHAT_TABLES } from './003_chat';
 import { CREATE_COUNTER_TABLE } from './004_counters';
 import { CREATE_LOCATION_TABLES } from './005_locations';
 import { CREATE_RELAY_TABLE } from './006_relay';
+import { CREATE_ROLL_CALL_TABLE } from './007_roll_calls';
 
 /** Append only: a script's position is the schema version that it produces. */
 export const MIGRATIONS: string[] = [
@@ -13,4 +14,5 @@ export const MIGRATIONS: string[] = [
   CREATE_COUNTER_TABLE,
   CREATE_LOCATION_TABLES,
   CREATE_RELAY_TABLE,
+  CREATE_ROLL_CALL_TABLE,
 ];

@@ -7,7 +7,7 @@ import type { HttpClient } from '../api/httpClient';
 import type { FileService } from '../files/FileService';
 
 /** Within a channel, a lower value is sent first. */
-export const OUTBOX_PRIORITIES = { helpAlert: 0, message: 1, ping: 2 } as const;
+export const OUTBOX_PRIORITIES = { helpAlert: 0, message: 1, ping: 2, receipt: 3 } as const;
 
 export interface OutboxRecord<Payload> {
   /** The client-made id by which the server de-duplicates. */

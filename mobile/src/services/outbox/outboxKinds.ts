@@ -3,5 +3,12 @@ import { IMAGE_MESSAGE_KIND } from '../chat/imageMessageKind';
 import { TEXT_MESSAGE_KIND } from '../chat/textMessageKind';
 import { HELP_EVENT_KIND } from '../location/helpEventKind';
 import { PING_KIND } from '../location/pingKind';
+import { RECEIPT_KIND } from '../receipts/receiptKind';
 
-export const OUTBOX_KINDS: AnyOutboxKind[] = [HELP_EVENT_KIND, PING_KIND, TEXT_MESSAGE_KIND, IMAGE_MESSAGE_KIND];
+export const OUTBOX_KINDS: AnyOutboxKind[] = [
+  HELP_EVENT_KIND,
+  PING_KIND,
+  TEXT_MESSAGE_KIND,
+  IMAGE_MESSAGE_KIND,
+  RECEIPT_KIND,
+];

@@ -18,6 +18,7 @@ import {
 export const PERSONAL_DATA = {
   phone: '+905329876543',
   requestNote: 'Needs a wheelchair',
+  roomNumber: 'Suite 1204',
   directMessage: 'I have lost my insulin',
   passportNumber: 'U98127364',
   birthDate: '1957-11-23',

@@ -4,6 +4,7 @@ import { CHAT_OPERATIONS } from './chatOperations';
 import { CONTENT_OPERATIONS } from './contentOperations';
 import { DOCUMENT_OPERATIONS } from './documentOperations';
 import { FILE_OPERATIONS } from './fileOperations';
+import { GUIDE_OPERATIONS } from './guideOperations';
 import { LOCATION_OPERATIONS } from './locationOperations';
 import type { Operation } from './Operation';
 import { RELAY_OPERATIONS } from './relayOperations';
@@ -21,6 +22,7 @@ export const OPERATIONS: Operation[] = [
   ...DOCUMENT_OPERATIONS,
   ...CHAT_OPERATIONS,
   ...LOCATION_OPERATIONS,
+  ...GUIDE_OPERATIONS,
   ...RELAY_OPERATIONS,
 ];
 

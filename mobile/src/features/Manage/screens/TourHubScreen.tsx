@@ -21,6 +21,7 @@ import { useMemberTourQuery, useTripQuery } from '../../Trip/hooks/tripQueries';
 import { HubAdminSection } from '../components/hub/HubAdminSection';
 import { HubContentGroup } from '../components/hub/HubContentGroup';
 import { HubStats } from '../components/hub/HubStats';
+import { HubTravellerSection } from '../components/hub/HubTravellerSection';
 import { JoinRequestsRow } from '../components/hub/JoinRequestsRow';
 import { TourStatusButton } from '../components/hub/TourStatusButton';
 import { TourStatusBadge } from '../components/TourStatusBadge';
@@ -68,6 +69,7 @@ export function TourHubScreen({ route, navigation }: RouteProps<'TourHub'>): Rea
                     <JoinRequestsRow tour={tour} />
                     {hasTourPermission(tour.membership, 'reviewDocuments') && <HubDocumentsRow tour={tour} />}
                   </ListGroup>
+                  <HubTravellerSection tour={tour} />
                 </>
               )}
               <SectionHeader title={t('manage.hub.tour')} />

@@ -5,6 +5,7 @@ import type { ScrollView } from 'react-native';
 import { ListSkeleton, QueryBoundary, ScreenScrollView, SkeletonBlock } from '../../../components';
 import { useCurrentTime } from '../../../hooks/useCurrentTime';
 import { useAppSelector } from '../../../store/hooks';
+import { Viewport } from '../../Receipts/components/Viewport';
 import { useTripQuery } from '../hooks/tripQueries';
 import type { TripSection } from '../routeParams';
 import { CompactHero } from './hero/CompactHero';
@@ -54,11 +55,13 @@ export function ActiveTour({ tourId, section, onSelectSection }: ActiveTourProps
       {(trip) => {
         const sectionProps = { ...trip, now, clock: getTourClock(trip.tour, now) };
         return (
-          <ScreenScrollView ref={scrollViewRef} onRefresh={tripQuery.refetch}>
-            <Hero {...sectionProps} />
-            <SectionTabs selectedSection={section} onSelect={onSelectSection} />
-            <Section key={tourId} {...sectionProps} />
-          </ScreenScrollView>
+          <Viewport>
+            <ScreenScrollView ref={scrollViewRef} onRefresh={tripQuery.refetch}>
+              <Hero {...sectionProps} />
+              <SectionTabs selectedSection={section} onSelect={onSelectSection} />
+              <Section key={tourId} {...sectionProps} />
+            </ScreenScrollView>
+          </Viewport>
         );
       }}
     </QueryBoundary>

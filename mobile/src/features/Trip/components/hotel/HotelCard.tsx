@@ -7,6 +7,7 @@ import { HotelButtons } from './HotelButtons';
 import { AppText, Badge, Card, Cover, type CoverName } from '../../../../components';
 import { useFormatters } from '../../../../i18n/useFormatters';
 import { joinDetails } from '../../../../utils/joinDetails';
+import { OwnRoomTile } from '../../../Roster/components/OwnRoomTile';
 import { formatHotelAddress } from '../../formatHotelAddress';
 
 export function getHotelCover(hotel: Hotel): CoverName {
@@ -47,6 +48,7 @@ export function HotelCard({ hotel, today }: { hotel: Hotel; today: CalendarDate 
             {formatHotelAddress(hotel)}
           </AppText>
         </View>
+        <OwnRoomTile hotel={hotel} />
         <View className="flex-row gap-2.5">
           <DateTile label={t('trip.hotel.checkIn')} date={hotel.checkIn} />
           <DateTile label={t('trip.hotel.checkOut')} date={hotel.checkOut} />

@@ -3,12 +3,14 @@ import type { ReactElement } from 'react';
 import { HelpAlertBanners } from '../../../Help/components/HelpAlertBanners';
 import type { SectionProps } from '../SectionProps';
 import { LatestAnnouncements } from './LatestAnnouncements';
+import { StaffShortcuts } from './StaffShortcuts';
 import { TodayProgramme } from './TodayProgramme';
 
 export function TodaySection(props: SectionProps): ReactElement {
   return (
     <>
       <HelpAlertBanners now={props.now} />
+      <StaffShortcuts tour={props.tour} />
       <LatestAnnouncements {...props} />
       <TodayProgramme {...props} />
     </>
