@@ -24,12 +24,12 @@ function getExpiryThresholdMs(): number {
   return Date.now() - RELAY_LIMITS.envelopeAgeMs;
 }
 
-/** True also for a ping that a stored ping supersedes, since it would be deleted on insertion. */
+/** Also true for a ping that is no newer than its sender's stored ping. */
 export function isEnvelopeKnown(database: AccountDatabase, envelope: Envelope): boolean {
   const { kind, tourId, senderDeviceId, createdAtMs } = envelope.header;
   const rows = database.queryRows(
     `SELECT 1 FROM relay_envelopes
-     WHERE id = ? OR (? = 'ping' AND kind = 'ping' AND tour_id = ? AND sender_device_id = ? AND created_at_ms > ?)`,
+     WHERE id = ? OR (? = 'ping' AND kind = 'ping' AND tour_id = ? AND sender_device_id = ? AND created_at_ms >= ?)`,
     [getEnvelopeId(envelope), kind, tourId, senderDeviceId, createdAtMs],
   );
   return rows.length > 0;

@@ -1,11 +1,13 @@
 import {
   getRecordTimeMs,
-  NONCE_BYTES,
   isTextRelayable,
+  NONCE_BYTES,
   RELAY_LIMITS,
   sealRecord,
+  type EnvelopeKind,
   type RelayKeys,
   type RelayRecord,
+  type TourRole,
 } from '@qafila/domain';
 
 import { deleteOwnEnvelope, insertEnvelope, listOwnEnvelopes } from './envelopeStore';
@@ -23,6 +25,11 @@ const RELAYED_OUTBOX_KINDS: AnyOutboxKind[] = [HELP_EVENT_KIND, TEXT_MESSAGE_KIN
 export interface PublisherOptions extends Pick<DeviceServices, 'generateRandomBytes'> {
   signingKey: string;
   getKeys: () => RelayKeys | undefined;
+}
+
+/** Offline members need these from staff, also after the server has acknowledged them. */
+function isOfferedWhileOnline(role: TourRole, kind: EnvelopeKind): boolean {
+  return role !== 'pilgrim' && kind !== 'ping';
 }
 
 function listRelayableRecords(outbox: Outbox, tourId: string): RelayRecord[] {
@@ -46,20 +53,20 @@ export function startPublisher(session: Session, options: PublisherOptions): Uns
   const { database, outbox, realtime } = session;
   const { signingKey, getKeys, generateRandomBytes } = options;
 
-  /** Staff keep offering a message or help event after the server has acknowledged it, for offline members. */
-  function deleteObsoleteEnvelopes(tourId: string, isStaff: boolean): void {
+  function deleteObsoleteEnvelopes(tourId: string, role: TourRole): void {
     const records = RELAYED_OUTBOX_KINDS.flatMap((kind) => outbox.listRecords(kind));
     for (const { outboxId, kind } of listOwnEnvelopes(database, tourId)) {
       const record = records.find(({ id }) => id === outboxId);
-      const isOffered = record ? !record.errorCode : isStaff && kind !== 'ping';
+      const isOffered = record ? !record.errorCode : isOfferedWhileOnline(role, kind);
       if (!isOffered) deleteOwnEnvelope(database, outboxId);
     }
   }
 
-  function sealNewRecords(keys: RelayKeys): void {
+  function sealNewRecords(keys: RelayKeys, role: TourRole): void {
+    const isConnected = realtime.status.getValue() === 'connected';
     const sealedIds = new Set(listOwnEnvelopes(database, keys.tourId).map(({ outboxId }) => outboxId));
     for (const record of listRelayableRecords(outbox, keys.tourId)) {
-      if (sealedIds.has(record.payload.id)) continue;
+      if (sealedIds.has(record.payload.id) || (isConnected && !isOfferedWhileOnline(role, record.kind))) continue;
       const envelope = sealRecord(record, keys, { signingKey, nonce: generateRandomBytes(NONCE_BYTES) });
       if (envelope) insertEnvelope(database, envelope, record.payload.id);
     }
@@ -68,11 +75,10 @@ export function startPublisher(session: Session, options: PublisherOptions): Uns
   function syncEnvelopes(): void {
     const keys = getKeys();
     if (!keys?.ownDevice) return;
-    const isStaff = keys.ownDevice.role !== 'pilgrim';
     // This runs inside enqueueRecord, whose caller must not fail because of the relay.
     try {
-      deleteObsoleteEnvelopes(keys.tourId, isStaff);
-      if (isStaff || realtime.status.getValue() !== 'connected') sealNewRecords(keys);
+      deleteObsoleteEnvelopes(keys.tourId, keys.ownDevice.role);
+      sealNewRecords(keys, keys.ownDevice.role);
     } catch (error) {
       session.reportUnexpectedError(error);
     }
