@@ -8,12 +8,12 @@ import { useObservable } from '../../../hooks/useObservable';
 import { getRelayStatusText } from '../getRelayStatusText';
 import { useRelayStatus, type RelayStatus } from '../hooks/useRelayStatus';
 
-/** The relay works, or the user can make it work without the internet. */
-const SHOWN_STATUSES: RelayStatus[] = ['active', 'poweredOff', 'permissionDenied', 'locationOff'];
+/** The user can resolve these without the internet. */
+const ACTIONABLE_STATUSES: RelayStatus[] = ['poweredOff', 'permissionDenied', 'locationOff'];
 
 interface RelayBannerProps {
   tourId: string;
-  /** Shown while the phone is online or the relay is unavailable. */
+  /** Shown while the phone is online or the relay cannot help. */
   fallback: ReactElement | null;
 }
 
@@ -22,13 +22,14 @@ export function RelayBanner({ tourId, fallback }: RelayBannerProps): ReactElemen
   const connectionStatus = useObservable(useSession().realtime.status);
   const relay = useRelayStatus();
   const isDisconnected = connectionStatus === 'offline' || connectionStatus === 'unreachable';
-  if (!isDisconnected || relay.tourId !== tourId || !SHOWN_STATUSES.includes(relay.status)) return fallback;
+  const hasRelayNotice = relay.peerCount > 0 || ACTIONABLE_STATUSES.includes(relay.status);
+  if (!isDisconnected || relay.tourId !== tourId || !hasRelayNotice) return fallback;
 
   const message = t(`relay.banner.${connectionStatus}`, {
     status: getRelayStatusText(t, relay.status, relay.peerCount),
   });
   return (
-    <View className="mx-5 mb-3">
+    <View className="mx-5 mb-2">
       <Banner tone="warning" icon="bluetooth" message={message} />
     </View>
   );

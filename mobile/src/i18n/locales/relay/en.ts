@@ -1,7 +1,7 @@
 export const en = {
   title: 'Send by Bluetooth',
   description: 'Without internet, nearby group phones pass on messages, locations and calls for help.',
-  noPeers: 'No group phone is nearby.',
+  noPeers: 'Ready. No group phone is nearby right now.',
   peerCount_one: '{{count}} group phone is nearby.',
   peerCount_other: '{{count}} group phones are nearby.',
   status: {
@@ -14,6 +14,10 @@ export const en = {
     permissionDenied: 'Allow Qafila to use Bluetooth in your phone’s settings.',
     locationOff: 'Turn on Location. This phone needs it to find nearby group phones.',
     failed: 'Bluetooth did not start. Turn this switch off and on again.',
+  },
+  internetOnly: {
+    image: 'Photos wait for the internet.',
+    longText: 'Too long for Bluetooth. It waits for the internet.',
   },
   banner: {
     offline: 'No internet. {{status}}',

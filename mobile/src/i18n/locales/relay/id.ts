@@ -4,7 +4,7 @@ import type { en } from './en';
 export const id: Translation<typeof en> = {
   title: 'Kirim lewat Bluetooth',
   description: 'Tanpa internet, ponsel rombongan di sekitar meneruskan pesan, lokasi, dan permintaan bantuan.',
-  noPeers: 'Tidak ada ponsel rombongan di sekitar.',
+  noPeers: 'Siap. Saat ini tidak ada ponsel rombongan di sekitar.',
   peerCount_other: 'Ada {{count}} ponsel rombongan di sekitar.',
   status: {
     starting: 'Memulai Bluetooth…',
@@ -16,6 +16,10 @@ export const id: Translation<typeof en> = {
     permissionDenied: 'Izinkan Qafila memakai Bluetooth di pengaturan ponsel.',
     locationOff: 'Nyalakan Lokasi. Ponsel ini memerlukannya untuk menemukan ponsel rombongan di sekitar.',
     failed: 'Bluetooth gagal dimulai. Matikan lalu nyalakan lagi sakelar ini.',
+  },
+  internetOnly: {
+    image: 'Foto menunggu internet.',
+    longText: 'Terlalu panjang untuk Bluetooth. Menunggu internet.',
   },
   banner: {
     offline: 'Tidak ada internet. {{status}}',

@@ -4,7 +4,7 @@ import type { en } from './en';
 export const tr: Translation<typeof en> = {
   title: 'Bluetooth ile gönder',
   description: 'İnternet yokken yakındaki grup telefonları mesajları, konumları ve yardım çağrılarını iletir.',
-  noPeers: 'Yakında grup telefonu yok.',
+  noPeers: 'Hazır. Şu an yakında grup telefonu yok.',
   peerCount_one: 'Yakınınızda {{count}} grup telefonu var.',
   peerCount_other: 'Yakınınızda {{count}} grup telefonu var.',
   status: {
@@ -17,6 +17,10 @@ export const tr: Translation<typeof en> = {
     permissionDenied: 'Telefon ayarlarından Qafila’nın Bluetooth kullanmasına izin verin.',
     locationOff: 'Konumu açın. Bu telefon, yakındaki grup telefonlarını bulmak için buna ihtiyaç duyar.',
     failed: 'Bluetooth başlatılamadı. Bu düğmeyi kapatıp yeniden açın.',
+  },
+  internetOnly: {
+    image: 'Fotoğraflar interneti bekler.',
+    longText: 'Bluetooth için çok uzun. İnterneti bekliyor.',
   },
   banner: {
     offline: 'İnternet yok. {{status}}',
