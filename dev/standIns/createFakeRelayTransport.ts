@@ -19,6 +19,7 @@ const ATT_HEADER_BYTES = 3;
 const BYTES_BEFORE_DROP = 200;
 
 export interface FakeRelayTransport extends RelayTransport {
+  status: WritableObservable<RelayTransportStatus>;
   radio: FakeRadio;
   position: WritableObservable<RadioPosition>;
   isSupported: WritableObservable<boolean>;

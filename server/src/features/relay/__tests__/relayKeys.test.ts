@@ -13,6 +13,7 @@ import {
   getDirectConversation,
   getGroupConversation,
   setUpTestServer,
+  TEST_PASSWORD,
 } from '../../../test-utils';
 
 const server = setUpTestServer();
@@ -71,8 +72,9 @@ describe('rotation', () => {
   it.each([
     ['a booking is cancelled', ({ admin, otherPilgrim }) => admin.post(`/requests/${otherPilgrim.request.id}/cancel`)],
     ['staff are unassigned', ({ admin, tour, leader }) => admin.delete(`/tours/${tour.id}/staff/${leader.id}`)],
-    ['an admin is removed from the agency by SQL', ({ admin }) => removeFromAgency(admin)],
-    ['an account is deleted by SQL', ({ otherPilgrim }) => runSql('DELETE FROM users WHERE id = $1', otherPilgrim.id)],
+    ['staff are removed from the agency', ({ admin, leader }) => admin.delete(`/agency/members/${leader.id}`)],
+    ['an account is deleted', ({ otherPilgrim }) => otherPilgrim.delete('/me', { password: TEST_PASSWORD })],
+    ['an admin is removed by SQL, bypassing every route', ({ admin }) => removeFromAgency(admin)],
   ])('replaces every key when %s', async (_, removeMember) => {
     const group = await createTravellingGroup(server);
     const previousValues = listKeyValues(await fetchRelayKeys(group.pilgrim, group.tour));
