@@ -2,6 +2,7 @@ import { startOfDay } from 'date-fns/startOfDay';
 
 import type { ApiErrorCode } from '../../services/api/ApiError';
 import type { LocalMessage } from '../../services/local/messageStore';
+import { mergeUnsentMessages } from '../Relay/mergeUnsentMessages';
 
 /** A stored message, or one that is still in the outbox. */
 export interface ThreadMessage extends LocalMessage {
@@ -25,14 +26,15 @@ export function convertStoredMessage(message: LocalMessage, userId: string): Thr
   return { ...message, status, hasImage: message.imageKey !== null, errorCode: null };
 }
 
-/** Unsent messages come last. One that is also stored, because only its acknowledgement was lost, appears once. */
+/** An unsent message that is also stored, because only its acknowledgement was lost, appears once. */
 export function buildThreadRows(
   storedMessages: ThreadMessage[],
   unsentMessages: ThreadMessage[],
   firstUnreadId: string | undefined,
 ): ThreadRow[] {
   const storedIds = new Set(storedMessages.map(({ id }) => id));
-  const messages = [...storedMessages, ...unsentMessages.filter(({ id }) => !storedIds.has(id))];
+  const unstoredMessages = unsentMessages.filter(({ id }) => !storedIds.has(id));
+  const messages = mergeUnsentMessages(storedMessages, unstoredMessages);
   // A message that was queued overnight is older than the rows before it, and starts no day.
   let latestDayMs = -Infinity;
 

@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CallButton, QueryBoundary, Screen } from '../../../components';
 import type { RouteProps } from '../../../navigation/types';
 import { combineQueries } from '../../../utils/combineQueries';
+import { RelayBanner } from '../../Relay/components/RelayBanner';
 import { useMemberTourQuery, useTourContentQuery } from '../../Trip/hooks/tripQueries';
 import { getConversationSubtitle, getConversationTitle } from '../chatLabels';
 import { ThreadBanner } from '../components/thread/ThreadBanner';
@@ -29,7 +30,7 @@ export function ThreadScreen({ route }: RouteProps<'Thread'>): ReactElement {
         title={conversation && tour ? getConversationTitle(t, conversation, tour) : t('chat.title')}
         subtitle={conversation && getConversationSubtitle(t, conversation)}
         headerAction={staffPeer?.phone ? <CallButton name={staffPeer.fullName} phone={staffPeer.phone} /> : null}
-        banner={<ThreadBanner />}
+        banner={<RelayBanner tourId={tourId} fallback={<ThreadBanner />} />}
       >
         <QueryBoundary query={query} skeleton={<ThreadSkeleton />}>
           {([loadedConversation, { membership }]) => (

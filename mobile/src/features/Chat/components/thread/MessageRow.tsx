@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { FailedMessageActions } from './FailedMessageActions';
 import { MessageBubble } from './MessageBubble';
 import { AppText, Badge } from '../../../../components';
+import { InternetOnlyNote } from '../../../Relay/components/InternetOnlyNote';
 import { useDayLabel } from '../../hooks/useDayLabel';
 import type { ThreadRow } from '../../threadRows';
 
@@ -44,6 +45,7 @@ export const MessageRow = memo(function MessageRow({ isGroup, onSelect, ...row }
         showsSender={isGroup && row.status === 'received'}
         onLongPress={() => onSelect(row.id)}
       />
+      {row.status === 'queued' && <InternetOnlyNote text={row.text} hasImage={row.hasImage} />}
       {row.errorCode && <FailedMessageActions messageId={row.id} errorCode={row.errorCode} />}
     </View>
   );
