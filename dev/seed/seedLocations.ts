@@ -28,7 +28,7 @@ async function seedPing(
 export async function seedLocations(context: SeedContext, { tour, pilgrims }: SeededTour): Promise<void> {
   const { leader, guide, pilgrim } = context.users;
   await seedPing(context, tour, leader, { x: -250, y: 150 }, 1);
-  await seedPing(context, tour, guide, { x: 215, y: -260 }, 22);
+  await seedPing(context, tour, guide, { x: 290, y: -345 }, 22);
 
   const otherPilgrims = pilgrims.filter(({ id }) => id !== pilgrim.id);
   for (const [index, otherPilgrim] of otherPilgrims.entries()) {

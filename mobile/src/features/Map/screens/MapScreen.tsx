@@ -24,7 +24,6 @@ function InactiveMapState({ tour }: { tour: MemberTour | undefined }): ReactElem
   if (tour && getTourClock(tour, now).date < tour.startDate) {
     return (
       <EmptyState
-        cover="makkahDay"
         icon="map"
         title={t('map.beforeWindow.title', { date: formatWeekdayDate(getActiveWindow(tour).startDate) })}
         message={t('map.beforeWindow.message', { tour: tour.title })}
@@ -35,7 +34,6 @@ function InactiveMapState({ tour }: { tour: MemberTour | undefined }): ReactElem
 
   return (
     <EmptyState
-      cover="makkahDay"
       icon="map"
       title={t('map.noTour.title')}
       message={tour ? t('map.noTour.ended') : t('map.noTour.message')}
