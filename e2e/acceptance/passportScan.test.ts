@@ -56,7 +56,7 @@ it('leaves neither the photo nor the fields on the phone after the upload', asyn
   await phone.findByText('Passport ···· 5678');
   await phone.waitForCachedText('"passport":"submitted"');
 
-  expect(fileSystem.listAllPaths()).toEqual([]);
+  await waitFor(() => expect(fileSystem.listAllPaths()).toEqual([]));
   expect(readStoredValue(openAccountDatabase(sqlite, pilgrim.id), 'queryCache')).not.toMatch(
     /U12345678|1958-03-14|SAHIN|imageKey/,
   );

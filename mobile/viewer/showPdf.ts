@@ -41,11 +41,18 @@ function createPageElement(page: PDFPageProxy, onRenderError: (error: unknown) =
   const { width, height } = page.getViewport({ scale: 1 });
   const element = document.createElement('section');
   element.style.paddingTop = `${(100 * height) / width}%`;
+  let lastRender = Promise.resolve();
 
   function updateCanvas(entries: IntersectionObserverEntry[]): void {
-    element.replaceChildren();
-    if (!entries.at(-1)?.isIntersecting) return;
-    renderPage(page, element.appendChild(document.createElement('canvas'))).catch(onRenderError);
+    const previousCanvas = element.querySelector('canvas');
+    if (previousCanvas) {
+      previousCanvas.remove();
+      // WebKit counts a detached canvas against its memory limit until the canvas is resized or collected.
+      void lastRender.then(() => (previousCanvas.width = 0));
+    }
+    if (entries.at(-1)?.isIntersecting) {
+      lastRender = renderPage(page, element.appendChild(document.createElement('canvas'))).catch(onRenderError);
+    }
   }
 
   new IntersectionObserver(updateCanvas, { root: document, rootMargin: '75% 0%' }).observe(element);

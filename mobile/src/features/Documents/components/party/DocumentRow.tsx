@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Button, ListRow, Quote } from '../../../../components';
+import { AppText, Button, IconTile, Quote, Touchable } from '../../../../components';
 import { useFormatters } from '../../../../i18n/useFormatters';
 import { DOCUMENT_ICONS } from '../../appearance';
 import { getTravellerName } from '../../travellerText';
@@ -32,13 +32,19 @@ export function DocumentRow({ traveller, type, state, document }: DocumentRowPro
 
   return (
     <View>
-      <ListRow
-        icon={DOCUMENT_ICONS[type]}
-        title={getTravellerName(t, traveller)}
-        subtitle={document ? `${typeName} ${formatLeftToRight(`···· ${document.number.slice(-4)}`)}` : typeName}
-        trailing={<DocumentStateBadge state={state} />}
-        onPress={handlePress}
-      />
+      <Touchable onPress={handlePress} className="min-h-16 flex-row items-center gap-3 px-4 py-2.5">
+        <IconTile icon={DOCUMENT_ICONS[type]} />
+        {/* Unlike a ListRow's, this badge moves below a long name or large text. */}
+        <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1">
+          <View className="max-w-full">
+            <AppText variant="item">{getTravellerName(t, traveller)}</AppText>
+            <AppText variant="secondary" color="textMuted">
+              {document ? `${typeName} ${formatLeftToRight(`···· ${document.number.slice(-4)}`)}` : typeName}
+            </AppText>
+          </View>
+          <DocumentStateBadge state={state} />
+        </View>
+      </Touchable>
       {state === 'rejected' && (
         <View className="gap-2.5 px-4 pb-3.5">
           {document?.reviewNote ? <Quote text={document.reviewNote} /> : null}
