@@ -4,6 +4,9 @@ import type { AuthResponse, AuthTokens, User } from '@qafila/domain';
 
 import { readBody, type HttpMethod, type TestApi, type TestResponse } from './TestApi';
 
+/** Phone numbers are unique. The random start separates the processes that share a database. */
+let nextSubscriberNumber = randomInt(2_000_000, 9_000_000);
+
 type SendWithBody = (url: string, body?: object, headers?: Record<string, string>) => Promise<TestResponse>;
 
 /** A signed-in user whose methods call the API with that user's token. The password is TEST_PASSWORD. */
@@ -38,7 +41,7 @@ export function createUserClient(api: TestApi, { user, ...tokens }: AuthResponse
 async function createUser(api: TestApi, fields: UserFields): Promise<TestUser> {
   const body = {
     email: `${randomUUID()}@qafila.test`,
-    phone: `+90532${randomInt(1_000_000, 10_000_000)}`,
+    phone: `+90532${nextSubscriberNumber++}`,
     agencyId: null,
     locale: 'en',
     ...fields,

@@ -17,7 +17,8 @@ export async function openBrowserPhone(page: Page, server: { url: string; clockO
 
   await page.clock.setSystemTime(Date.now() + server.clockOffsetMs);
   await page.goto(`${server.url}/?${new URLSearchParams({ screenshot: '', server: server.url, device: deviceId })}`);
-  await page.waitForFunction(() => globalThis.previewPhone);
+  // The app persists its initial state before its first screen, which would overwrite an earlier signInAs.
+  await page.getByRole('button').first().waitFor({ timeout: 60_000 });
 
   const getText = (text: string | RegExp) => page.getByText(text, { exact: true }).filter({ visible: true }).last();
   const getControl = (name: string | RegExp) =>
