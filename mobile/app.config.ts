@@ -9,13 +9,17 @@ const BRAND_COLOR = '#0369A1';
 const SPLASH_COLOR = '#1E3560';
 /** Android only. Without it the Map tab shows a list. */
 const GOOGLE_MAPS_API_KEY = process.env.GOOGLE_MAPS_API_KEY || undefined;
+/** EAS sets it on its build machines. */
+const BUILD_PROFILE = process.env.EAS_BUILD_PROFILE || 'development';
+const IS_DEVELOPMENT_BUILD = BUILD_PROFILE === 'development';
 
 function getServerUrl(): string {
-  const serverUrl = process.env.QAFILA_SERVER_URL;
-  if (process.env.EAS_BUILD_PROFILE === 'production' && !serverUrl?.startsWith('https://')) {
-    throw new Error(`QAFILA_SERVER_URL=${serverUrl} must be an https URL in a production build`);
+  const serverUrl = process.env.QAFILA_SERVER_URL?.trim() ?? '';
+  if (IS_DEVELOPMENT_BUILD) return serverUrl || 'http://localhost:3000';
+  if (!serverUrl.startsWith('https://') || !URL.canParse(serverUrl)) {
+    throw new Error(`QAFILA_SERVER_URL=${serverUrl} must be an https URL in profile=${BUILD_PROFILE}`);
   }
-  return serverUrl ?? 'http://localhost:3000';
+  return serverUrl;
 }
 
 const firebase = getFirebaseConfig(process.env);
@@ -33,13 +37,25 @@ const config: ExpoConfig = {
   ios: {
     bundleIdentifier: APPLICATION_ID,
     googleServicesFile: firebase.iosFile,
-    infoPlist: { CFBundleAllowMixedLocalizations: true, ...permissionPrompts.en.ios },
+    infoPlist: {
+      CFBundleAllowMixedLocalizations: true,
+      // On Android, only the debug manifest allows cleartext traffic.
+      NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: IS_DEVELOPMENT_BUILD },
+      ...permissionPrompts.en.ios,
+    },
   },
   android: {
     package: APPLICATION_ID,
     googleServicesFile: firebase.androidFile,
     allowBackup: false,
     permissions: ['android.permission.BLUETOOTH_ADVERTISE'],
+    // The project template and the libraries' manifests declare these; the app uses none of them.
+    blockedPermissions: [
+      'android.permission.ACCESS_WIFI_STATE',
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+    ],
     adaptiveIcon: { foregroundImage: './assets/images/adaptive-icon.png', backgroundColor: BRAND_COLOR },
   },
   plugins: [
@@ -57,6 +73,7 @@ const config: ExpoConfig = {
     ['expo-secure-store', { faceIDPermission: false }],
     ['expo-image-picker', { microphonePermission: false }],
     './plugins/withBackupExclusion',
+    './plugins/withoutBackgroundFetch',
     [
       'expo-location',
       {
@@ -64,7 +81,8 @@ const config: ExpoConfig = {
         isAndroidForegroundServiceEnabled: true,
         androidForegroundServiceIcon: './assets/images/notification-icon.png',
         locationAlwaysPermission: false,
-        motionUsagePermission: false,
+        // The library links Core Motion, and App Store Connect rejects such a binary without this description.
+        motionUsagePermission: permissionPrompts.en.ios.NSMotionUsageDescription,
       },
     ],
     ['react-native-maps', { androidGoogleMapsApiKey: GOOGLE_MAPS_API_KEY }],
@@ -75,7 +93,9 @@ const config: ExpoConfig = {
     '@react-native-community/datetimepicker',
   ],
   extra: {
+    eas: { projectId: process.env.EAS_BUILD_PROJECT_ID || process.env.EAS_PROJECT_ID },
     serverUrl: getServerUrl(),
+    hasAndroidFirebaseConfig: firebase.androidFile !== undefined,
     hasGoogleMapsKey: GOOGLE_MAPS_API_KEY !== undefined,
     isCrashReportingEnabled: firebase.isCrashReportingEnabled,
   },
