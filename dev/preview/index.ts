@@ -1,0 +1,20 @@
+/* The entry point in a browser. */
+import '@expo/metro-runtime';
+import './preview.css';
+
+import initSqlJs from 'sql.js/dist/sql-asm.js';
+
+import { BrowserDocumentView } from './BrowserDocumentView';
+import { createBroadcastRadio } from './createBroadcastRadio';
+import { createBrowserFileServices } from './createBrowserFileServices';
+import { registerPreview } from './registerPreview';
+import { createFakeSqlite } from '../standIns/createFakeSqlite';
+
+registerPreview({
+  loadSqlite: async (storage) => createFakeSqlite(await initSqlJs(), storage),
+  createRadio: createBroadcastRadio,
+  createServices: ({ services }) => ({
+    ...createBrowserFileServices(services.fileSystem),
+    DocumentView: BrowserDocumentView,
+  }),
+});
