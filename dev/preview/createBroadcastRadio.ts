@@ -8,9 +8,6 @@ type RadioMessage =
 /** Returns a radio on which the phones of the browser's other preview tabs appear. */
 export function createBroadcastRadio(ownDeviceId: string): FakeRadio {
   const radio = createFakeRadio();
-  // A phone's development client has no tabs.
-  if (typeof BroadcastChannel === 'undefined') return radio;
-
   const channel = new BroadcastChannel('qafila-radio');
   const postMessage = (message: RadioMessage): void => channel.postMessage(message);
   let ownAdvertisement: Advertisement | null = null;

@@ -2,26 +2,30 @@ import { logInUser } from '@qafila/mobile/src/services/api/auth';
 import { createPublicClient } from '@qafila/mobile/src/services/api/httpClient';
 import { createNativeAudioPlayer } from '@qafila/mobile/src/services/device/audio/createNativeAudioPlayer';
 import type { DeviceServices } from '@qafila/mobile/src/services/device/DeviceServices';
-import { NativeDocumentView } from '@qafila/mobile/src/services/device/documentView/NativeDocumentView';
+import type { Sqlite } from '@qafila/mobile/src/services/device/sqlite/Sqlite';
 import { createObservable, type Observable } from '@qafila/mobile/src/utils/createObservable';
 import { randomUUID } from 'expo-crypto';
 import { getLocales } from 'expo-localization';
-import { Platform } from 'react-native';
-import initSqlJs from 'sql.js/dist/sql-asm.js';
 
-import { BrowserDocumentView } from './BrowserDocumentView';
 import { createFakeDevice, type FakeDevice } from '../standIns/createFakeDevice';
-import { createFakeSqlite } from '../standIns/createFakeSqlite';
+import type { DeviceStorage } from '../standIns/fakeStorage';
+import type { FakeRadio } from '../standIns/createFakeRadio';
 import { storeLogin } from '../standIns/storeLogin';
 import { TEST_PASSWORD } from '../testLogins';
-import { createBroadcastRadio } from './createBroadcastRadio';
-import { createBrowserFileServices } from './createBrowserFileServices';
 import { loadDeviceStorage } from './loadDeviceStorage';
 import { previewOptions } from './previewOptions';
 
+/** What differs between a browser and a phone's development client. Each has its own entry point. */
+export interface PreviewHost {
+  loadSqlite: (storage: DeviceStorage) => Promise<Sqlite>;
+  createRadio?: (deviceId: string) => FakeRadio;
+  /** Returns the services that replace the fake device's own. */
+  createServices: (device: FakeDevice) => Partial<DeviceServices>;
+}
+
 export interface PreviewPhone {
   device: FakeDevice;
-  /** The device's stand-ins, with those that only a browser can provide. */
+  /** The device's stand-ins, with the host's services. */
   services: DeviceServices;
   /** Incremented to restart the app. */
   launchCount: Observable<number>;
@@ -34,23 +38,22 @@ declare global {
   var previewPhone: PreviewPhone;
 }
 
-export async function createPreviewPhone(): Promise<PreviewPhone> {
+export async function createPreviewPhone(host: PreviewHost): Promise<PreviewPhone> {
   const { deviceId, serverUrl } = previewOptions;
   const storage = await loadDeviceStorage(deviceId);
   const device = createFakeDevice({
     deviceId,
     serverUrl,
     storage,
-    sqlite: createFakeSqlite(await initSqlJs(), storage),
+    sqlite: await host.loadSqlite(storage),
     generateUuid: randomUUID,
-    radio: createBroadcastRadio(deviceId),
+    radio: host.createRadio?.(deviceId),
     deviceInfo: { languageCodes: getLocales().flatMap(({ languageCode }) => languageCode ?? []) },
   });
   const services: DeviceServices = {
     ...device.services,
     createAudioPlayer: createNativeAudioPlayer,
-    ...createBrowserFileServices(device.services.fileSystem),
-    DocumentView: Platform.OS === 'web' ? BrowserDocumentView : NativeDocumentView,
+    ...host.createServices(device),
   };
   const launchCount = createObservable(0);
 

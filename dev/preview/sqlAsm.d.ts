@@ -1,4 +1,4 @@
-/** The asm.js build needs no WebAssembly, which Hermes lacks. */
+/** The asm.js build needs no separate WebAssembly file. */
 declare module 'sql.js/dist/sql-asm.js' {
   export { default } from 'sql.js';
 }

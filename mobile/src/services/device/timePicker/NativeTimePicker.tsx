@@ -51,4 +51,6 @@ function IosTimeSheet({ title, initialTime, onSelect, onClose }: TimePickerProps
   );
 }
 
-export const NativeTimePicker = Platform.OS === 'android' ? AndroidTimeDialog : IosTimeSheet;
+export function NativeTimePicker(props: TimePickerProps): ReactElement {
+  return Platform.OS === 'android' ? <AndroidTimeDialog {...props} /> : <IosTimeSheet {...props} />;
+}
