@@ -6,6 +6,7 @@ import packageJson from './package.json';
 
 const APPLICATION_ID = 'app.qafila.mobile';
 const BRAND_COLOR = '#0369A1';
+const DARK_BRAND_COLOR = '#7CD4FD';
 const SPLASH_COLOR = '#1E3560';
 /** Android only. Without it the Map tab shows a list. */
 const GOOGLE_MAPS_API_KEY = process.env.GOOGLE_MAPS_API_KEY || undefined;
@@ -32,6 +33,7 @@ const config: ExpoConfig = {
   platforms: ['ios', 'android'],
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
+  primaryColor: BRAND_COLOR,
   icon: './assets/images/icon.png',
   locales: permissionPrompts,
   ios: {
@@ -41,6 +43,7 @@ const config: ExpoConfig = {
       CFBundleAllowMixedLocalizations: true,
       // On Android, only the debug manifest allows cleartext traffic.
       NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: IS_DEVELOPMENT_BUILD },
+      // Includes motion and the microphone, which libraries link: App Store Connect requires their descriptions.
       ...permissionPrompts.en.ios,
     },
   },
@@ -53,6 +56,7 @@ const config: ExpoConfig = {
     blockedPermissions: [
       'android.permission.ACCESS_WIFI_STATE',
       'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.RECORD_AUDIO',
       'android.permission.SYSTEM_ALERT_WINDOW',
       'android.permission.WRITE_EXTERNAL_STORAGE',
     ],
@@ -69,11 +73,13 @@ const config: ExpoConfig = {
       { icon: './assets/images/notification-icon.png', color: BRAND_COLOR, defaultChannel: 'default' },
     ],
     ['react-native-ble-plx', { modes: ['central', 'peripheral'] }],
-    ['expo-camera', { microphonePermission: false, recordAudioAndroid: false, barcodeScannerEnabled: false }],
+    ['expo-camera', { recordAudioAndroid: false, barcodeScannerEnabled: false }],
     ['expo-secure-store', { faceIDPermission: false }],
-    ['expo-image-picker', { microphonePermission: false }],
+    'expo-image-picker',
+    ['./plugins/withAndroidAccentColor', { lightColor: BRAND_COLOR, darkColor: DARK_BRAND_COLOR }],
     './plugins/withBackupExclusion',
     './plugins/withoutBackgroundFetch',
+    './plugins/withoutDuplicateLocationPermissions',
     [
       'expo-location',
       {
@@ -81,12 +87,10 @@ const config: ExpoConfig = {
         isAndroidForegroundServiceEnabled: true,
         androidForegroundServiceIcon: './assets/images/notification-icon.png',
         locationAlwaysPermission: false,
-        // The library links Core Motion, and App Store Connect rejects such a binary without this description.
-        motionUsagePermission: permissionPrompts.en.ios.NSMotionUsageDescription,
       },
     ],
     ['react-native-maps', { androidGoogleMapsApiKey: GOOGLE_MAPS_API_KEY }],
-    ['expo-audio', { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: true }],
+    ['expo-audio', { recordAudioAndroid: false, enableBackgroundPlayback: true }],
     'expo-font',
     'expo-localization',
     'expo-sqlite',

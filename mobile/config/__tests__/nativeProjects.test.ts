@@ -3,6 +3,7 @@ import { execFileSync } from 'node:child_process';
 import { existsSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
+import { DARK_COLORS, LIGHT_COLORS } from '../../src/theme/tokens';
 import permissionPrompts from '../permissionPrompts.json';
 
 function runJsonCommand(...commandArguments) {
@@ -39,7 +40,7 @@ describe('Android', () => {
 
   it('requests exactly the permissions that the app uses', () => {
     const permissions = new Set(listLibraryPermissions());
-    for (const { $: attributes } of [...manifest['uses-permission-sdk-23'], ...manifest['uses-permission']]) {
+    for (const { $: attributes } of manifest['uses-permission']) {
       if (attributes['tools:node'] === 'remove') permissions.delete(attributes['android:name']);
       else permissions.add(attributes['android:name']);
     }
@@ -65,8 +66,21 @@ describe('Android', () => {
     ]);
   });
 
+  it('declares no permission a second time', () => {
+    const mergeRules = manifest['uses-permission-sdk-23'].map(({ $: attributes }) => attributes['tools:node']);
+
+    expect(mergeRules).toEqual(['remove', 'remove']);
+  });
+
   it('disables backup', () => {
     expect(applicationAttributes['android:allowBackup']).toBe('false');
+  });
+
+  it.each([
+    ['colors', LIGHT_COLORS.primary],
+    ['colorsNight', DARK_COLORS.primary],
+  ])("uses the theme's primary colour as the accent in %s", (resourceName, expectedColor) => {
+    expect(android[resourceName].resources.color).toContainEqual({ $: { name: 'colorAccent' }, _: expectedColor });
   });
 
   it('does not enable cleartext traffic', () => {
