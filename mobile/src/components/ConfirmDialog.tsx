@@ -7,6 +7,7 @@ import { Button } from './Button';
 import { FadeIn } from './FadeIn';
 import { IconTile } from './IconTile';
 import { useHardwareBack } from '../hooks/useHardwareBack';
+import { useScreenReaderMessage } from '../hooks/useScreenReaderMessage';
 
 export interface ConfirmOptions {
   title: string;
@@ -29,10 +30,18 @@ export function ConfirmDialog({
   onAnswer,
 }: ConfirmDialogProps): ReactElement {
   const { t } = useTranslation();
-  useHardwareBack(() => onAnswer(false));
+  const cancelDialog = (): void => onAnswer(false);
+  useHardwareBack(cancelDialog);
+  useScreenReaderMessage(title);
 
   return (
-    <View role="alertdialog" aria-modal aria-label={title} className="absolute inset-0 bg-scrim/60">
+    <View
+      role="alertdialog"
+      aria-modal
+      aria-label={title}
+      onAccessibilityEscape={cancelDialog}
+      className="absolute inset-0 bg-scrim/60"
+    >
       <ScrollView contentContainerClassName="grow justify-center px-6 py-16">
         <FadeIn>
           <View className="gap-3 rounded-hero bg-surface p-6">
@@ -53,7 +62,7 @@ export function ConfirmDialog({
               variant={isDestructive ? 'danger' : 'primary'}
               onPress={() => onAnswer(true)}
             />
-            <Button label={cancelLabel ?? t('common.notNow')} variant="outline" onPress={() => onAnswer(false)} />
+            <Button label={cancelLabel ?? t('common.notNow')} variant="outline" onPress={cancelDialog} />
           </View>
         </FadeIn>
       </ScrollView>

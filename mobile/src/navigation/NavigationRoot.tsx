@@ -1,9 +1,9 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { useMemo, useState, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
-import { Portal } from 'react-native-paper';
 
 import { Stack } from './Stack';
+import { SheetHost } from '../components/sheets/SheetHost';
 import { createNavigationTheme } from '../theme/libraryThemes';
 import { useTheme } from '../theme/ThemeProvider';
 
@@ -25,10 +25,10 @@ export function NavigationRoot({ routes, children }: PropsWithChildren<{ routes:
       documentTitle={{ enabled: false }}
       onReady={handleReady}
     >
-      <Portal.Host>
+      <SheetHost>
         <Stack.Navigator screenOptions={{ headerShown: false }}>{routes}</Stack.Navigator>
         {isReady && children}
-      </Portal.Host>
+      </SheetHost>
     </NavigationContainer>
   );
 }

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import type { FormState } from '../../hooks/useForm';
+import { useScreenReaderMessage } from '../../hooks/useScreenReaderMessage';
 import { AppText } from '../AppText';
 import { Banner } from '../Banner';
 import { Button } from '../Button';
@@ -15,6 +16,7 @@ export interface SubmitButtonProps {
 
 /** A form's primary button, below the reason for the last failure. */
 export function SubmitButton({ form, submitLabel, disabledReason, isDestructive }: SubmitButtonProps): ReactElement {
+  useScreenReaderMessage(form.errorMessage);
   return (
     <>
       {form.errorMessage ? <Banner tone="error" message={form.errorMessage} /> : null}

@@ -8,11 +8,13 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useDiscardConfirmation } from '../../hooks/useDiscardConfirmation';
 import { useHardwareBack } from '../../hooks/useHardwareBack';
+import { useScreenReaderMessage } from '../../hooks/useScreenReaderMessage';
 import { SPACING } from '../../theme/tokens';
 import { AppText } from '../AppText';
 import { IconButton } from '../IconButton';
 import { SheetBackground, SheetHandle } from './SheetChrome';
 import { SheetContext } from './SheetContext';
+import { useSheetRegistration } from './SheetHost';
 
 interface SheetProps {
   title: string;
@@ -34,12 +36,20 @@ export function Sheet({ title, subtitle, onClose, children }: PropsWithChildren<
     if (!hasUnsavedChanges || (await confirmDiscard())) onClose();
   }
 
+  useSheetRegistration();
+  useScreenReaderMessage(title);
   useHardwareBack(dismissSheet);
   useEffect(() => Keyboard.dismiss(), []);
 
   return (
     <Portal>
-      <View role="dialog" aria-modal aria-label={title} className="absolute inset-0 bg-scrim/60">
+      <View
+        role="dialog"
+        aria-modal
+        aria-label={title}
+        onAccessibilityEscape={dismissSheet}
+        className="absolute inset-0 bg-scrim/60"
+      >
         <KeyboardAvoidingView behavior="padding" style={StyleSheet.absoluteFill}>
           <View className="flex-1">
             <Pressable aria-hidden tabIndex={-1} className="absolute inset-0" onPress={dismissSheet} />
