@@ -78,6 +78,7 @@ export function createFakeDevice({
     openUrl: async (url) => lastOpenedUrl.setValue(url),
     shareText: async (text) => lastSharedText.setValue(text),
     openSystemSettings: async () => lastOpenedUrl.setValue('app-settings:'),
+    setAppearance: () => undefined,
     setLayoutDirection: async (direction) => layoutDirection.setValue(direction),
     TimePicker: FakeTimePicker,
   } satisfies DeviceServices;

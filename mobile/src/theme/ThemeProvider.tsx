@@ -1,11 +1,12 @@
 import { StatusBar } from 'expo-status-bar';
 import { vars } from 'nativewind';
-import { createContext, useMemo, type PropsWithChildren, type ReactElement } from 'react';
+import { createContext, useEffect, useMemo, type PropsWithChildren, type ReactElement } from 'react';
 import { useColorScheme, View } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
 
 import { createPaperTheme, getColorVariables } from './libraryThemes';
 import { DARK_COLORS, FONT_FAMILIES, LIGHT_COLORS, type FontWeight, type ThemeColors } from './tokens';
+import { useServices } from '../context/ServicesContext';
 import { useRequiredContext } from '../hooks/useRequiredContext';
 import { useLocale } from '../i18n/useLocale';
 import { useAppSelector } from '../store/hooks';
@@ -24,11 +25,14 @@ export function useTheme(): Theme {
 }
 
 export function ThemeProvider({ children }: PropsWithChildren): ReactElement {
+  const { setAppearance } = useServices();
   const appearance = useAppSelector((state) => state.settings.appearance);
   const systemScheme = useColorScheme();
   const isDark = (appearance === 'system' ? systemScheme : appearance) === 'dark';
   const isRtl = useLocale() === 'ar';
   const colors = isDark ? DARK_COLORS : LIGHT_COLORS;
+
+  useEffect(() => setAppearance(appearance), [appearance, setAppearance]);
 
   const theme = useMemo(
     () => ({ colors, fontFamilies: isRtl ? FONT_FAMILIES.arabic : FONT_FAMILIES.latin, isDark, isRtl }),

@@ -15,6 +15,7 @@ import type { Sqlite } from './sqlite/Sqlite';
 import type { KeyValueStorage } from './storage/KeyValueStorage';
 import type { TextRecognizer } from './textRecognition/TextRecognizer';
 import type { TimePickerProps } from './timePicker/TimePickerProps';
+import type { Appearance } from '../../store/settingsSlice';
 import type { Observable } from '../../utils/createObservable';
 
 export interface DeviceInfo {
@@ -55,6 +56,8 @@ export interface DeviceServices extends FileDeviceServices, FeedbackServices {
   shareText: (text: string) => Promise<void>;
   /** Opens this app's page in the system settings. */
   openSystemSettings: () => Promise<void>;
+  /** Applies the chosen appearance to the keyboard and the system's dialogs. */
+  setAppearance: (appearance: Appearance) => void;
   /** May reload the app. */
   setLayoutDirection: (direction: 'ltr' | 'rtl') => Promise<void>;
   TimePicker: ComponentType<TimePickerProps>;

@@ -19,6 +19,7 @@ import { nativeSecureStorage } from './storage/nativeSecureStorage';
 import { copyNativeText } from './system/copyNativeText';
 import { getNativeDeviceInfo } from './system/getNativeDeviceInfo';
 import { observeForegroundStatus, observeNetworkStatus } from './system/observeDeviceStatus';
+import { setNativeAppearance } from './system/setNativeAppearance';
 import { setNativeLayoutDirection } from './system/setNativeLayoutDirection';
 import { shareNativeText } from './system/shareNativeText';
 import { nativeTextRecognizer } from './textRecognition/nativeTextRecognizer';
@@ -53,6 +54,7 @@ export function createNativeServices(): DeviceServices {
     openUrl: (url) => Linking.openURL(url),
     shareText: shareNativeText,
     openSystemSettings: () => Linking.openSettings(),
+    setAppearance: setNativeAppearance,
     setLayoutDirection: setNativeLayoutDirection,
     TimePicker: NativeTimePicker,
   };
