@@ -43,6 +43,9 @@ it.each([
   ['POST /tours/:tourId/rituals', 'arabic', 4000],
   ['POST /tours/:tourId/rituals', 'transliteration', 4000],
   ['POST /tours/:tourId/rituals', 'translation', 4000],
+  ['POST /tours/:tourId/documents', 'surname', 120],
+  ['POST /documents/:id/reject', 'reason', 1000],
+  ['POST /tours/:tourId/shared-files', 'title', 120],
   ['EMIT message:send', 'text', 4000],
 ])('%s limits %s to %i characters', async (route, fieldName, limit) => {
   expect(await getFieldIssues(route, { [fieldName]: '🕋'.repeat(limit) })).toEqual({});
@@ -63,6 +66,7 @@ it.each([
 it.each([
   ['POST /tours/:tourId/pings', 'pings', 500],
   ['POST /relay/envelopes', 'envelopes', 20],
+  ['POST /me/announcement-receipts', 'announcementIds', 100],
 ])('%s refuses too many %s without validating each one', async (route, fieldName, limit) => {
   const issues = await getFieldIssues(route, { [fieldName]: Array(80_000).fill({}) });
 

@@ -1,9 +1,9 @@
 import { beforeAll, beforeEach, expect, it, onTestFinished, vi } from 'vitest';
 
+import { createContentItem, setUpTestServer } from '../test-utils';
 import { createScenario, PERSONAL_DATA } from './operations/createScenario';
 import { OPERATIONS } from './operations/operationTable';
 import { prepareCall } from './operations/prepareCall';
-import { createContentItem, setUpTestServer } from '../test-utils';
 
 const SECRET_FIELD_PATTERN = /"(?:\w*[tT]oken|\w*[pP]assword|code|identifier|email)":"([^"]+)"/g;
 /** The base64 of `{"alg`, with which every access token starts. */

@@ -26,12 +26,17 @@ it('answers an HTTP request in flight before it exits', async () => {
   const { tour, guide } = await createChatTour(fixtureServer);
   const server = await startServerProcess(fixtureServer.databaseUrl);
   const lock = await lockTable(fixtureServer.databaseUrl, 'hotels');
-  const response = server.createClient(guide).post(`/tours/${tour.id}/hotels`, getContentInputs(tour).hotels);
+  // Like a phone, fetch keeps its connection open after the response.
+  const response = fetch(`${server.url}/tours/${tour.id}/hotels`, {
+    method: 'POST',
+    headers: { authorization: `Bearer ${guide.accessToken}`, 'content-type': 'application/json' },
+    body: JSON.stringify(getContentInputs(tour).hotels),
+  });
   await lock.waitForBlockedWrites();
 
   const exitCode = await terminateServer(server, lock.releaseLock);
 
-  expect((await response).statusCode).toBe(201);
+  expect((await response).status).toBe(201);
   expect(exitCode).toBe(0);
 });
 

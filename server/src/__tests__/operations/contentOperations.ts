@@ -5,7 +5,7 @@ import { createContentItem, getContentInputs, type ContentCollection } from '../
 const COORDINATES = { lat: 21.4225, lng: 39.8262 };
 const STAFF_ACCESS = allowOnly(...STAFF);
 
-export async function createItemParams({ admin, tour }, collection: ContentCollection) {
+async function createItemParams({ admin, tour }, collection: ContentCollection) {
   return { tourId: tour.id, itemId: (await createContentItem(admin, tour, collection)).id };
 }
 

@@ -55,8 +55,6 @@ export async function startServerProcess(databaseUrl: string, environment = {}) 
   return {
     ...api,
     url,
-    logLines,
-    errorLines,
     stopProcess,
     waitForLog,
     /** Returns a client with the login of `user` that calls this process. */
