@@ -1,3 +1,4 @@
+import Constants from 'expo-constants';
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 
@@ -20,6 +21,11 @@ async function hasPermission(): Promise<boolean> {
   return (await Notifications.getPermissionsAsync()).granted;
 }
 
+/** Android gets its token from Firebase, which throws in a build without google-services.json. */
+function isPushConfigured(): boolean {
+  return Platform.OS === 'ios' || Constants.expoConfig?.extra?.hasAndroidFirebaseConfig === true;
+}
+
 export function createNativePushGateway(): PushGateway {
   Notifications.setNotificationHandler({
     handleNotification: async () => ({
@@ -36,7 +42,8 @@ export function createNativePushGateway(): PushGateway {
   return {
     async register() {
       await (permissionRequest ??= requestPermission());
-      return (await hasPermission()) ? (await Notifications.getDevicePushTokenAsync()).data : null;
+      if (!isPushConfigured() || !(await hasPermission())) return null;
+      return (await Notifications.getDevicePushTokenAsync()).data;
     },
     async unregister() {
       await Notifications.dismissAllNotificationsAsync();

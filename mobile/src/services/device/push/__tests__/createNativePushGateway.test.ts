@@ -1,8 +1,13 @@
+import Constants from 'expo-constants';
 import * as Notifications from 'expo-notifications';
+import { Platform } from 'react-native';
 
 import { createNativePushGateway } from '../createNativePushGateway';
 
+jest.mock('expo-constants', () => ({ expoConfig: { extra: {} } }));
 jest.mock('expo-notifications', () => ({
+  AndroidImportance: { HIGH: 6 },
+  setNotificationChannelAsync: jest.fn(),
   setNotificationHandler: jest.fn(),
   getPermissionsAsync: jest.fn(),
   requestPermissionsAsync: jest.fn(async () => ({ granted: false })),
@@ -22,6 +27,20 @@ it('returns the native token when notifications are allowed', async () => {
   Notifications.getPermissionsAsync.mockResolvedValue({ granted: true });
 
   expect(await createNativePushGateway().register()).toBe('native-token');
+});
+
+it.each([
+  [true, 'native-token'],
+  [false, null],
+])('on Android with hasAndroidFirebaseConfig=%s returns %s', async (hasAndroidFirebaseConfig, expectedToken) => {
+  const platform = jest.replaceProperty(Platform, 'OS', 'android');
+  Constants.expoConfig.extra = { hasAndroidFirebaseConfig };
+  Notifications.getPermissionsAsync.mockResolvedValue({ granted: true });
+
+  const token = await createNativePushGateway().register();
+  platform.restore();
+
+  expect(token).toBe(expectedToken);
 });
 
 it('returns null when the user refuses', async () => {
