@@ -36,6 +36,7 @@ export function AppText({
   const { colors, isRtl } = useTheme();
   const { fontSize, lineHeight } = TEXT_VARIANTS[variant];
   const isTextRtl = direction ? direction === 'rtl' : isRtl;
+  const scriptLineHeight = isTextRtl ? Math.max(lineHeight, fontSize * ARABIC_MIN_LINE_HEIGHT_RATIO) : lineHeight;
 
   return (
     <Text
@@ -45,7 +46,8 @@ export function AppText({
           color: colors[color],
           fontFamily: FONT_FAMILIES[isTextRtl ? 'arabic' : 'latin'][weight],
           fontSize,
-          lineHeight: isTextRtl ? Math.max(lineHeight, fontSize * ARABIC_MIN_LINE_HEIGHT_RATIO) : lineHeight,
+          // A fixed line height does not shrink with the font, so iOS may find no size that fits and use the smallest.
+          lineHeight: textProps.adjustsFontSizeToFit ? undefined : scriptLineHeight,
           textAlign: (isTextRtl === isRtl ? TEXT_ALIGNMENTS : MIRRORED_TEXT_ALIGNMENTS)[align],
           writingDirection: direction,
         },
