@@ -30,14 +30,7 @@ function convertRegion({ lat, lng, latSpan, lngSpan }: MapRegion): Region {
   return { latitude: lat, longitude: lng, latitudeDelta: latSpan, longitudeDelta: lngSpan };
 }
 
-export function NativeMapView({
-  pins,
-  ownPosition,
-  region,
-  padding,
-  onPressPin,
-  onPressMap,
-}: MapViewProps): ReactElement {
+function ThemedMapView({ pins, ownPosition, region, padding, onPressPin, onPressMap }: MapViewProps): ReactElement {
   const { isDark } = useTheme();
   const mapRef = useRef<MapView>(null);
   // Google Maps accepts neither padding nor camera moves before it is ready.
@@ -84,4 +77,9 @@ export function NativeMapView({
       ))}
     </MapView>
   );
+}
+
+/** Remounts the map when the theme changes, because Google Maps reads `userInterfaceStyle` only once. */
+export function NativeMapView(props: MapViewProps): ReactElement {
+  return <ThemedMapView key={useTheme().isDark ? 'dark' : 'light'} {...props} />;
 }

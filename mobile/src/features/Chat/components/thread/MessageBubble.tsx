@@ -26,6 +26,10 @@ const APPEARANCES = {
   deleted: { className: 'border-divider bg-surfaceVariant', color: 'textMuted', statusColor: 'textMuted' },
 } satisfies Record<string, { className: string; color: ColorName; statusColor: ColorName }>;
 
+// Not classes: Android applies `rounded-es-*` to the opposite corner.
+const RECEIVED_CORNER_STYLE = { borderBottomStartRadius: 6 };
+const OWN_CORNER_STYLE = { borderBottomEndRadius: 6 };
+
 interface MessageBubbleProps {
   message: ThreadRow;
   showsSender: boolean;
@@ -46,11 +50,12 @@ export function MessageBubble({ message, showsSender, onLongPress }: MessageBubb
       onLongPress={onLongPress}
       onPress={imageKey ? () => navigation.navigate('ChatImage', { messageId: id }) : undefined}
       className={clsx(
-        'max-w-[84%] rounded-t-card border p-1',
-        status === 'received' ? 'self-start rounded-ee-card rounded-es-md' : 'self-end rounded-ee-md rounded-es-card',
+        'max-w-[84%] rounded-card border p-1',
+        status === 'received' ? 'self-start' : 'self-end',
         hasImage && 'w-72',
         className,
       )}
+      style={status === 'received' ? RECEIVED_CORNER_STYLE : OWN_CORNER_STYLE}
     >
       {showsSender && (
         <AppText
