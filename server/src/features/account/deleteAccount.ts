@@ -11,6 +11,7 @@ import { assertNotLastAdmin } from '../agencies/service';
 import type { Actor } from '../auth/Actor';
 import { deleteAccountDocuments } from '../documents/documentDeletion';
 import { deleteUnreferencedFiles } from '../files/fileDeletion';
+import { deleteAlertsClosedByUser } from '../help/queries';
 import { anonymizeUserMessages } from '../messages/anonymizeUserMessages';
 import { listUserRequests } from '../requests/queries';
 import { incrementApprovedCount } from '../tours/queries';
@@ -38,6 +39,7 @@ export async function deleteAccount(context: ServerContext, actor: Actor, passwo
     await incrementUserTourRevisions(client, userId);
     const messages = await anonymizeUserMessages(client, userId);
     const documentKeys = await deleteAccountDocuments(client, userId);
+    await deleteAlertsClosedByUser(client, userId);
     await deleteUser(client, userId);
     return {
       tourIds: new Set([...affectedTourIds, ...messages.tourIds]),

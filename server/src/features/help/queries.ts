@@ -8,6 +8,8 @@ const SELECT_HELP_EVENTS = `
     sender_id AS "senderId", users.full_name AS "senderName", position, at, via
   FROM help_events JOIN users ON users.id = sender_id`;
 
+const ALERT_KEY_COLUMNS = 'tour_id, requester_id, alert_id';
+
 /** Returns false for a duplicate: the same id, or the same sender and type on the same alert. */
 export async function insertHelpEvent(client: DatabaseClient, event: Omit<HelpEvent, 'senderName'>): Promise<boolean> {
   const { id, tourId, requesterId, alertId, type, senderId, position, at, via } = event;
@@ -51,6 +53,23 @@ export async function listSupervisorIds(client: DatabaseClient, tourId: string):
   return rows.map(({ userId }) => userId);
 }
 
+/** An expired `close` is deleted with its whole alert, which would otherwise be open again. */
 export async function deleteHelpEventsBefore(client: DatabaseClient, cutoff: Date): Promise<void> {
-  await executeStatement(client, 'DELETE FROM help_events WHERE at < $1', [cutoff]);
+  await executeStatement(
+    client,
+    `DELETE FROM help_events
+     WHERE at < $1
+       OR (${ALERT_KEY_COLUMNS}) IN (SELECT ${ALERT_KEY_COLUMNS} FROM help_events WHERE type = 'close' AND at < $1)`,
+    [cutoff],
+  );
+}
+
+/** Call before deleting the user: the foreign key deletes only their `close` events, which would reopen the alerts. */
+export async function deleteAlertsClosedByUser(client: DatabaseClient, userId: string): Promise<void> {
+  await executeStatement(
+    client,
+    `DELETE FROM help_events
+     WHERE (${ALERT_KEY_COLUMNS}) IN (SELECT ${ALERT_KEY_COLUMNS} FROM help_events WHERE type = 'close' AND sender_id = $1)`,
+    [userId],
+  );
 }

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { DAY_MS } from '@qafila/domain';
+import { DAY_MS, getOpenHelpAlerts } from '@qafila/domain';
 import { expect, it } from 'vitest';
 
 import {
@@ -11,11 +11,13 @@ import {
   moveTourToDay,
   registerPushToken,
   setUpTestServer,
+  TEST_PASSWORD,
 } from '../../../test-utils';
 import { purgeExpiredHelpEvents } from '../service';
 
 const server = setUpTestServer();
 
+const getExpiredTime = () => new Date(Date.now() - 8 * DAY_MS).toISOString();
 const buildReply = (raise, type) => ({ ...raise, id: randomUUID(), type });
 const fetchHelpEvents = async (user, tour) => (await user.get(`/tours/${tour.id}/help-events`)).json().items;
 
@@ -125,9 +127,29 @@ it('emits no answer to a requester who was removed', async () => {
 it('purges the events that are older than 7 days', async () => {
   const { pilgrim, tour, raise } = await createGroupWithUnsentRaise();
   await sendHelpEvent(pilgrim, raise);
-  await sendHelpEvent(pilgrim, buildHelpRaise(tour, pilgrim, { at: new Date(Date.now() - 8 * DAY_MS).toISOString() }));
+  await sendHelpEvent(pilgrim, buildHelpRaise(tour, pilgrim, { at: getExpiredTime() }));
 
   await purgeExpiredHelpEvents(server.context);
 
   expect(await fetchHelpEvents(pilgrim, tour)).toMatchObject([{ id: raise.id }]);
+});
+
+it('does not reopen an alert when the guide who closed it deletes their account', async () => {
+  const { leader, pilgrim, tour, raise } = await createGroupWithUnsentRaise();
+  await sendHelpEvent(pilgrim, raise);
+  await sendHelpEvent(leader, buildReply(raise, 'close'));
+
+  await leader.delete('/me', { password: TEST_PASSWORD });
+
+  expect(getOpenHelpAlerts(await fetchHelpEvents(pilgrim, tour))).toEqual([]);
+});
+
+it('does not reopen an alert whose close, dated by a slow clock, expires before its raise', async () => {
+  const { leader, pilgrim, tour, raise } = await createGroupWithUnsentRaise();
+  await sendHelpEvent(pilgrim, raise);
+  await sendHelpEvent(leader, { ...buildReply(raise, 'close'), at: getExpiredTime() });
+
+  await purgeExpiredHelpEvents(server.context);
+
+  expect(getOpenHelpAlerts(await fetchHelpEvents(pilgrim, tour))).toEqual([]);
 });
