@@ -47,6 +47,11 @@ export function listPushTokens(
   );
 }
 
+/** Serialises the registrations of `token` until the transaction ends. A token that no login holds has no row to lock. */
+export async function lockPushToken(client: DatabaseClient, token: string): Promise<void> {
+  await executeStatement(client, 'SELECT pg_advisory_xact_lock(hashtextextended($1, 0))', [token]);
+}
+
 export async function deletePushTokens(client: DatabaseClient, tokens: string[]): Promise<void> {
   await executeStatement(client, 'UPDATE sessions SET push_token = NULL WHERE push_token = ANY($1)', [tokens]);
 }

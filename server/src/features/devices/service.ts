@@ -3,7 +3,7 @@ import type { DeviceInput } from '@qafila/domain';
 import { deleteOldestDeviceKeys, listSessionDevices, upsertDeviceKey } from './queries';
 import type { ServerContext } from '../../context';
 import { runInTransaction } from '../../db/runInTransaction';
-import { deletePushTokens, updatePushToken } from '../../push/queries';
+import { deletePushTokens, lockPushToken, updatePushToken } from '../../push/queries';
 import { getTourRoom } from '../../realtime/rooms';
 import type { Actor } from '../auth/Actor';
 
@@ -13,7 +13,10 @@ const MAX_DEVICE_KEYS_PER_USER = 5;
 async function registerPushToken({ pool }: ServerContext, actor: Actor, device: DeviceInput): Promise<void> {
   await runInTransaction(pool, async (client) => {
     // A push token belongs to one login, so registering it moves it.
-    if (device.pushToken) await deletePushTokens(client, [device.pushToken]);
+    if (device.pushToken) {
+      await lockPushToken(client, device.pushToken);
+      await deletePushTokens(client, [device.pushToken]);
+    }
     await updatePushToken(client, actor.sessionId, device);
   });
 }

@@ -57,6 +57,16 @@ it('moves a token to the login that registers it last', async () => {
   expect(await deliverPushes(server, pilgrim)).toEqual([]);
 });
 
+it('accepts concurrent registrations of one token', async () => {
+  const users = await Promise.all(Array.from({ length: 8 }, () => createPilgrim(server)));
+
+  const responses = await Promise.all(
+    users.map((user) => user.put('/me/device', { platform: 'android', pushToken: pilgrim.id })),
+  );
+
+  expect(responses.map(({ statusCode }) => statusCode)).toEqual(Array(8).fill(204));
+});
+
 it('retries after the gateway fails', async () => {
   vi.spyOn(server.pushSender, 'send').mockRejectedValueOnce(new Error('Gateway is unreachable'));
   await postAnnouncement();
