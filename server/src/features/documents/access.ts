@@ -25,7 +25,11 @@ export async function getVisibleAccountHolderId(
   throw new ForbiddenError(`role=${membership.role} needs canReviewDocs on tourId=${tourId}`);
 }
 
-export async function canReadAnyRecord(client: DatabaseClient, actor: Actor, owners: RecordOwner[]): Promise<boolean> {
+export async function canReadAnyRecord(
+  client: DatabaseClient,
+  actor: Pick<Actor, 'userId'>,
+  owners: RecordOwner[],
+): Promise<boolean> {
   for (const { tourId, userId } of owners) {
     const membership = (await findTourAccess(client, tourId, actor.userId))?.membership;
     if (!membership) continue;

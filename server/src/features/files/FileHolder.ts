@@ -7,5 +7,5 @@ export interface FileHolder {
   /** An indexed column declared as `text REFERENCES files`. */
   keyColumn: string;
   /** Returns true when `actor` may see a record of this kind that holds `key`. */
-  canReadFile: (client: DatabaseClient, actor: Actor, key: string) => Promise<boolean>;
+  canReadFile: (client: DatabaseClient, actor: Pick<Actor, 'userId'>, key: string) => Promise<boolean>;
 }

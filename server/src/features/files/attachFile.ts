@@ -1,13 +1,14 @@
 import type { FileMimeType } from '@qafila/domain';
 
-import { markFileAttached } from './queries';
+import { canReadFile } from './canReadFile';
+import { lockFile, markFileAttached } from './queries';
 import type { DatabaseClient } from '../../db/query';
 import { ApiError, NotFoundError } from '../../errors';
 import type { Actor } from '../auth/Actor';
 
 /**
  * Call in the transaction that stores `key` in a record, unless the record already holds that key. It throws unless
- * `actor` uploaded the file, so that nobody gains access to a file by attaching its key to a record of their own.
+ * `actor` uploaded the file and may still read it, so that nobody gains access to a file by attaching its key.
  */
 export async function attachFile(
   client: DatabaseClient,
@@ -15,8 +16,10 @@ export async function attachFile(
   key: string,
   allowedMimeTypes: readonly FileMimeType[],
 ): Promise<{ mimeType: FileMimeType }> {
-  const file = await markFileAttached(client, key, actor.userId);
-  if (!file) throw new NotFoundError('File', key);
+  const file = await lockFile(client, key);
+  if (file?.uploaderId !== actor.userId || !(await canReadFile(client, actor, file))) {
+    throw new NotFoundError('File', key);
+  }
   if (!allowedMimeTypes.includes(file.mimeType)) {
     throw new ApiError(
       415,
@@ -24,5 +27,6 @@ export async function attachFile(
       `key=${key} has mimeType=${file.mimeType}, expected one of ${allowedMimeTypes.join(', ')}`,
     );
   }
+  await markFileAttached(client, key);
   return file;
 }

@@ -1,4 +1,4 @@
-import type { FileMimeType, UploadedFile } from '@qafila/domain';
+import type { UploadedFile } from '@qafila/domain';
 
 import { executeStatement, queryOptionalRow, type DatabaseClient } from '../../db/query';
 
@@ -6,6 +6,9 @@ export interface FileRecord extends UploadedFile {
   uploaderId: string | null;
   wasAttached: boolean;
 }
+
+const SELECT_FILE = `SELECT key, mime_type AS "mimeType", uploader_id AS "uploaderId", was_attached AS "wasAttached"
+  FROM files WHERE key = $1`;
 
 export async function insertFile(
   client: DatabaseClient,
@@ -19,25 +22,16 @@ export async function insertFile(
 }
 
 export function findFile(client: DatabaseClient, key: string): Promise<FileRecord | undefined> {
-  return queryOptionalRow(
-    client,
-    `SELECT key, mime_type AS "mimeType", uploader_id AS "uploaderId", was_attached AS "wasAttached"
-     FROM files WHERE key = $1`,
-    [key],
-  );
+  return queryOptionalRow(client, SELECT_FILE, [key]);
 }
 
-/** Returns undefined unless `uploaderId` uploaded the file. */
-export function markFileAttached(
-  client: DatabaseClient,
-  key: string,
-  uploaderId: string,
-): Promise<{ mimeType: FileMimeType } | undefined> {
-  return queryOptionalRow(
-    client,
-    `UPDATE files SET was_attached = true, unreferenced_since = NULL
-     WHERE key = $1 AND uploader_id = $2
-     RETURNING mime_type AS "mimeType"`,
-    [key, uploaderId],
-  );
+/** The lock prevents the file's deletion until the transaction ends. */
+export function lockFile(client: DatabaseClient, key: string): Promise<FileRecord | undefined> {
+  return queryOptionalRow(client, `${SELECT_FILE} FOR NO KEY UPDATE`, [key]);
+}
+
+export async function markFileAttached(client: DatabaseClient, key: string): Promise<void> {
+  await executeStatement(client, 'UPDATE files SET was_attached = true, unreferenced_since = NULL WHERE key = $1', [
+    key,
+  ]);
 }

@@ -3,14 +3,13 @@ import { buffer } from 'node:stream/consumers';
 
 import { FILE_EXTENSIONS, IMAGE_MIME_TYPES, isFileKey, type FileMimeType, type UploadedFile } from '@qafila/domain';
 
+import { canReadFile } from './canReadFile';
 import { detectMimeType } from './detectMimeType';
 import { deleteUnreferencedFiles } from './fileDeletion';
-import { FILE_HOLDERS } from './fileHolders';
-import { findFile, insertFile, type FileRecord } from './queries';
+import { findFile, insertFile } from './queries';
 import type { Upload } from './readUpload';
 import { reencodeImage } from './reencodeImage';
 import type { ServerContext } from '../../context';
-import type { DatabaseClient } from '../../db/query';
 import { NotFoundError } from '../../errors';
 import type { FileContent } from '../../storage/FileStorage';
 import type { Actor } from '../auth/Actor';
@@ -30,15 +29,6 @@ export async function storeUpload(context: ServerContext, actor: Actor, upload: 
     throw error;
   }
   return { key, mimeType };
-}
-
-/** A file is its uploader's until it is first attached. From then on, only the records that hold it give access. */
-async function canReadFile(client: DatabaseClient, actor: Actor, file: FileRecord): Promise<boolean> {
-  if (!file.wasAttached) return file.uploaderId === actor.userId;
-  for (const holder of FILE_HOLDERS) {
-    if (await holder.canReadFile(client, actor, file.key)) return true;
-  }
-  return false;
 }
 
 export async function openReadableFile(

@@ -8,8 +8,12 @@ import {
   createApprovedPilgrim,
   createAssignedStaff,
   createPublishedTour,
+  createSamplePng,
+  getGroupConversation,
+  sendMessage,
   setUpTestServer,
   TEST_PASSWORD,
+  uploadFile,
 } from '../../../test-utils';
 import { purgeExpiredDocuments } from '../documentDeletion';
 
@@ -84,6 +88,20 @@ describe("attaching another user's key", () => {
 
     expect((await postSharedFile(guide, otherTour, { fileKey: passport.imageKey })).statusCode).toBe(404);
   });
+});
+
+it('does not let a former reviewer attach a visa that they uploaded to a message', async () => {
+  const { admin, tour, travellers } = await createTourWithParty(server);
+  const guide = await createAssignedStaff(admin, tour, { canReviewDocs: true });
+  const fileKey = await uploadFile(guide, createSamplePng());
+  await createSharedFile(guide, tour, { travellerId: travellers[0].id, fileKey });
+  await admin.put(`/tours/${tour.id}/staff/${guide.id}`, { staffRole: 'guide', canReviewDocs: false });
+
+  const acknowledgement = await sendMessage(server, guide, await getGroupConversation(guide, tour), {
+    imageKey: fileKey,
+  });
+
+  expect(acknowledgement).toMatchObject({ error: { code: 'NOT_FOUND' } });
 });
 
 it("returns 404 for a document of another party's traveller", async () => {
