@@ -13,12 +13,14 @@ const GOOGLE_MAPS_API_KEY = process.env.GOOGLE_MAPS_API_KEY || undefined;
 /** EAS sets it on its build machines. */
 const BUILD_PROFILE = process.env.EAS_BUILD_PROFILE || 'development';
 const IS_DEVELOPMENT_BUILD = BUILD_PROFILE === 'development';
+/** Socket.IO would read a path as a namespace. */
+const HTTPS_ORIGIN_PATTERN = /^https:\/\/[^\s/?#]+\/?$/;
 
 function getServerUrl(): string {
   const serverUrl = process.env.QAFILA_SERVER_URL?.trim() ?? '';
   if (IS_DEVELOPMENT_BUILD) return serverUrl || 'http://localhost:3000';
-  if (!serverUrl.startsWith('https://') || !URL.canParse(serverUrl)) {
-    throw new Error(`QAFILA_SERVER_URL=${serverUrl} must be an https URL in profile=${BUILD_PROFILE}`);
+  if (!HTTPS_ORIGIN_PATTERN.test(serverUrl)) {
+    throw new Error(`QAFILA_SERVER_URL=${serverUrl} must be an https URL without a path in profile=${BUILD_PROFILE}`);
   }
   return serverUrl;
 }

@@ -16,9 +16,12 @@ describe.each(RELEASE_PROFILES)('the %s profile', (profile) => {
     expect(loadAppConfig(profile, 'https://qafila.example').extra.serverUrl).toBe('https://qafila.example');
   });
 
-  it.each([undefined, 'http://qafila.example', 'qafila.example', 'https://'])('rejects serverUrl=%s', (serverUrl) => {
-    expect(() => loadAppConfig(profile, serverUrl)).toThrow('must be an https URL');
-  });
+  it.each([undefined, 'http://qafila.example', 'qafila.example', 'https://', 'https://qafila.example/api'])(
+    'rejects serverUrl=%s',
+    (serverUrl) => {
+      expect(() => loadAppConfig(profile, serverUrl)).toThrow('must be an https URL');
+    },
+  );
 });
 
 describe('the development profile', () => {
