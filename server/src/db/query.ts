@@ -46,6 +46,27 @@ export async function queryRow<Row extends QueryResultRow>(
   return row;
 }
 
+/**
+ * Runs the query `text`, which returns at most one row, for each of `keys` in one statement. `keyColumns` declares
+ * a key's fields in SQL, such as `"userId" uuid`, and `text` reads them as `key."userId"`.
+ */
+export async function queryRowPerKey<Row extends QueryResultRow>(
+  client: DatabaseClient,
+  text: string,
+  keyColumns: string,
+  keys: readonly object[],
+): Promise<(Row | undefined)[]> {
+  // With an array parameter, PostgreSQL would plan each execution again for the array's length.
+  const results = await queryRows<{ row: Row | null }>(
+    client,
+    `SELECT (SELECT to_json(result) FROM (${text}) result) AS row
+     FROM ROWS FROM (json_to_recordset($1) AS (${keyColumns})) WITH ORDINALITY AS key
+     ORDER BY ordinality`,
+    [JSON.stringify(keys)],
+  );
+  return results.map(({ row }) => row ?? undefined);
+}
+
 /** Returns the number of affected rows. */
 export async function executeStatement(client: DatabaseClient, text: string, values: unknown[] = []): Promise<number> {
   return (await runStatement(client, text, values)).rowCount ?? 0;

@@ -1,7 +1,9 @@
 import { createContentCache } from './createContentCache';
 import type { ServerContext } from '../../context';
+import { createBatchLoader } from '../../db/batching';
 import { tourParams, type ApiApp } from '../../plugins/validation';
-import { assertTourPermission } from '../membership/service';
+import { findTourAccesses, type TourAccessKey } from '../membership/queries';
+import { assertAccessPermission } from '../membership/service';
 
 function formatEtag(revision: number): string {
   return `"${revision}"`;
@@ -9,12 +11,17 @@ function formatEtag(revision: number): string {
 
 export function registerContentRoutes(app: ApiApp, { pool }: ServerContext): void {
   const contentCache = createContentCache(pool);
+  const loadTourAccess = createBatchLoader((keys: readonly TourAccessKey[]) => findTourAccesses(pool, keys));
 
   app.get(
     '/tours/:tourId/content',
     { schema: { params: tourParams }, compress: false },
     async ({ actor, params, headers }, reply) => {
-      const { revision } = await assertTourPermission(pool, actor, params.tourId, 'readContent');
+      const accessKey = { tourId: params.tourId, userId: actor.userId };
+      const access = await loadTourAccess(accessKey);
+      assertAccessPermission(access, accessKey, 'readContent');
+
+      const { revision } = access;
       if (headers['if-none-match']?.includes(formatEtag(revision))) {
         return reply.code(304).header('etag', formatEtag(revision)).send();
       }

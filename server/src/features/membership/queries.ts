@@ -1,6 +1,6 @@
 import type { Membership, StoredTourStatus } from '@qafila/domain';
 
-import { queryOptionalRow, queryRows, type DatabaseClient } from '../../db/query';
+import { queryRowPerKey, queryRows, type DatabaseClient } from '../../db/query';
 
 export interface TourAccess {
   storedStatus: StoredTourStatus;
@@ -9,19 +9,33 @@ export interface TourAccess {
   membership: Membership | null;
 }
 
-export function findTourAccess(
+export interface TourAccessKey {
+  tourId: string;
+  userId: string;
+}
+
+export function findTourAccesses(
+  client: DatabaseClient,
+  keys: readonly TourAccessKey[],
+): Promise<(TourAccess | undefined)[]> {
+  return queryRowPerKey(
+    client,
+    `SELECT status AS "storedStatus", revision,
+       (SELECT json_build_object('role', role, 'canReviewDocs', can_review_docs)
+        FROM tour_members WHERE tour_id = key."tourId" AND user_id = key."userId" LIMIT 1) AS membership
+     FROM tours WHERE id = key."tourId"`,
+    '"tourId" uuid, "userId" uuid',
+    keys,
+  );
+}
+
+export async function findTourAccess(
   client: DatabaseClient,
   tourId: string,
   userId: string,
 ): Promise<TourAccess | undefined> {
-  return queryOptionalRow(
-    client,
-    `SELECT status AS "storedStatus", revision,
-       (SELECT json_build_object('role', role, 'canReviewDocs', can_review_docs)
-        FROM tour_members WHERE tour_id = $1 AND user_id = $2 LIMIT 1) AS membership
-     FROM tours WHERE id = $1`,
-    [tourId, userId],
-  );
+  const [access] = await findTourAccesses(client, [{ tourId, userId }]);
+  return access;
 }
 
 export function listMemberships(client: DatabaseClient, userId: string): Promise<(Membership & { tourId: string })[]> {
