@@ -31,7 +31,11 @@ export function createDevServer(
   };
 
   return createServer(dependencies, async (server) => {
-    await server.app.register(cors, { methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'], maxAge: 3600 });
+    await server.app.register(cors, {
+      methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],
+      exposedHeaders: ['etag'],
+      maxAge: 3600,
+    });
     server.app.get<{ Params: { token: string } }>('/dev/pushes/:token', async ({ params }) =>
       pushSender.deliveredPushes.filter(({ token }) => token === params.token),
     );

@@ -4,7 +4,10 @@ import { LIMITS } from '@qafila/domain';
 import Fastify, { type FastifyInstance } from 'fastify';
 
 import type { ServerContext, ServerDependencies } from './context';
+import { createBatchWriter } from './db/batching';
 import { createAccessTokens } from './features/auth/accessTokens';
+import { insertPings } from './features/locations/queries';
+import { createMessageWriter } from './features/messages/createMessageWriter';
 import { registerFeatures } from './features/registerFeatures';
 import { startJobWorker } from './jobs/startJobWorker';
 import { logSerializers } from './logSerializers';
@@ -12,12 +15,14 @@ import { registerAuthentication } from './plugins/authentication';
 import { registerErrorHandler, sendError } from './plugins/errorHandler';
 import { registerResponseHeaders } from './plugins/responseHeaders';
 import { registerValidation } from './plugins/validation';
-import { createAttemptLimiter } from './rateLimits';
+import { createAttemptLimiter, createRateLimiter } from './rateLimits';
 import { createRealtime } from './realtime/createRealtime';
 import { registerShutdownSignals } from './registerShutdownSignals';
 
 /** Large enough for a whole fleet of phones that reconnects after a restart. */
 const LISTEN_BACKLOG = 4096;
+/** Below this size, setting up a compression stream costs more than compressing in one call. */
+const SYNC_COMPRESSION_BYTES = 64 * 1024;
 
 export interface Server {
   app: FastifyInstance;
@@ -26,7 +31,7 @@ export interface Server {
 
 /** `extendApp` adds an entry point's own plugins and routes, outside the API's authentication scope. */
 export async function createServer(
-  { jwtSecret, logger, ...dependencies }: ServerDependencies,
+  { jwtSecret, logger, rateLimitMultiplier = 1, ...dependencies }: ServerDependencies,
   extendApp?: (server: Server) => Promise<void>,
 ): Promise<Server> {
   const app = Fastify({
@@ -38,15 +43,29 @@ export async function createServer(
     return503OnClosing: false,
   });
   await app.register(jwt, { secret: jwtSecret });
-  await app.register(compress, { encodings: ['gzip'], globalDecompression: false });
+  await app.register(compress, {
+    encodings: ['gzip'],
+    globalDecompression: false,
+    syncThreshold: SYNC_COMPRESSION_BYTES,
+  });
 
   const { pool } = dependencies;
   pool.on('error', (error) => app.log.warn({ err: error }, 'Idle database connection failed'));
   app.addHook('onClose', () => pool.end());
 
-  const accessTokens = createAccessTokens(app.jwt);
+  const accessTokens = createAccessTokens(app.jwt, pool);
   const realtime = createRealtime(app, pool, accessTokens);
-  const context = { ...dependencies, logger: app.log, accessTokens, attemptLimiter: createAttemptLimiter(), realtime };
+  const context: ServerContext = {
+    ...dependencies,
+    logger: app.log,
+    accessTokens,
+    attemptLimiter: createAttemptLimiter(),
+    createRateLimiter: (operationName, limit, windowSeconds) =>
+      createRateLimiter(operationName, limit * rateLimitMultiplier, windowSeconds),
+    realtime,
+    writeMessage: createMessageWriter(pool),
+    writePing: createBatchWriter((pings) => insertPings(pool, pings)),
+  };
 
   registerErrorHandler(app);
   await extendApp?.({ app, context });

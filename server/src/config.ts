@@ -11,6 +11,7 @@ export interface ServerConfig {
   pushGatewayUrl: string | undefined;
   iosBundleId: string;
   logLevel: string;
+  rateLimitMultiplier: number;
 }
 
 type Environment = Record<string, string | undefined>;
@@ -47,6 +48,10 @@ export function readServerConfig(environment: Environment): ServerConfig {
   }
   const logLevel = environment.LOG_LEVEL?.toLowerCase() || 'info';
   if (!LOG_LEVELS.includes(logLevel)) throw new Error(`LOG_LEVEL=${logLevel} is not one of ${LOG_LEVELS.join(', ')}`);
+  const rateLimitMultiplier = Number(environment.RATE_LIMIT_MULTIPLIER || 1);
+  if (!Number.isInteger(rateLimitMultiplier) || rateLimitMultiplier < 1) {
+    throw new Error(`RATE_LIMIT_MULTIPLIER=${environment.RATE_LIMIT_MULTIPLIER} is not a positive integer`);
+  }
   const pushGatewayUrl = environment.PUSH_GATEWAY_URL;
   if (pushGatewayUrl) assertUrl('PUSH_GATEWAY_URL', pushGatewayUrl, ['http://', 'https://']);
 
@@ -59,5 +64,6 @@ export function readServerConfig(environment: Environment): ServerConfig {
     pushGatewayUrl,
     iosBundleId: environment.IOS_BUNDLE_ID || 'app.qafila.mobile',
     logLevel,
+    rateLimitMultiplier,
   };
 }

@@ -2,8 +2,10 @@ import type { FastifyBaseLogger, FastifyLoggerOptions } from 'fastify';
 import type { Pool } from 'pg';
 
 import type { AccessTokens } from './features/auth/accessTokens';
+import type { PingInsertion, ReceivedPing } from './features/locations/queries';
+import type { MessageWriter } from './features/messages/createMessageWriter';
 import type { PushSender } from './push/PushSender';
-import type { AttemptLimiter } from './rateLimits';
+import type { AttemptLimiter, RateLimiter } from './rateLimits';
 import type { Realtime } from './realtime/createRealtime';
 import type { FileStorage } from './storage/FileStorage';
 
@@ -17,12 +19,18 @@ export interface ServerDependencies {
   fileStorage: FileStorage;
   getCurrentTime: () => Date;
   logger: Pick<FastifyLoggerOptions, 'level' | 'stream'>;
+  /** Scales every rate limit except that on failed attempts. Defaults to 1. */
+  rateLimitMultiplier?: number;
 }
 
 /** The first parameter of every service and job. */
-export interface ServerContext extends Omit<ServerDependencies, 'jwtSecret' | 'logger'> {
+export interface ServerContext extends Omit<ServerDependencies, 'jwtSecret' | 'logger' | 'rateLimitMultiplier'> {
   logger: FastifyBaseLogger;
   accessTokens: AccessTokens;
   attemptLimiter: AttemptLimiter;
+  /** Applies `rateLimitMultiplier` to `limit`. */
+  createRateLimiter: (operationName: string, limit: number, windowSeconds: number) => RateLimiter;
   realtime: Realtime;
+  writeMessage: MessageWriter;
+  writePing: (ping: ReceivedPing) => Promise<PingInsertion>;
 }

@@ -16,6 +16,7 @@ await runCommand(async () => {
     fileStorage: createDiskFileStorage(config.fileStorageDirectory),
     getCurrentTime: () => new Date(),
     logger: { level: config.logLevel },
+    rateLimitMultiplier: config.rateLimitMultiplier,
   });
   if (!config.pushGatewayUrl) server.app.log.warn('PUSH_GATEWAY_URL is not set, so push notifications are discarded');
   await startServer(server, config);

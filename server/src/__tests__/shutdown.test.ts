@@ -45,12 +45,15 @@ it('acknowledges the socket events in flight before it exits', async () => {
   const server = await startServerProcess(fixtureServer.databaseUrl);
   const { socket } = await connectSocket(server, pilgrim);
   const lock = await lockTable(fixtureServer.databaseUrl, 'messages');
-  const acknowledgements = Promise.all([1, 2, 3].map(() => socket.emitWithAck('message:send', getMessageInput(group))));
-  await lock.waitForBlockedWrites(3);
+  const acknowledgements = [];
+  for (const writeCount of [1, 2, 3]) {
+    acknowledgements.push(socket.emitWithAck('message:send', getMessageInput(group)));
+    await lock.waitForBlockedWrites(writeCount);
+  }
 
   const exitCode = await terminateServer(server, lock.releaseLock);
 
-  expect(await acknowledgements).toMatchObject([{ ok: true }, { ok: true }, { ok: true }]);
+  expect(await Promise.all(acknowledgements)).toMatchObject([{ ok: true }, { ok: true }, { ok: true }]);
   expect(exitCode).toBe(0);
 });
 

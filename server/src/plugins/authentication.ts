@@ -1,7 +1,6 @@
 import type { FastifyInstance } from 'fastify';
 
 import type { ServerContext } from '../context';
-import { authenticateToken } from '../features/auth/accessTokens';
 import type { Actor } from '../features/auth/Actor';
 
 declare module 'fastify' {
@@ -16,11 +15,11 @@ declare module 'fastify' {
 }
 
 /** Requires a bearer token on every route, except those with `config: { isPublic: true }`. */
-export function registerAuthentication(app: FastifyInstance, { pool, accessTokens }: ServerContext): void {
+export function registerAuthentication(app: FastifyInstance, { accessTokens }: ServerContext): void {
   app.decorateRequest('actor');
   app.addHook('onRequest', async (request) => {
     if (request.routeOptions.config.isPublic) return;
     const token = request.headers.authorization?.replace(/^Bearer /i, '');
-    request.actor = await authenticateToken(pool, accessTokens, token);
+    request.actor = await accessTokens.authenticateToken(token);
   });
 }

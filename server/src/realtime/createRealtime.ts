@@ -6,9 +6,9 @@ import { Server, type DefaultEventsMap, type Socket } from 'socket.io';
 import { createEventRouter, type EventRouter } from './createEventRouter';
 import { registerSocketDrain } from './registerSocketDrain';
 import { getUserRoom, listAllowedRooms } from './rooms';
-import { authenticateToken, type AccessTokens } from '../features/auth/accessTokens';
+import type { AccessTokens } from '../features/auth/accessTokens';
 import type { Actor } from '../features/auth/Actor';
-import { findActor } from '../features/auth/sessionQueries';
+import { findActors } from '../features/auth/sessionQueries';
 import { convertToApiError, getErrorBody } from '../plugins/errorHandler';
 
 interface SocketData {
@@ -39,6 +39,8 @@ export function createRealtime(app: FastifyInstance, pool: Pool, accessTokens: A
     serveClient: false,
     maxHttpBufferSize: LIMITS.jsonBytes,
   });
+  // Each socket would otherwise retain the HTTP request of its handshake.
+  io.engine.on('connection', (engineSocket: { request: unknown }) => (engineSocket.request = null));
   const { registerEvent, listEventNames, dispatchEvent } = createEventRouter(app.log);
   const { trackEvent } = registerSocketDrain(app, io.engine);
   let accessVersion = 0;
@@ -46,7 +48,7 @@ export function createRealtime(app: FastifyInstance, pool: Pool, accessTokens: A
   async function syncSocketAccess(socket: RealtimeSocket): Promise<void> {
     const loadedVersion = accessVersion;
     socket.data.accessVersion = loadedVersion;
-    const actor = await findActor(pool, socket.data.actor.sessionId);
+    const [actor] = await findActors(pool, [socket.data.actor.sessionId]);
     if (!actor) {
       socket.disconnect(true);
       return;
@@ -71,7 +73,7 @@ export function createRealtime(app: FastifyInstance, pool: Pool, accessTokens: A
 
   async function authenticateSocket(socket: RealtimeSocket): Promise<void> {
     socket.data.accessVersion = accessVersion;
-    socket.data.actor = await authenticateToken(pool, accessTokens, socket.handshake.auth.token);
+    socket.data.actor = await accessTokens.authenticateToken(socket.handshake.auth.token);
     socket.data.initialRooms = await listAllowedRooms(pool, socket.data.actor.userId);
   }
 

@@ -7,6 +7,7 @@ import type {
   TransportLegInput,
 } from '@qafila/domain';
 
+import { getConditionalRequestConfig } from './getConditionalRequestConfig';
 import type { HttpClient } from './httpClient';
 
 export interface ContentInputs {
@@ -32,10 +33,8 @@ export async function fetchTourContent(
   tourId: string,
   cachedContent?: TourContent,
 ): Promise<TourContent> {
-  const response = await http.get<TourContent>(`/tours/${tourId}/content`, {
-    headers: cachedContent && { 'If-None-Match': `"${cachedContent.revision}"` },
-    validateStatus: (status) => status === 200 || status === 304,
-  });
+  const cachedEtag = cachedContent && `"${cachedContent.revision}"`;
+  const response = await http.get<TourContent>(`/tours/${tourId}/content`, getConditionalRequestConfig(cachedEtag));
   return response.status === 304 && cachedContent ? cachedContent : response.data;
 }
 

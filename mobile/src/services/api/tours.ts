@@ -9,6 +9,7 @@ import type {
   TourSummary,
 } from '@qafila/domain';
 
+import { getConditionalRequestConfig } from './getConditionalRequestConfig';
 import type { HttpClient } from './httpClient';
 
 export async function fetchTourPage(http: HttpClient, filter: TourFilter): Promise<Page<TourSummary>> {
@@ -23,8 +24,16 @@ export async function fetchTourDetail(http: HttpClient, tourId: string): Promise
   return (await http.get<TourDetail>(`/tours/${tourId}`)).data;
 }
 
-export async function fetchMemberTours(http: HttpClient): Promise<MemberTour[]> {
-  return (await http.get<Page<MemberTour>>('/me/tours')).data.items;
+export interface MemberTourList {
+  tours: MemberTour[];
+  etag?: string;
+}
+
+/** Returns `cachedList` itself when its ETag is still current. */
+export async function fetchMemberTours(http: HttpClient, cachedList?: MemberTourList): Promise<MemberTourList> {
+  const response = await http.get<Page<MemberTour>>('/me/tours', getConditionalRequestConfig(cachedList?.etag));
+  if (response.status === 304 && cachedList) return cachedList;
+  return { tours: response.data.items, etag: response.headers.etag };
 }
 
 export async function createTour(http: HttpClient, input: TourInput): Promise<Tour> {

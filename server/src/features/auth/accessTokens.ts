@@ -1,39 +1,38 @@
 import type { JWT } from '@fastify/jwt';
+import type { Pool } from 'pg';
 
 import type { Actor } from './Actor';
-import { findActor } from './sessionQueries';
-import type { DatabaseClient } from '../../db/query';
+import { findActors } from './sessionQueries';
+import { createBatchLoader } from '../../db/batching';
 import { UnauthenticatedError } from '../../errors';
 
 const ACCESS_TOKEN_LIFETIME = '1h';
 
 export interface AccessTokens {
   signToken: (sessionId: string) => string;
-  /** Returns the session id. */
-  verifyToken: (token: string) => string;
+  /** Reads the session and the role from the database, so that a revocation applies to the next request. */
+  authenticateToken: (token: unknown) => Promise<Actor>;
 }
 
-export function createAccessTokens(jwt: JWT): AccessTokens {
+export function createAccessTokens(jwt: JWT, pool: Pool): AccessTokens {
+  const loadActor = createBatchLoader((sessionIds: readonly string[]) => findActors(pool, sessionIds));
+
+  /** Returns the session id. */
+  function verifyToken(token: string): string {
+    try {
+      return jwt.verify<{ sid: string }>(token).sid;
+    } catch {
+      throw new UnauthenticatedError('accessToken is malformed or expired');
+    }
+  }
+
   return {
     signToken: (sessionId) => jwt.sign({ sid: sessionId }, { expiresIn: ACCESS_TOKEN_LIFETIME }),
-    verifyToken(token) {
-      try {
-        return jwt.verify<{ sid: string }>(token).sid;
-      } catch {
-        throw new UnauthenticatedError('accessToken is malformed or expired');
-      }
+    async authenticateToken(token) {
+      if (typeof token !== 'string') throw new UnauthenticatedError('accessToken is missing');
+      const actor = await loadActor(verifyToken(token));
+      if (!actor) throw new UnauthenticatedError('accessToken belongs to an ended session');
+      return actor;
     },
   };
-}
-
-/** Reads the session and the role from the database, so that a revocation applies to the next request. */
-export async function authenticateToken(
-  client: DatabaseClient,
-  accessTokens: AccessTokens,
-  token: unknown,
-): Promise<Actor> {
-  if (typeof token !== 'string') throw new UnauthenticatedError('accessToken is missing');
-  const actor = await findActor(client, accessTokens.verifyToken(token));
-  if (!actor) throw new UnauthenticatedError('accessToken belongs to an ended session');
-  return actor;
 }

@@ -4,7 +4,6 @@ import type { FastifyRequest } from 'fastify';
 import { endSession, logInUser, refreshSession, revokeSession, signUpPilgrim } from './service';
 import type { ServerContext } from '../../context';
 import type { ApiApp } from '../../plugins/validation';
-import { createRateLimiter } from '../../rateLimits';
 import { resetPassword } from '../codes/passwordReset';
 
 /** A whole group shares one hotel's address, so this lets 500 people try four times each. */
@@ -12,7 +11,11 @@ const PASSWORD_REQUESTS_PER_ADDRESS_PER_MINUTE = 2000;
 
 export function registerAuthRoutes(app: ApiApp, context: ServerContext): void {
   const config = { isPublic: true };
-  const addressLimiter = createRateLimiter('Requests from this address', PASSWORD_REQUESTS_PER_ADDRESS_PER_MINUTE, 60);
+  const addressLimiter = context.createRateLimiter(
+    'Requests from this address',
+    PASSWORD_REQUESTS_PER_ADDRESS_PER_MINUTE,
+    60,
+  );
   const onRequest = ({ ip }: Pick<FastifyRequest, 'ip'>): Promise<void> => addressLimiter.consume(ip);
 
   app.post('/auth/signup', { config, onRequest, schema: { body: signupSchema } }, async ({ body }, reply) =>

@@ -1,15 +1,16 @@
 import type { Actor } from './Actor';
-import { executeStatement, queryOptionalRow, queryRow, type DatabaseClient } from '../../db/query';
+import { executeStatement, queryOptionalRow, queryRow, queryRowPerKey, type DatabaseClient } from '../../db/query';
 
 const SESSION_IDLE_TIMEOUT = `interval '180 days'`;
 
-export function findActor(client: DatabaseClient, sessionId: string): Promise<Actor | undefined> {
-  return queryOptionalRow(
+export function findActors(client: DatabaseClient, sessionIds: readonly string[]): Promise<(Actor | undefined)[]> {
+  return queryRowPerKey(
     client,
     `SELECT users.id AS "userId", sessions.id AS "sessionId", users.role, users.agency_id AS "agencyId"
      FROM sessions JOIN users ON users.id = sessions.user_id
-     WHERE sessions.id = $1`,
-    [sessionId],
+     WHERE sessions.id = key.id`,
+    'id uuid',
+    sessionIds.map((id) => ({ id })),
   );
 }
 

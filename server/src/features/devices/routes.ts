@@ -3,11 +3,10 @@ import { deviceSchema } from '@qafila/domain';
 import { registerDevice } from './service';
 import type { ServerContext } from '../../context';
 import type { ApiApp } from '../../plugins/validation';
-import { createRateLimiter } from '../../rateLimits';
 
 export function registerDeviceRoutes(app: ApiApp, context: ServerContext): void {
   // Each new key is broadcast to the user's tours.
-  const signingKeyLimiter = createRateLimiter('Signing key registrations', 30, 60);
+  const signingKeyLimiter = context.createRateLimiter('Signing key registrations', 30, 60);
 
   app.put('/me/device', { schema: { body: deviceSchema } }, async ({ actor, body }, reply) => {
     if (body.signingPublicKey) await signingKeyLimiter.consume(actor.userId);

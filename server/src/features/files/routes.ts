@@ -5,7 +5,6 @@ import { readUpload } from './readUpload';
 import { openReadableFile, storeUpload } from './service';
 import type { ServerContext } from '../../context';
 import type { ApiApp } from '../../plugins/validation';
-import { createRateLimiter } from '../../rateLimits';
 
 const UPLOAD_LIMIT = 200;
 const UPLOAD_WINDOW_SECONDS = 15 * 60;
@@ -13,7 +12,7 @@ const UPLOAD_WINDOW_SECONDS = 15 * 60;
 const keyParams = createObjectSchema({ key: createTextField(LIMITS.nameLength) });
 
 export async function registerFileRoutes(app: ApiApp, context: ServerContext): Promise<void> {
-  const uploadLimiter = createRateLimiter('Uploads', UPLOAD_LIMIT, UPLOAD_WINDOW_SECONDS);
+  const uploadLimiter = context.createRateLimiter('Uploads', UPLOAD_LIMIT, UPLOAD_WINDOW_SECONDS);
 
   // The parser has its own scope, so that every other route refuses a multipart body.
   await app.register(async (scope) => {

@@ -3,14 +3,13 @@ import { createSinglePage, helpEventSchema } from '@qafila/domain';
 import { getVisibleHelpEvents, storeHelpEvent } from './service';
 import type { ServerContext } from '../../context';
 import { tourParams, type ApiApp } from '../../plugins/validation';
-import { createRateLimiter } from '../../rateLimits';
 
 const HELP_EVENTS_PER_MINUTE = 30;
 
 export function registerHelpRoutes(app: ApiApp, context: ServerContext): void {
   context.realtime.registerEvent('help:send', {
     schema: helpEventSchema,
-    rateLimiter: createRateLimiter('Help events', HELP_EVENTS_PER_MINUTE, 60),
+    rateLimiter: context.createRateLimiter('Help events', HELP_EVENTS_PER_MINUTE, 60),
     handleEvent: (actor, input) => storeHelpEvent(context, actor.userId, input, 'internet'),
   });
 

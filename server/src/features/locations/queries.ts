@@ -8,11 +8,16 @@ import {
 
 import { executeStatement, queryOptionalRow, queryRow, queryRows, type DatabaseClient } from '../../db/query';
 
-/** isInActiveWindow as an SQL condition on the tour id in $1 and the date in $2. */
-export const ACTIVE_WINDOW_CONDITION = `EXISTS (
-  SELECT FROM tours
-  WHERE id = $1 AND status <> 'draft'
-    AND $2::date BETWEEN start_date - ${WINDOW_DAYS_BEFORE_START} AND end_date + ${WINDOW_DAYS_AFTER_END})`;
+/** isInActiveWindow as an SQL condition. Both parameters are SQL expressions. */
+function buildActiveWindowCondition(tourId: string, date: string): string {
+  return `EXISTS (
+    SELECT FROM tours
+    WHERE id = ${tourId} AND status <> 'draft'
+      AND ${date} BETWEEN start_date - ${WINDOW_DAYS_BEFORE_START} AND end_date + ${WINDOW_DAYS_AFTER_END})`;
+}
+
+/** Takes the tour id as $1 and the date as $2. */
+export const ACTIVE_WINDOW_CONDITION = buildActiveWindowCondition('$1', '$2::date');
 
 export interface TourDay {
   tourId: string;
@@ -27,40 +32,49 @@ export async function isTourInActiveWindow(client: DatabaseClient, { tourId, tod
   return row.isActive;
 }
 
-export interface PingInsertion {
-  isAssignedStaff: boolean;
-  /** The inserted ping that is now the sender's last position; null when all were duplicates or late. */
-  lastPingId: string | null;
+export interface ReceivedPing extends LocationPing {
+  /** The date of receipt in Saudi Arabia. */
+  today: CalendarDate;
 }
 
-/**
- * Authorises and stores one sender's pings in one statement. Stores nothing and returns undefined unless the
- * sender is a member and the tour is in its active window.
- */
-export function insertPings(
-  client: DatabaseClient,
-  { tourId, today }: TourDay,
-  senderId: string,
-  pings: LocationPing[],
-): Promise<PingInsertion | undefined> {
-  return queryOptionalRow(
+export interface PingInsertion {
+  /** False unless the sender is a member and the tour is in its active window. */
+  isAccepted: boolean;
+  isAssignedStaff: boolean;
+  /** False for a duplicate, and for a ping that is not newer than the sender's previously stored position. */
+  isNewPosition: boolean;
+}
+
+/** Authorises and stores the pings of any senders in one statement. Returns a result for each ping, in order. */
+export function insertPings(client: DatabaseClient, pings: readonly ReceivedPing[]): Promise<PingInsertion[]> {
+  // Inserting in the order of the ids prevents a deadlock between statements that hold the same pings.
+  return queryRows(
     client,
-    `WITH sender AS (
-       SELECT staff_role FROM tour_members WHERE tour_id = $1 AND user_id = $3 AND ${ACTIVE_WINDOW_CONDITION} LIMIT 1
-     ), previous_ping AS (
-       SELECT at FROM location_pings WHERE user_id = $3 AND tour_id = $1 ORDER BY at DESC LIMIT 1
+    `WITH pings AS (
+       SELECT * FROM ROWS FROM (json_to_recordset($1) AS (
+         id uuid, "userId" uuid, "tourId" uuid, lat float8, lng float8, "accuracyM" float8, at timestamptz, via text,
+         today date
+       )) WITH ORDINALITY
+     ), accepted_pings AS (
+       SELECT pings.*, staff_role, row_number() OVER (PARTITION BY id ORDER BY ordinality) = 1 AS is_first_copy
+       FROM pings, LATERAL (
+         SELECT staff_role FROM tour_members
+         WHERE tour_id = "tourId" AND user_id = "userId" AND ${buildActiveWindowCondition('"tourId"', 'today')}
+         LIMIT 1
+       ) sender
      ), inserted_pings AS (
        INSERT INTO location_pings (id, user_id, tour_id, lat, lng, accuracy_m, at, via)
-       SELECT id, $3, $1, lat, lng, "accuracyM", at, via
-       FROM sender, json_to_recordset($4)
-         AS pings (id uuid, lat float8, lng float8, "accuracyM" float8, at timestamptz, via text)
+       SELECT id, "userId", "tourId", lat, lng, "accuracyM", at, via FROM accepted_pings WHERE is_first_copy ORDER BY id
        ON CONFLICT (id) DO NOTHING
-       RETURNING id, at
+       RETURNING id
      )
-     SELECT staff_role IS NOT NULL AS "isAssignedStaff",
-       (SELECT id FROM inserted_pings WHERE at > ALL (TABLE previous_ping) ORDER BY at DESC LIMIT 1) AS "lastPingId"
-     FROM sender`,
-    [tourId, today, senderId, JSON.stringify(pings)],
+     SELECT accepted.id IS NOT NULL AS "isAccepted", staff_role IS NOT NULL AS "isAssignedStaff",
+       (is_first_copy AND pings.id IN (TABLE inserted_pings) AND pings.at > ALL (
+         SELECT at FROM location_pings WHERE user_id = pings."userId" AND tour_id = pings."tourId" ORDER BY at DESC LIMIT 1
+       )) IS TRUE AS "isNewPosition"
+     FROM pings LEFT JOIN accepted_pings accepted USING (ordinality)
+     ORDER BY ordinality`,
+    [JSON.stringify(pings)],
   );
 }
 

@@ -3,13 +3,12 @@ import { createSinglePage, pingBatchSchema, pingSchema } from '@qafila/domain';
 import { getVisibleLocations, getVisibleMembers, storePing, storePingBatch } from './service';
 import type { ServerContext } from '../../context';
 import { tourParams, type ApiApp } from '../../plugins/validation';
-import { createRateLimiter } from '../../rateLimits';
 
 /** High enough for a phone that uploads the queue of two days at once. */
 const PINGS_PER_MINUTE = 3000;
 
 export function registerLocationRoutes(app: ApiApp, context: ServerContext): void {
-  const rateLimiter = createRateLimiter('Pings', PINGS_PER_MINUTE, 60);
+  const rateLimiter = context.createRateLimiter('Pings', PINGS_PER_MINUTE, 60);
 
   context.realtime.registerEvent('ping:send', {
     schema: pingSchema,

@@ -9,7 +9,7 @@ import {
   type VisibleMember,
 } from '@qafila/domain';
 
-import { deletePingsBefore, insertPings, listLastPings, listVisibleMembers, type TourDay } from './queries';
+import { deletePingsBefore, listLastPings, listVisibleMembers, type TourDay } from './queries';
 import type { ServerContext } from '../../context';
 import { ConflictError } from '../../errors';
 import { getStaffRoom, getTourRoom } from '../../realtime/rooms';
@@ -47,14 +47,15 @@ export async function storePingBatch(
   const tourDay = { tourId, today: getSaudiDate(receivedAt) };
   const pings = clampPingTimes(batch.pings, receivedAt).map((ping) => ({ ...ping, tourId, userId: senderId, via }));
 
-  const insertion = await insertPings(context.pool, tourDay, senderId, pings);
-  if (!insertion) {
+  const insertions = await Promise.all(pings.map((ping) => context.writePing({ ...ping, ...tourDay })));
+  if (!insertions[0]?.isAccepted) {
     await assertTourPermission(context.pool, { userId: senderId }, tourId, 'readContent');
+    if (pings.length === 0) return;
     throw new OutsideActiveWindowError(tourDay);
   }
 
-  const lastPing = pings.find(({ id }) => id === insertion.lastPingId);
-  const room = insertion.isAssignedStaff ? getTourRoom(tourId) : getStaffRoom(tourId);
+  const lastPing = pings.find((_ping, index) => insertions[index]?.isNewPosition);
+  const room = insertions[0].isAssignedStaff ? getTourRoom(tourId) : getStaffRoom(tourId);
   if (lastPing) context.realtime.io.to(room).emit('ping:new', lastPing);
 }
 

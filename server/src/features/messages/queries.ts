@@ -1,4 +1,5 @@
 import type { Message } from '@qafila/domain';
+import { DatabaseError } from 'pg';
 
 import { queryOptionalRow, queryRow, queryRows, type DatabaseClient } from '../../db/query';
 
@@ -14,21 +15,37 @@ const MESSAGE_COLUMNS = `
 
 /**
  * Numbers and inserts in one statement, so the conversation's row lock spans no round trip.
- * A stored id fails on `messages_pkey`, which also rolls the number back.
+ * A stored id fails on `messages_pkey`, which also rolls the numbers back.
  */
+const INSERT_MESSAGES = `
+  WITH conversation AS (
+    UPDATE conversations SET last_sequence = last_sequence + json_array_length($2) WHERE id = $1
+    RETURNING last_sequence - json_array_length($2) AS previous_sequence
+  )
+  INSERT INTO messages
+    (id, conversation_id, sender_id, sender_role, text, image_key, sent_at, via, created_sequence, sequence)
+  SELECT id, $1, "senderId", "senderRole", text, "imageKey", "sentAt", via,
+    previous_sequence + ordinality, previous_sequence + ordinality
+  FROM conversation, ROWS FROM (json_to_recordset($2) AS (
+    id uuid, "senderId" uuid, "senderRole" text, text text, "imageKey" text, "sentAt" timestamptz, via text
+  )) WITH ORDINALITY
+  RETURNING ${MESSAGE_COLUMNS}`;
+
 export function insertMessage(client: DatabaseClient, message: NewMessage): Promise<Message> {
-  const { id, conversationId, senderId, senderRole, text, imageKey, sentAt, via } = message;
-  return queryRow(
-    client,
-    `WITH conversation AS (
-       UPDATE conversations SET last_sequence = last_sequence + 1 WHERE id = $2 RETURNING last_sequence
-     )
-     INSERT INTO messages
-       (id, conversation_id, sender_id, sender_role, text, image_key, sent_at, via, created_sequence, sequence)
-     SELECT $1, $2, $3, $4, $5, $6, $7, $8, last_sequence, last_sequence FROM conversation
-     RETURNING ${MESSAGE_COLUMNS}`,
-    [id, conversationId, senderId, senderRole, text, imageKey, sentAt, via],
-  );
+  return queryRow(client, INSERT_MESSAGES, [message.conversationId, JSON.stringify([message])]);
+}
+
+export function insertMessages(
+  client: DatabaseClient,
+  conversationId: string,
+  messages: NewMessage[],
+): Promise<Message[]> {
+  return queryRows(client, INSERT_MESSAGES, [conversationId, JSON.stringify(messages)]);
+}
+
+export function ignoreDuplicateId(error: unknown): undefined {
+  if (error instanceof DatabaseError && error.constraint === 'messages_pkey') return undefined;
+  throw error;
 }
 
 export function findMessage(client: DatabaseClient, messageId: string): Promise<Message | undefined> {

@@ -4,7 +4,6 @@ import { deleteMessage, getMessagePage } from './service';
 import { storeMessage } from './storeMessage';
 import type { ServerContext } from '../../context';
 import { idParams, type ApiApp } from '../../plugins/validation';
-import { createRateLimiter } from '../../rateLimits';
 
 /** High enough for a phone that flushes a day's queue at once. */
 export const MESSAGES_PER_MINUTE = 300;
@@ -12,7 +11,7 @@ export const MESSAGES_PER_MINUTE = 300;
 export function registerMessageRoutes(app: ApiApp, context: ServerContext): void {
   context.realtime.registerEvent('message:send', {
     schema: messageSchema,
-    rateLimiter: createRateLimiter('Messages', MESSAGES_PER_MINUTE, 60),
+    rateLimiter: context.createRateLimiter('Messages', MESSAGES_PER_MINUTE, 60),
     handleEvent: (actor, input) => storeMessage(context, actor.userId, input, 'internet'),
   });
 

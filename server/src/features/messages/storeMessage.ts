@@ -1,10 +1,10 @@
 import { canMessageDirectly, IMAGE_MIME_TYPES, type Message, type MessageInput } from '@qafila/domain';
-import { DatabaseError, type Pool } from 'pg';
+import type { Pool } from 'pg';
 
 import { enqueueMessagePush } from './enqueueMessagePush';
 import { findSendAccess, type SendAccess } from './findSendAccess';
 import { getConversationRooms } from './getConversationRooms';
-import { findMessage, insertMessage, type NewMessage } from './queries';
+import { findMessage, ignoreDuplicateId, insertMessage, type NewMessage } from './queries';
 import type { ServerContext } from '../../context';
 import { runInTransaction } from '../../db/runInTransaction';
 import { ForbiddenError, NotFoundError } from '../../errors';
@@ -12,11 +12,6 @@ import { attachFile } from '../files/attachFile';
 
 function clampSentAt(sentAt: string | null, receivedAt: Date): string {
   return (sentAt && new Date(sentAt) < receivedAt ? new Date(sentAt) : receivedAt).toISOString();
-}
-
-function ignoreDuplicateId(error: unknown): undefined {
-  if (error instanceof DatabaseError && error.constraint === 'messages_pkey') return undefined;
-  throw error;
 }
 
 async function getResentMessage(pool: Pool, senderId: string, { id, conversationId }: MessageInput): Promise<Message> {
@@ -27,9 +22,13 @@ async function getResentMessage(pool: Pool, senderId: string, { id, conversation
   return message;
 }
 
-function commitMessage(pool: Pool, access: SendAccess, message: NewMessage): Promise<Message> {
+function commitMessage(
+  { pool, writeMessage }: ServerContext,
+  access: SendAccess,
+  message: NewMessage,
+): Promise<Message> {
   const hasPush = access.pushUserIds.length > 0;
-  if (!hasPush && !message.imageKey) return insertMessage(pool, message);
+  if (!hasPush && !message.imageKey) return writeMessage(message);
 
   return runInTransaction(pool, async (client) => {
     if (message.imageKey) await attachFile(client, { userId: message.senderId }, message.imageKey, IMAGE_MIME_TYPES);
@@ -44,11 +43,12 @@ function commitMessage(pool: Pool, access: SendAccess, message: NewMessage): Pro
  * A repeated id returns the stored message, takes no sequence number and is not broadcast again.
  */
 export async function storeMessage(
-  { pool, realtime, getCurrentTime }: ServerContext,
+  context: ServerContext,
   senderId: string,
   input: MessageInput,
   via: Message['via'],
 ): Promise<Message> {
+  const { pool, realtime, getCurrentTime } = context;
   const access = await findSendAccess(pool, senderId, input);
   if (!access) throw new NotFoundError('Conversation', input.conversationId);
   if (access.isIdStored) return getResentMessage(pool, senderId, input);
@@ -60,7 +60,7 @@ export async function storeMessage(
 
   const newMessage = { ...input, senderId, senderRole, via, sentAt: clampSentAt(input.sentAt, getCurrentTime()) };
   // A concurrent send of the same id rolls this one back, together with its sequence number and its push.
-  const message = await commitMessage(pool, access, newMessage).catch(ignoreDuplicateId);
+  const message = await commitMessage(context, access, newMessage).catch(ignoreDuplicateId);
   if (!message) return getResentMessage(pool, senderId, input);
 
   realtime.io.to(getConversationRooms(access, senderId)).emit('message:new', message);

@@ -16,7 +16,6 @@ import { deriveAudienceKey } from './deriveAudienceKey';
 import { findRelaySecret } from './queries';
 import type { ServerContext } from '../../context';
 import { convertToApiError } from '../../plugins/errorHandler';
-import { createRateLimiter } from '../../rateLimits';
 import type { Actor } from '../auth/Actor';
 import { findTourDevice } from '../devices/queries';
 import { storeHelpEvent } from '../help/service';
@@ -63,7 +62,7 @@ function storeRecord(context: ServerContext, { senderId, record }: Authenticated
 export function createEnvelopeProcessor(context: ServerContext): EnvelopeProcessor {
   // Every online phone that carried an envelope uploads it. Copies must not count against the sender's rate limit.
   const storedEnvelopeIds = new LRUCache<string, true>({ max: 20_000 });
-  const senderLimiter = createRateLimiter('Relayed records', RELAYED_RECORDS_PER_MINUTE, 60);
+  const senderLimiter = context.createRateLimiter('Relayed records', RELAYED_RECORDS_PER_MINUTE, 60);
 
   async function processEnvelope(tourId: string, hex: string): Promise<EnvelopeUploadStatus> {
     const envelope = decodeEnvelope(hexToBytes(hex));

@@ -4,14 +4,13 @@ import { createEnvelopeProcessor } from './createEnvelopeProcessor';
 import { getRelayKeys } from './getRelayKeys';
 import type { ServerContext } from '../../context';
 import { tourParams, type ApiApp } from '../../plugins/validation';
-import { createRateLimiter } from '../../rateLimits';
 
 /** Enough for a phone to upload its whole store. */
 const UPLOADED_ENVELOPES_PER_MINUTE = 600;
 
 export function registerRelayRoutes(app: ApiApp, context: ServerContext): void {
   const envelopeProcessor = createEnvelopeProcessor(context);
-  const uploadLimiter = createRateLimiter('Uploaded envelopes', UPLOADED_ENVELOPES_PER_MINUTE, 60);
+  const uploadLimiter = context.createRateLimiter('Uploaded envelopes', UPLOADED_ENVELOPES_PER_MINUTE, 60);
 
   app.get('/tours/:tourId/relay-keys', { schema: { params: tourParams } }, ({ actor, params }) =>
     getRelayKeys(context, actor, params.tourId),

@@ -2,12 +2,15 @@ import { createSinglePage } from '@qafila/domain';
 
 import { createTour, getMemberTours, getTourDetail, setTourStatus, updateTour } from './service';
 import type { ServerContext } from '../../context';
+import { sendWithEtag } from '../../plugins/sendWithEtag';
 import { tourParams, type ApiApp } from '../../plugins/validation';
 
 export function registerTourRoutes(app: ApiApp, context: ServerContext): void {
   const schema = { params: tourParams };
 
-  app.get('/me/tours', async ({ actor }) => createSinglePage(await getMemberTours(context, actor)));
+  app.get('/me/tours', async ({ actor }, reply) =>
+    sendWithEtag(reply, createSinglePage(await getMemberTours(context, actor))),
+  );
 
   app.post('/tours', async ({ actor, body }, reply) => reply.code(201).send(await createTour(context, actor, body)));
 

@@ -6,7 +6,7 @@ import { useSession } from '../../../context/SessionContext';
 import { ApiError } from '../../../services/api/ApiError';
 import { fetchTourContent } from '../../../services/api/content';
 import type { HttpClient } from '../../../services/api/httpClient';
-import { fetchMemberTours } from '../../../services/api/tours';
+import { fetchMemberTours, type MemberTourList } from '../../../services/api/tours';
 import { PERSISTED_QUERY } from '../../../services/session/queryCache';
 import { combineQueries } from '../../../utils/combineQueries';
 import { tourKeys } from '../../Tours/hooks/tourQueries';
@@ -33,7 +33,12 @@ export function getTourContentQueryOptions(http: HttpClient, tourId: string) {
 
 export function useMemberToursQuery(): UseQueryResult<MemberTour[]> {
   const { http } = useSession();
-  return useQuery({ ...PERSISTED_QUERY, queryKey: tripKeys.memberTours, queryFn: () => fetchMemberTours(http) });
+  return useQuery({
+    ...PERSISTED_QUERY,
+    queryKey: tripKeys.memberTours,
+    queryFn: ({ client, queryKey }) => fetchMemberTours(http, client.getQueryData<MemberTourList>(queryKey)),
+    select: ({ tours }) => tours,
+  });
 }
 
 export function useMemberTourQuery(tourId: string): QueryState<MemberTour> {
