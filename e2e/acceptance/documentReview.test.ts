@@ -1,3 +1,4 @@
+import { createAssignedStaff } from '@qafila/dev/testing';
 import { createDocument, createSharedFile, TRUNCATED_PDF } from '@qafila/dev/testing/documentFixtures';
 import { createTourWithParty } from '@qafila/dev/testing/travellerFixtures';
 import { waitFor } from '@testing-library/react-native';
@@ -48,6 +49,21 @@ describe('review', () => {
     expect(await phone.findByText('U22222222')).toBeOnTheScreen();
   });
 
+  it('hides an open passport from a guide whose review right is withdrawn', async () => {
+    const { admin, tour, pilgrim } = await createTourWithParty(server);
+    await createDocument(pilgrim, tour, { number: 'U22222222' });
+    const guide = await createAssignedStaff(admin, tour, { canReviewDocs: true });
+    const phone = await startPhoneOnDocuments(server, guide);
+    await phone.press(/^Document review/);
+    await phone.press(/^Aisha Demir/);
+    await phone.findByText('U22222222');
+
+    await admin.put(`/tours/${tour.id}/staff/${guide.id}`, { staffRole: 'guide', canReviewDocs: false });
+
+    await phone.findByText('This did not load');
+    expect(phone.queryByText('U22222222')).toBeNull();
+  });
+
   it('shares the manifest as a file that starts with the UTF-8 byte order mark', async () => {
     const { admin } = await createTourWithParty(server);
     const phone = await startPhoneOnDocuments(server, admin);
@@ -92,6 +108,20 @@ describe('shared files', () => {
     expect((await pilgrim.get(`/tours/${tour.id}/shared-files`)).json().items).toMatchObject([
       { travellerId: travellers[0].id, kind: 'visa', title: 'Umrah visa' },
     ]);
+  });
+
+  it('asks before it discards a picked file', async () => {
+    const { admin } = await createTourWithParty(server);
+    const phone = await startPhoneOnDocuments(server, admin);
+    phone.device.services.filePicker.setNextFile('visa.pdf', TRUNCATED_PDF);
+    await phone.press(/^Who is ready/);
+    await phone.press('Visa, Missing');
+    await phone.press('Choose a file');
+    await phone.findByText('visa.pdf');
+
+    await phone.press('Back');
+
+    expect(await phone.findByText('Leave without saving?')).toBeOnTheScreen();
   });
 
   it("deletes a removed file from the pilgrim's phone", async () => {

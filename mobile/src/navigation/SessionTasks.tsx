@@ -11,6 +11,7 @@ import { useRelay } from '../features/Relay/hooks/useRelay';
 import { useRequestUpdates } from '../features/Requests/hooks/useRequestUpdates';
 import { useOfflinePrayerAudio } from '../features/Rituals/hooks/useOfflinePrayerAudio';
 import { useOfflineRosterCache } from '../features/Roster/hooks/rosterQueries';
+import { useFormerTourCleanup } from '../features/Trip/hooks/useFormerTourCleanup';
 import { useOfflineTourCache } from '../features/Trip/hooks/useOfflineTourCache';
 import { useTourUpdates } from '../features/Trip/hooks/useTourUpdates';
 import { useQueryCatchUp } from '../hooks/useQueryCatchUp';
@@ -34,6 +35,7 @@ export function SessionTasks(): null {
   useChatSync();
   useOfflineRosterCache();
   useOfflineTourCache();
+  useFormerTourCleanup();
   useOfflinePrayerAudio();
   return null;
 }

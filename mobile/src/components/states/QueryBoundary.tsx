@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 
-import { hasErrorCode } from '../../services/api/ApiError';
+import { isAccessError } from '../../services/api/ApiError';
 import { FadeIn } from '../FadeIn';
 import { ErrorState } from './ErrorState';
 import { ListSkeleton } from './Skeleton';
@@ -25,7 +25,7 @@ export function QueryBoundary<Data>({
   skeleton = <ListSkeleton />,
   children,
 }: QueryBoundaryProps<Data>): ReactElement {
-  if (query.data !== undefined && !hasErrorCode(query.error, 'FORBIDDEN', 'NOT_FOUND')) {
+  if (query.data !== undefined && !isAccessError(query.error)) {
     return <FadeIn style={FILL_STYLE}>{children(query.data)}</FadeIn>;
   }
   return query.error ? <ErrorState error={query.error} onRetry={() => void query.refetch()} /> : skeleton;

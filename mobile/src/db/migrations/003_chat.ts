@@ -10,7 +10,8 @@ export const CREATE_CHAT_TABLES = `
     -- Every change up to this number is applied. Null before the first page is stored.
     synced_sequence INTEGER,
     -- Messages created before this number are still on the server only. 0 when the history is complete.
-    history_cursor INTEGER NOT NULL DEFAULT 0
+    history_cursor INTEGER NOT NULL DEFAULT 0,
+    draft_text TEXT NOT NULL DEFAULT ''
   );
 
   CREATE TABLE messages (

@@ -26,3 +26,8 @@ export function convertAxiosError(error: unknown): unknown {
   const { code, message = error.message, fields } = error.response?.data ?? {};
   return new ApiError({ code: code ?? 'SERVER_UNREACHABLE', message, fields });
 }
+
+/** True when the server refuses the user access to the resource, or hides it. */
+export function isAccessError(error: unknown): boolean {
+  return hasErrorCode(error, 'FORBIDDEN', 'NOT_FOUND');
+}

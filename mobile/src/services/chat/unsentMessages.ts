@@ -1,6 +1,6 @@
+import type { Session } from '../session/createSession';
 import { getQueuedImageName, IMAGE_MESSAGE_KIND } from './imageMessageKind';
 import { TEXT_MESSAGE_KIND, type TextMessagePayload } from './textMessageKind';
-import type { Session } from '../session/createSession';
 
 const MESSAGE_KINDS = [TEXT_MESSAGE_KIND, IMAGE_MESSAGE_KIND];
 
@@ -25,6 +25,12 @@ export function retryMessage({ outbox }: Session, messageId: string): void {
 export function discardMessage({ outbox, files }: Session, messageId: string): void {
   for (const kind of MESSAGE_KINDS) outbox.discardRecords(kind, [messageId]);
   files.deleteFile('outbox', getQueuedImageName(messageId));
+}
+
+export function discardMessagesExcept(session: Session, keptTourIds: string[]): void {
+  for (const { id, tourId } of MESSAGE_KINDS.flatMap((kind) => session.outbox.listRecords(kind))) {
+    if (!keptTourIds.includes(tourId)) discardMessage(session, id);
+  }
 }
 
 /** Queued and failed messages of all conversations. */

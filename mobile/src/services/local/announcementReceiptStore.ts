@@ -20,3 +20,8 @@ export function insertAnnouncementReceipt(
   const sql = 'INSERT OR IGNORE INTO announcement_receipts (announcement_id, tour_id) VALUES (?, ?)';
   database.executeStatement(sql, [id, tourId]);
 }
+
+export function deleteAnnouncementReceiptsExcept(database: AccountDatabase, keptTourIds: string[]): void {
+  const sql = 'DELETE FROM announcement_receipts WHERE tour_id NOT IN (SELECT value FROM json_each(?))';
+  database.executeStatement(sql, [JSON.stringify(keptTourIds)]);
+}

@@ -1,7 +1,7 @@
 import type { Conversation } from '@qafila/domain';
 
-import { CHAT_TOPIC, type LocalMessage } from './messageStore';
 import type { AccountDatabase } from '../../db/accountDatabase';
+import { CHAT_TOPIC, type LocalMessage } from './messageStore';
 
 export interface LocalConversation extends Omit<Conversation, 'lastSequence' | 'readSequence'> {
   lastMessage: LocalMessage | null;
@@ -76,6 +76,15 @@ export function markConversationRead(database: AccountDatabase, conversationId: 
     );
   });
   database.notifyChange(CHAT_TOPIC);
+}
+
+export function readDraftText(database: AccountDatabase, conversationId: string): string {
+  const sql = 'SELECT draft_text AS text FROM conversations WHERE id = ?';
+  return database.queryRows<{ text: string }>(sql, [conversationId])[0]?.text ?? '';
+}
+
+export function writeDraftText(database: AccountDatabase, conversationId: string, text: string): void {
+  database.executeStatement('UPDATE conversations SET draft_text = ? WHERE id = ?', [text, conversationId]);
 }
 
 export function deleteConversationsExcept(database: AccountDatabase, keptTourIds: string[]): void {

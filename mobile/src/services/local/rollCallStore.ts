@@ -28,6 +28,12 @@ export function deleteRollCall(database: AccountDatabase, rollCallId: string): v
   database.notifyChange(ROLL_CALLS_TOPIC);
 }
 
+export function deleteRollCallsExcept(database: AccountDatabase, keptTourIds: string[]): void {
+  const sql = 'DELETE FROM roll_calls WHERE tour_id NOT IN (SELECT value FROM json_each(?))';
+  const rowCount = database.executeStatement(sql, [JSON.stringify(keptTourIds)]);
+  if (rowCount > 0) database.notifyChange(ROLL_CALLS_TOPIC);
+}
+
 export function readPresentIds(database: AccountDatabase, rollCallId: string): ReadonlySet<string> {
   const sql = 'SELECT value AS id FROM roll_calls, json_each(present_ids) WHERE roll_calls.id = ?';
   return new Set(database.queryRows<{ id: string }>(sql, [rollCallId]).map(({ id }) => id));

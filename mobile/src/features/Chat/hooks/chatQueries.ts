@@ -5,7 +5,6 @@ import { useCallback } from 'react';
 import type { QueryState } from '../../../components';
 import { useSession } from '../../../context/SessionContext';
 import { useLocalQuery } from '../../../db/useLocalQuery';
-import { ApiError } from '../../../services/api/ApiError';
 import { fetchChatContacts } from '../../../services/api/chat';
 import { getUploadProgressKey } from '../../../services/chat/imageMessageKind';
 import { refreshConversations, syncConversation } from '../../../services/chat/syncConversation';
@@ -13,6 +12,7 @@ import { readConversations, type LocalConversation } from '../../../services/loc
 import { CHAT_TOPIC } from '../../../services/local/messageStore';
 import { listOutdatedCursors } from '../../../services/local/syncCursorStore';
 import { PERSISTED_QUERY } from '../../../services/session/queryCache';
+import { selectRecord } from '../../../utils/selectRecord';
 import { tripKeys } from '../../Trip/hooks/tripQueries';
 
 /** The data comes from SQLite. The query refreshes it without a socket, and supplies the loading and error states. */
@@ -37,11 +37,7 @@ export function useConversationsQuery(tourId: string): QueryState<LocalConversat
 }
 
 export function useConversationQuery(tourId: string, conversationId: string): QueryState<LocalConversation> {
-  const { data, error, isFetching, refetch } = useConversationsQuery(tourId);
-  const conversation = data?.find(({ id }) => id === conversationId);
-  if (conversation || isFetching || error) return { data: conversation, error, refetch };
-  const message = `tourId=${tourId} has no conversationId=${conversationId}`;
-  return { data: undefined, error: new ApiError({ code: 'NOT_FOUND', message }), refetch };
+  return selectRecord(useConversationsQuery(tourId), ({ id }) => id === conversationId);
 }
 
 export function useChatContactsQuery(tourId: string): UseQueryResult<ChatContact[]> {

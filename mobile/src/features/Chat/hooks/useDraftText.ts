@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 
 import { useSession } from '../../../context/SessionContext';
-import { deleteStoredValue, readStoredValue, writeStoredValue } from '../../../services/local/keyValueStore';
+import { readDraftText, writeDraftText } from '../../../services/local/conversationStore';
 
 /** Keeps a disk write out of each keystroke. */
 const SAVE_DELAY_MS = 500;
@@ -9,11 +9,8 @@ const SAVE_DELAY_MS = 500;
 /** The composer's text, which survives leaving the thread and a restart. */
 export function useDraftText(conversationId: string): [text: string, setText: (text: string) => void] {
   const { database } = useSession();
-  const key = `draft/${conversationId}`;
-  const [text, setText] = useState(() => readStoredValue(database, key) ?? '');
-  const saveDraft = useEffectEvent(() =>
-    text ? writeStoredValue(database, key, text) : deleteStoredValue(database, key),
-  );
+  const [text, setText] = useState(() => readDraftText(database, conversationId));
+  const saveDraft = useEffectEvent(() => writeDraftText(database, conversationId, text));
 
   useEffect(() => {
     // A sent draft is deleted at once, so that a restart cannot offer it for sending again.

@@ -8,13 +8,13 @@ import { useFormatters } from '../../../i18n/useFormatters';
 import type { RouteProps } from '../../../navigation/types';
 import { combineQueries } from '../../../utils/combineQueries';
 import { joinDetails } from '../../../utils/joinDetails';
+import { selectRecord } from '../../../utils/selectRecord';
 import { useMemberTourQuery } from '../../Trip/hooks/tripQueries';
 import { DocumentFieldsCard } from '../components/DocumentFieldsCard';
 import { PendingScreen } from '../components/PendingScreen';
 import { ReviewActions } from '../components/staff/ReviewActions';
 import { RemoteFileViewer } from '../components/viewer/FileViewer';
 import { useDocumentsQuery, useReadinessQuery } from '../hooks/documentQueries';
-import { selectRecord } from '../selectRecord';
 import { findTravellerName } from '../travellerText';
 
 /** Continues after `document`, and then from the start of the queue. */

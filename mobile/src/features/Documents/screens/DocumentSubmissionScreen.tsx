@@ -5,13 +5,13 @@ import { useTranslation } from 'react-i18next';
 
 import type { RouteProps } from '../../../navigation/types';
 import { combineQueries } from '../../../utils/combineQueries';
+import { selectRecord } from '../../../utils/selectRecord';
 import { useMemberTourQuery } from '../../Trip/hooks/tripQueries';
 import { DocumentForm } from '../components/form/DocumentForm';
 import { PendingScreen } from '../components/PendingScreen';
 import { Scanner } from '../components/scanner/Scanner';
 import { useDocumentsQuery, useReadinessQuery } from '../hooks/documentQueries';
 import { useDocumentDraft } from '../hooks/useDocumentDraft';
-import { selectRecord } from '../selectRecord';
 import { getTravellerName } from '../travellerText';
 
 interface SubmissionStepsProps {

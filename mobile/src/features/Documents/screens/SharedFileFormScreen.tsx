@@ -57,7 +57,7 @@ export function SharedFileFormScreen({ route }: RouteProps<'SharedFileForm'>): R
   return (
     <FormScreen
       title={t('documents.share.title')}
-      form={form}
+      form={{ ...form, hasUnsavedChanges: form.hasUnsavedChanges || (selectedFile !== null && !form.isSaved) }}
       submitLabel={t('documents.share.submit')}
       disabledReason={selectedFile ? null : t('documents.share.needsFile')}
     >

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { RouteProps } from '../../../navigation/types';
 import { combineQueries } from '../../../utils/combineQueries';
+import { selectRecord } from '../../../utils/selectRecord';
 import { useMemberTourQuery } from '../../Trip/hooks/tripQueries';
 import { PendingScreen } from '../components/PendingScreen';
 import { RemoteFileViewer, SavedFileViewer } from '../components/viewer/FileViewer';
@@ -10,7 +11,6 @@ import { ShareFileButton } from '../components/viewer/ShareFileButton';
 import { ViewerScreen } from '../components/viewer/ViewerScreen';
 import { useSharedFilesQuery } from '../hooks/sharedFileQueries';
 import { isSavedOffline } from '../isSavedOffline';
-import { selectRecord } from '../selectRecord';
 
 export function SharedFileViewerScreen({ route }: RouteProps<'SharedFileViewer'>): ReactElement {
   const { tourId, sharedFileId } = route.params;

@@ -4,9 +4,9 @@ import { useQuery, type QueryKey } from '@tanstack/react-query';
 import type { QueryState } from '../../../components';
 import { useSession } from '../../../context/SessionContext';
 import { useServerEvent } from '../../../hooks/useServerEvent';
-import { ApiError } from '../../../services/api/ApiError';
 import { fetchReceiptSummaries } from '../../../services/api/receipts';
 import { PERSISTED_QUERY } from '../../../services/session/queryCache';
+import { selectRecord } from '../../../utils/selectRecord';
 import { tripKeys } from '../../Trip/hooks/tripQueries';
 import { applyReceipt } from '../receiptSummary';
 
@@ -17,21 +17,12 @@ function getReceiptsKey(tourId: string): QueryKey {
 /** All announcements of a tour share one request. */
 export function useReceiptSummaryQuery({ id, tourId }: Announcement): QueryState<ReceiptSummary> {
   const { http } = useSession();
-  const {
-    data: summaries,
-    error,
-    isFetching,
-    refetch,
-  } = useQuery({
+  const summariesQuery = useQuery({
     ...PERSISTED_QUERY,
     queryKey: getReceiptsKey(tourId),
     queryFn: () => fetchReceiptSummaries(http, tourId),
   });
-  const summary = summaries?.find(({ announcementId }) => announcementId === id);
-  if (summary || isFetching || error) return { data: summary, error, refetch };
-
-  const message = `announcementId=${id} is not in tourId=${tourId}`;
-  return { data: undefined, error: new ApiError({ code: 'NOT_FOUND', message }), refetch };
+  return selectRecord(summariesQuery, ({ announcementId }) => announcementId === id);
 }
 
 /** Applies each receipt to the cache, because a refetch would cost one request per pilgrim and announcement. */

@@ -3,12 +3,12 @@ import { queryOptions, useQuery, type QueryKey, type UseQueryResult } from '@tan
 
 import type { QueryState } from '../../../components';
 import { useSession } from '../../../context/SessionContext';
-import { ApiError } from '../../../services/api/ApiError';
 import { fetchTourContent } from '../../../services/api/content';
 import type { HttpClient } from '../../../services/api/httpClient';
 import { fetchMemberTours, type MemberTourList } from '../../../services/api/tours';
 import { PERSISTED_QUERY } from '../../../services/session/queryCache';
 import { combineQueries } from '../../../utils/combineQueries';
+import { selectRecord } from '../../../utils/selectRecord';
 import { tourKeys } from '../../Tours/hooks/tourQueries';
 
 export const tripKeys = {
@@ -42,14 +42,7 @@ export function useMemberToursQuery(): UseQueryResult<MemberTour[]> {
 }
 
 export function useMemberTourQuery(tourId: string): QueryState<MemberTour> {
-  const { data: tours, error, isFetching, refetch } = useMemberToursQuery();
-  const tour = tours?.find(({ id }) => id === tourId);
-  if (tour || isFetching || error) return { data: tour, error, refetch };
-  return {
-    data: undefined,
-    error: new ApiError({ code: 'NOT_FOUND', message: `Not a member of tourId=${tourId}` }),
-    refetch,
-  };
+  return selectRecord(useMemberToursQuery(), ({ id }) => id === tourId);
 }
 
 export function useTourContentQuery(tourId: string): UseQueryResult<TourContent> {

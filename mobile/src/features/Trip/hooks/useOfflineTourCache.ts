@@ -1,22 +1,11 @@
 import { useQueries } from '@tanstack/react-query';
-import { useEffect } from 'react';
 
-import { getTourContentQueryOptions, tripKeys, useMemberToursQuery } from './tripQueries';
-import { useOfflineTours } from './useOfflineTours';
 import { useSession } from '../../../context/SessionContext';
+import { getTourContentQueryOptions } from './tripQueries';
+import { useOfflineTours } from './useOfflineTours';
 
-/** Downloads tour content before a screen asks for it, and removes the data of tours that the user has left. */
+/** Downloads tour content before a screen asks for it. */
 export function useOfflineTourCache(): void {
-  const { http, queryClient } = useSession();
-  const { data: memberTours } = useMemberToursQuery();
-
+  const { http } = useSession();
   useQueries({ queries: useOfflineTours().map(({ id }) => getTourContentQueryOptions(http, id)) });
-
-  useEffect(() => {
-    if (!memberTours) return;
-    queryClient.removeQueries({
-      queryKey: tripKeys.allTours,
-      predicate: ({ queryKey: [, tourId] }) => !memberTours.some(({ id }) => id === tourId),
-    });
-  }, [memberTours, queryClient]);
 }
