@@ -2,6 +2,7 @@ import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flas
 import type { ReactElement, ReactNode, Ref } from 'react';
 import { View } from 'react-native';
 
+import { ListCell } from './ListCell';
 import { useBottomInset } from './useBottomInset';
 import { useRefreshControl } from './useRefreshControl';
 import { SPACING } from '../../theme/tokens';
@@ -30,6 +31,7 @@ export function ScreenList<Item>({ header, emptyState, onRefresh, ...listProps }
       maintainVisibleContentPosition={UNANCHORED_POSITION}
       refreshControl={useRefreshControl(onRefresh)}
       contentContainerStyle={{ paddingHorizontal: SPACING.gutter, paddingBottom }}
+      CellRendererComponent={ListCell}
       ItemSeparatorComponent={ItemSeparator}
       ListHeaderComponent={header ? <View className="gap-3.5 pb-3.5">{header}</View> : null}
       ListEmptyComponent={emptyState && <View className="pt-8">{emptyState}</View>}
