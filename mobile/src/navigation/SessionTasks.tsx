@@ -1,16 +1,16 @@
 import { useProfileSync } from '../features/Account/hooks/useProfileSync';
 import { useChatSync } from '../features/Chat/hooks/useChatSync';
-import { useSharedFileDownloads } from '../features/Documents/hooks/useSharedFileDownloads';
+import { useOfflineSharedFiles } from '../features/Documents/hooks/useOfflineSharedFiles';
 import { useHelpUpdates } from '../features/Help/hooks/useHelpUpdates';
 import { useLocationUpdates } from '../features/Map/hooks/useLocationUpdates';
 import { useSharingMaintenance } from '../features/Map/hooks/useSharingMaintenance';
 import { usePushNavigation } from '../features/Push/hooks/usePushNavigation';
 import { usePushRegistration } from '../features/Push/hooks/usePushRegistration';
-import { useReceiptUpdates } from '../features/Receipts/hooks/receiptQueries';
+import { useReceiptUpdates } from '../features/Receipts/hooks/useReceiptUpdates';
 import { useRelay } from '../features/Relay/hooks/useRelay';
 import { useRequestUpdates } from '../features/Requests/hooks/useRequestUpdates';
 import { useOfflinePrayerAudio } from '../features/Rituals/hooks/useOfflinePrayerAudio';
-import { useOfflineRosterCache } from '../features/Roster/hooks/rosterQueries';
+import { useOfflineRosterCache } from '../features/Roster/hooks/useOfflineRosterCache';
 import { useFormerTourCleanup } from '../features/Trip/hooks/useFormerTourCleanup';
 import { useOfflineTourCache } from '../features/Trip/hooks/useOfflineTourCache';
 import { useTourUpdates } from '../features/Trip/hooks/useTourUpdates';
@@ -20,22 +20,27 @@ import { useTemporaryFileCleanup } from '../hooks/useTemporaryFileCleanup';
 /** Work that runs for as long as a user is signed in, whatever the screen. */
 export function SessionTasks(): null {
   useTemporaryFileCleanup();
-  useSharedFileDownloads();
+  useFormerTourCleanup();
   useQueryCatchUp();
   useProfileSync();
+
   usePushRegistration();
   usePushNavigation();
+
   useTourUpdates();
-  useRelay();
-  useLocationUpdates();
-  useHelpUpdates();
-  useSharingMaintenance();
   useRequestUpdates();
   useReceiptUpdates();
+  useLocationUpdates();
+  useHelpUpdates();
+
   useChatSync();
-  useOfflineRosterCache();
+  useRelay();
+  useSharingMaintenance();
+
   useOfflineTourCache();
-  useFormerTourCleanup();
+  useOfflineRosterCache();
   useOfflinePrayerAudio();
+  useOfflineSharedFiles();
+
   return null;
 }

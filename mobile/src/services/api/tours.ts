@@ -3,6 +3,7 @@ import type {
   Page,
   Tour,
   TourDetail,
+  TourDuplicationInput,
   TourFilter,
   TourFilterOptions,
   TourInput,
@@ -50,4 +51,12 @@ export async function publishTour(http: HttpClient, tourId: string): Promise<voi
 
 export async function closeTour(http: HttpClient, tourId: string): Promise<void> {
   await http.post(`/tours/${tourId}/close`, {});
+}
+
+export async function duplicateTour(http: HttpClient, tourId: string, input: TourDuplicationInput): Promise<Tour> {
+  return (await http.post<Tour>(`/tours/${tourId}/duplicate`, input)).data;
+}
+
+export async function deleteDraft(http: HttpClient, tourId: string): Promise<void> {
+  await http.delete(`/tours/${tourId}`);
 }

@@ -9,11 +9,16 @@ import { fetchChatContacts } from '../../../services/api/chat';
 import { getUploadProgressKey } from '../../../services/chat/imageMessageKind';
 import { refreshConversations, syncConversation } from '../../../services/chat/syncConversation';
 import { readConversations, type LocalConversation } from '../../../services/local/conversationStore';
-import { CHAT_TOPIC } from '../../../services/local/messageStore';
+import { CHAT_TOPIC, findMessage, type LocalMessage } from '../../../services/local/messageStore';
 import { listOutdatedCursors } from '../../../services/local/syncCursorStore';
 import { PERSISTED_QUERY } from '../../../services/session/queryCache';
 import { selectRecord } from '../../../utils/selectRecord';
 import { tripKeys } from '../../Trip/hooks/tripQueries';
+
+const chatKeys = {
+  conversations: (tourId: string) => [...tripKeys.tour(tourId), 'conversations'],
+  contacts: (tourId: string) => [...tripKeys.tour(tourId), 'chatContacts'],
+};
 
 /** The data comes from SQLite. The query refreshes it without a socket, and supplies the loading and error states. */
 export function useConversationsQuery(tourId: string): QueryState<LocalConversation[]> & { isFetching: boolean } {
@@ -23,7 +28,7 @@ export function useConversationsQuery(tourId: string): QueryState<LocalConversat
     useCallback((database) => readConversations(database, tourId), [tourId]),
   );
   const { error, isFetching, refetch } = useQuery({
-    queryKey: [...tripKeys.tour(tourId), 'conversations'],
+    queryKey: chatKeys.conversations(tourId),
     staleTime: 0,
     async queryFn({ signal }) {
       await refreshConversations(session, tourId, signal);
@@ -40,11 +45,18 @@ export function useConversationQuery(tourId: string, conversationId: string): Qu
   return selectRecord(useConversationsQuery(tourId), ({ id }) => id === conversationId);
 }
 
+export function useStoredMessage(messageId: string): LocalMessage | undefined {
+  return useLocalQuery(
+    CHAT_TOPIC,
+    useCallback((database) => findMessage(database, messageId), [messageId]),
+  );
+}
+
 export function useChatContactsQuery(tourId: string): UseQueryResult<ChatContact[]> {
   const { http } = useSession();
   return useQuery({
     ...PERSISTED_QUERY,
-    queryKey: [...tripKeys.tour(tourId), 'chatContacts'],
+    queryKey: chatKeys.contacts(tourId),
     queryFn: () => fetchChatContacts(http, tourId),
   });
 }

@@ -1,13 +1,13 @@
-import { useCallback, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState, Screen, Skeleton, SkeletonBlock } from '../../../components';
 import { ErrorState } from '../../../components/states/ErrorState';
-import { useLocalQuery } from '../../../db/useLocalQuery';
 import { useSavedFile } from '../../../hooks/useSavedFile';
 import type { RouteProps } from '../../../navigation/types';
-import { CHAT_TOPIC, findMessage, type LocalMessage } from '../../../services/local/messageStore';
+import type { LocalMessage } from '../../../services/local/messageStore';
 import { ImageViewer } from '../components/ImageViewer';
+import { useStoredMessage } from '../hooks/chatQueries';
 
 interface ImageLoaderProps {
   message: LocalMessage;
@@ -36,10 +36,7 @@ function ImageLoader({ message, imageKey, onClose }: ImageLoaderProps): ReactEle
 export function ChatImageScreen({ route, navigation }: RouteProps<'ChatImage'>): ReactElement {
   const { messageId } = route.params;
   const { t } = useTranslation();
-  const message = useLocalQuery(
-    CHAT_TOPIC,
-    useCallback((database) => findMessage(database, messageId), [messageId]),
-  );
+  const message = useStoredMessage(messageId);
   if (message?.imageKey)
     return <ImageLoader message={message} imageKey={message.imageKey} onClose={navigation.goBack} />;
 

@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { Avatar, Card, EmptyState, ListRow, QueryBoundary, Screen, ScreenList, SearchField } from '../../../components';
 import type { RouteProps } from '../../../navigation/types';
 import { useMemberTourQuery } from '../../Trip/hooks/tripQueries';
+import { useDirectConversationMutation } from '../hooks/chatMutations';
 import { useChatContactsQuery } from '../hooks/chatQueries';
-import { useDirectConversationMutation } from '../hooks/useOpenDirectChat';
 
 export function NewChatScreen({ route, navigation }: RouteProps<'NewChat'>): ReactElement {
   const { tourId } = route.params;

@@ -2,17 +2,17 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { AlertResponse } from './AlertResponse';
 import { AppText, Icon, Touchable } from '../../../components';
 import { useFormatters } from '../../../i18n/useFormatters';
+import { useTabNavigation } from '../../../navigation/useTabNavigation';
 import { joinDetails } from '../../../utils/joinDetails';
-import { useOpenMap } from '../../Map/hooks/useOpenMap';
 import type { TrackedHelpAlert } from '../trackHelpAlerts';
+import { AlertResponse } from './AlertResponse';
 
 export function ReceivedAlertBanner({ alert, now }: { alert: TrackedHelpAlert; now: Date }): ReactElement {
   const { t } = useTranslation();
   const { formatTimeAgo } = useFormatters();
-  const openMap = useOpenMap();
+  const { openMap } = useTabNavigation();
   const { tourId, requesterId, senderName, at } = alert.raise;
 
   return (

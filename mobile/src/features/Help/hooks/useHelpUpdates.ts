@@ -6,7 +6,7 @@ import { useToast } from '../../../context/ToastContext';
 import { useServerEvent } from '../../../hooks/useServerEvent';
 import { storeHelpEvents } from '../../../services/local/locationStore';
 import { HELP_EVENT_KIND } from '../../../services/location/helpEventKind';
-import { useActiveTourIds } from '../../Map/hooks/useActiveTourIds';
+import { useActiveTourIds } from '../../Trip/hooks/useActiveTourIds';
 
 export function useHelpUpdates(): void {
   const { t } = useTranslation();

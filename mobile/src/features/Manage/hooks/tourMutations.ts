@@ -1,9 +1,16 @@
-import type { Tour, TourInput } from '@qafila/domain';
+import type { Tour, TourDuplicationInput, TourInput } from '@qafila/domain';
 import { useTranslation } from 'react-i18next';
 
 import { useSession } from '../../../context/SessionContext';
 import { useAppMutation, type AppMutation } from '../../../hooks/useAppMutation';
-import { closeTour, createTour, publishTour, updateTour } from '../../../services/api/tours';
+import {
+  closeTour,
+  createTour,
+  deleteDraft,
+  duplicateTour,
+  publishTour,
+  updateTour,
+} from '../../../services/api/tours';
 import { tourKeys } from '../../Tours/hooks/tourQueries';
 import { tripKeys } from '../../Trip/hooks/tripQueries';
 
@@ -29,5 +36,25 @@ export function useTourStatusMutation(tourId: string): AppMutation<TourStatusAct
     mutationFn: (action) => (action === 'publish' ? publishTour(http, tourId) : closeTour(http, tourId)),
     invalidatedKeys,
     getSuccessMessage: (action) => t(`manage.${action}.done`),
+  });
+}
+
+export function useDuplicateTourMutation(tourId: string): AppMutation<TourDuplicationInput, Tour> {
+  const { t } = useTranslation();
+  const { http } = useSession();
+  return useAppMutation({
+    mutationFn: (input) => duplicateTour(http, tourId, input),
+    invalidatedKeys: [tripKeys.memberTours],
+    getSuccessMessage: () => t('drafts.duplicate.done'),
+  });
+}
+
+export function useDeleteDraftMutation(tourId: string): AppMutation {
+  const { t } = useTranslation();
+  const { http } = useSession();
+  return useAppMutation({
+    mutationFn: () => deleteDraft(http, tourId),
+    invalidatedKeys: [tripKeys.memberTours],
+    getSuccessMessage: () => t('common.deleted'),
   });
 }

@@ -8,7 +8,7 @@ import { useForm } from '../../../hooks/useForm';
 import { useFormatters } from '../../../i18n/useFormatters';
 import type { RouteProps } from '../../../navigation/types';
 import { joinDetails } from '../../../utils/joinDetails';
-import { useDuplicateTourMutation } from '../hooks/draftMutations';
+import { useDuplicateTourMutation } from '../hooks/tourMutations';
 
 export function DuplicateTourScreen({ route, navigation }: RouteProps<'DuplicateTour'>): ReactElement {
   const { tour } = route.params;

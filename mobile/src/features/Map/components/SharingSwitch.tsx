@@ -3,15 +3,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ListRow, SwitchRow, type IconName } from '../../../components';
-import { useServices } from '../../../context/ServicesContext';
 import { useSession } from '../../../context/SessionContext';
-import { useLocalQuery } from '../../../db/useLocalQuery';
-import { useAppMutation } from '../../../hooks/useAppMutation';
-import { readSharingState, SHARING_TOPIC } from '../../../services/local/sharingStore';
-import { startSharing, stopSharing } from '../../../services/location/locationSharing';
 import { joinDetails } from '../../../utils/joinDetails';
 import { useTourContentQuery } from '../../Trip/hooks/tripQueries';
-import { LOCATION_ACCESS_KEY } from '../hooks/useLocationAccess';
+import { useSharingMutation, useSharingState } from '../hooks/sharingQueries';
 import { useMapTour } from '../hooks/useMapTour';
 
 interface TourSharingSwitchProps {
@@ -23,23 +18,15 @@ interface TourSharingSwitchProps {
 
 function TourSharingSwitch({ tour, isSelectedTour, isSharing, icon }: TourSharingSwitchProps): ReactElement {
   const { t } = useTranslation();
-  const services = useServices();
   const session = useSession();
   const assignedStaff = useTourContentQuery(tour.id).data?.staff;
   const isAssigned =
     assignedStaff?.some(({ userId }) => userId === session.userId) ?? tour.membership.role !== 'pilgrim';
   const audience = isAssigned ? t('map.sharing.everyoneSees') : t('map.sharing.staffSees');
 
-  const sharingMutation = useAppMutation({
-    invalidatedKeys: [LOCATION_ACCESS_KEY],
-    async mutationFn(isEnabled: boolean) {
-      if (!isEnabled) return stopSharing(services, session);
-      if ((await services.location.requestAccess()) !== 'granted') return;
-      await startSharing(services, session, {
-        tour,
-        notification: { title: t('map.sharing.notification'), body: audience },
-      });
-    },
+  const sharingMutation = useSharingMutation({
+    tour,
+    notification: { title: t('map.sharing.notification'), body: audience },
   });
 
   return (
@@ -57,7 +44,7 @@ function TourSharingSwitch({ tour, isSelectedTour, isSharing, icon }: TourSharin
 export function SharingSwitch({ icon }: { icon?: IconName }): ReactElement {
   const { t } = useTranslation();
   const mapTour = useMapTour();
-  const state = useLocalQuery(SHARING_TOPIC, readSharingState);
+  const state = useSharingState();
   const tour = state?.tour ?? mapTour;
 
   if (!tour)

@@ -17,6 +17,12 @@ import type { Session } from '../../../services/session/createSession';
 import { PERSISTED_QUERY } from '../../../services/session/queryCache';
 import { tripKeys } from '../../Trip/hooks/tripQueries';
 
+export const locationKeys = {
+  access: ['locationAccess'],
+  ownPosition: ['ownPosition'],
+  visibleMembers: (tourId: string) => [...tripKeys.tour(tourId), 'visibleMembers'],
+};
+
 /** Pings and help events go to SQLite, where they merge with those from the socket and from Bluetooth. */
 async function syncTourLocations(
   { http, database, userId }: Session,
@@ -39,7 +45,7 @@ async function syncTourLocations(
 export function getVisibleMembersQueryOptions(session: Session, tourId: string) {
   return queryOptions({
     ...PERSISTED_QUERY,
-    queryKey: [...tripKeys.tour(tourId), 'visibleMembers'],
+    queryKey: locationKeys.visibleMembers(tourId),
     queryFn: ({ signal }) => syncTourLocations(session, tourId, signal),
   });
 }

@@ -1,12 +1,12 @@
 import { useQueries } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
-import { getVisibleMembersQueryOptions } from './locationQueries';
-import { useActiveTourIds } from './useActiveTourIds';
 import { useSession } from '../../../context/SessionContext';
 import { useServerEvent } from '../../../hooks/useServerEvent';
 import { deleteExpiredLocations, storeLastPings } from '../../../services/local/locationStore';
+import { useActiveTourIds } from '../../Trip/hooks/useActiveTourIds';
 import { useOfflineTours } from '../../Trip/hooks/useOfflineTours';
+import { getVisibleMembersQueryOptions } from './locationQueries';
 
 /** Keeps the positions of the active tours on the phone, and no others. */
 export function useLocationUpdates(): void {

@@ -1,6 +1,6 @@
 import type { MemberTour } from '@qafila/domain';
 
-import { useActiveTourIds } from './useActiveTourIds';
+import { useActiveTourIds } from '../../Trip/hooks/useActiveTourIds';
 import { useTourSelection } from '../../Trip/hooks/useTourSelection';
 
 /** Returns the selected tour while it is in its active window. */

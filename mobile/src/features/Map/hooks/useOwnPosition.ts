@@ -1,10 +1,10 @@
 import type { Position } from '@qafila/domain';
 import { useQuery } from '@tanstack/react-query';
 
-import { useIsScreenVisible, useLocationAccess } from './useLocationAccess';
 import { useServices } from '../../../context/ServicesContext';
-
-export const OWN_POSITION_KEY = ['ownPosition'];
+import { useIsScreenVisible } from '../../../hooks/useIsScreenVisible';
+import { locationKeys } from './locationQueries';
+import { useLocationAccess } from './useLocationAccess';
 
 const POLL_INTERVAL_MS = 15_000;
 
@@ -13,7 +13,7 @@ export function useOwnPosition(): Position | null {
   const { location } = useServices();
   const isGranted = useLocationAccess() === 'granted';
   const { data: position = null } = useQuery({
-    queryKey: OWN_POSITION_KEY,
+    queryKey: locationKeys.ownPosition,
     queryFn: () => location.getPosition(POLL_INTERVAL_MS),
     enabled: useIsScreenVisible() && isGranted,
     refetchInterval: POLL_INTERVAL_MS,

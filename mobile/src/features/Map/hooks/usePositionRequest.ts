@@ -2,11 +2,10 @@ import type { Position } from '@qafila/domain';
 import { useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
-import { LOCATION_ACCESS_KEY } from './useLocationAccess';
-import { OWN_POSITION_KEY } from './useOwnPosition';
 import { useServices } from '../../../context/ServicesContext';
 import { useToast } from '../../../context/ToastContext';
 import { useAppMutation } from '../../../hooks/useAppMutation';
+import { locationKeys } from './locationQueries';
 
 const POSITION_TIMEOUT_MS = 10_000;
 
@@ -30,12 +29,12 @@ export function usePositionRequest(): PositionRequest {
   const showToast = useToast();
 
   const { mutate, isPending } = useAppMutation({
-    invalidatedKeys: [LOCATION_ACCESS_KEY],
+    invalidatedKeys: [locationKeys.access],
     async mutationFn(onPosition: (position: Position) => void) {
       const access = await location.requestAccess();
       const position = await location.getPosition(POSITION_TIMEOUT_MS);
       if (!position) return showToast(t(`map.noPosition.${FAILURE_REASONS[access]}`), 'error');
-      queryClient.setQueriesData({ queryKey: OWN_POSITION_KEY }, position);
+      queryClient.setQueriesData({ queryKey: locationKeys.ownPosition }, position);
       onPosition(position);
     },
   });

@@ -4,22 +4,18 @@ import { useEffect, useEffectEvent } from 'react';
 
 import { useServices } from '../../../context/ServicesContext';
 import { useTabNavigation } from '../../../navigation/useTabNavigation';
-import { useOpenPushedThread } from '../../Chat/hooks/useOpenPushedThread';
-import { useOpenMap } from '../../Map/hooks/useOpenMap';
 
 export function usePushNavigation(): void {
   const { pushGateway } = useServices();
   const navigation = useNavigation();
-  const { openTrip } = useTabNavigation();
-  const openThread = useOpenPushedThread();
-  const openMap = useOpenMap();
+  const { openTrip, openChat, openMap } = useTabNavigation();
 
   const screenOpeners: Record<PushScreen, (target: PushTarget) => void> = {
     today: ({ tourId }) => openTrip(tourId),
     map: ({ tourId, recordId }) => openMap(tourId, recordId),
     help: ({ tourId }) => navigation.navigate('Help', { tourId }),
     requests: () => navigation.navigate('MyRequests'),
-    chat: openThread,
+    chat: ({ tourId, recordId }) => openChat(tourId, recordId),
     documents: ({ tourId }) => navigation.navigate('Documents', { tourId }),
   };
 

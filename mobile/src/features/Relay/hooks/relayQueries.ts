@@ -1,5 +1,5 @@
 import { getSigningPublicKey, MINUTE_MS, type RelayKeys } from '@qafila/domain';
-import { queryOptions, skipToken, useQuery, type QueryKey } from '@tanstack/react-query';
+import { queryOptions, skipToken, useQuery } from '@tanstack/react-query';
 
 import { useServices } from '../../../context/ServicesContext';
 import { useSession } from '../../../context/SessionContext';
@@ -14,14 +14,15 @@ import { tripKeys } from '../../Trip/hooks/tripQueries';
 /** The server detects a removed member on any member's fetch, and then tells the others to fetch. */
 const KEY_REFRESH_INTERVAL_MS = 15 * MINUTE_MS;
 
-export function getRelayKeysQueryKey(tourId: string): QueryKey {
-  return [...tripKeys.tour(tourId), 'relayKeys'];
-}
+export const relayQueryKeys = {
+  signingKey: ['signingKey'],
+  tourKeys: (tourId: string) => [...tripKeys.tour(tourId), 'relayKeys'],
+};
 
 /** A query, so that concurrent callers share one key generation. It must never be persisted. */
 function getSigningKeyQueryOptions(services: DeviceServices, userId: string) {
   return queryOptions({
-    queryKey: ['signingKey'],
+    queryKey: relayQueryKeys.signingKey,
     queryFn: () => getOrCreateSigningKey(services, userId),
     staleTime: 'static',
     gcTime: Infinity,
@@ -49,7 +50,7 @@ export function useHasRelayKeys(tourId: string | undefined): boolean {
   const session = useSession();
   const { data } = useQuery({
     ...PERSISTED_QUERY,
-    queryKey: getRelayKeysQueryKey(tourId ?? ''),
+    queryKey: relayQueryKeys.tourKeys(tourId ?? ''),
     queryFn: tourId ? () => fetchKeysWithOwnDevice(services, session, tourId) : skipToken,
     select: ({ ownDevice }) => ownDevice !== null,
     staleTime: KEY_REFRESH_INTERVAL_MS,

@@ -1,13 +1,13 @@
 import type { RelayKeys } from '@qafila/domain';
 import { useEffect } from 'react';
 
-import { getRelayKeysQueryKey, useSigningKey } from './relayQueries';
-import { useRelayCleanup } from './useRelayCleanup';
-import { useRelayKeyUpdates } from './useRelayKeyUpdates';
-import { useRelayTour } from './useRelayTour';
 import { useServices } from '../../../context/ServicesContext';
 import { useSession } from '../../../context/SessionContext';
 import { startRelay } from '../../../services/relay/startRelay';
+import { relayQueryKeys, useSigningKey } from './relayQueries';
+import { useRelayCleanup } from './useRelayCleanup';
+import { useRelayKeyUpdates } from './useRelayKeyUpdates';
+import { useRelayTour } from './useRelayTour';
 
 export function useRelay(): void {
   const { relayTransport: transport, generateRandomBytes } = useServices();
@@ -20,7 +20,7 @@ export function useRelay(): void {
   useEffect(() => {
     if (stopReason || !tourId || !signingKey) return;
     // The keys are read on use, so that a refresh does not restart the radio.
-    const getKeys = (): RelayKeys | undefined => session.queryClient.getQueryData(getRelayKeysQueryKey(tourId));
+    const getKeys = (): RelayKeys | undefined => session.queryClient.getQueryData(relayQueryKeys.tourKeys(tourId));
     const stopRelay = startRelay(session, { tourId, transport, signingKey, getKeys, generateRandomBytes });
     const removeSignOutListener = session.onSignOut(stopRelay);
     return () => {

@@ -1,15 +1,15 @@
 import type { RelayKeys } from '@qafila/domain';
 import { useQueryClient } from '@tanstack/react-query';
 
-import { getRelayKeysQueryKey } from './relayQueries';
 import { useServerEvent } from '../../../hooks/useServerEvent';
+import { relayQueryKeys } from './relayQueries';
 
 export function useRelayKeyUpdates(): void {
   const queryClient = useQueryClient();
 
   /** Cancels first, because a response that is already on its way may predate the event. */
   async function refetchKeys({ tourId }: { tourId: string }): Promise<void> {
-    const queryKey = getRelayKeysQueryKey(tourId);
+    const queryKey = relayQueryKeys.tourKeys(tourId);
     await queryClient.cancelQueries({ queryKey });
     await queryClient.invalidateQueries({ queryKey });
   }
@@ -21,7 +21,7 @@ export function useRelayKeyUpdates(): void {
   });
 
   useServerEvent('relay:device', ({ tourId, device }) => {
-    const queryKey = getRelayKeysQueryKey(tourId);
+    const queryKey = relayQueryKeys.tourKeys(tourId);
     if (queryClient.isFetching({ queryKey }) > 0) return void refetchKeys({ tourId });
     queryClient.setQueryData<RelayKeys>(
       queryKey,

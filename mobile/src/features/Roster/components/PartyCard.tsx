@@ -3,13 +3,13 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { RoomButton } from './RoomButton';
-import type { RoomPrompt } from './RoomSheet';
 import { AppText, Avatar, CallButton, Card, Icon, IconButton, Quote } from '../../../components';
+import { useTabNavigation } from '../../../navigation/useTabNavigation';
 import { ChatButton } from '../../Chat/components/ChatButton';
 import { getTravellerName } from '../../Documents/travellerText';
-import { useOpenMap } from '../../Map/hooks/useOpenMap';
 import { formatContactStatus } from '../rosterText';
+import { RoomButton } from './RoomButton';
+import type { RoomPrompt } from './RoomSheet';
 
 interface PartyCardProps {
   tourId: string;
@@ -29,7 +29,7 @@ export const PartyCard = memo(function PartyCard({
   onEditRoom,
 }: PartyCardProps): ReactElement {
   const { t } = useTranslation();
-  const openMap = useOpenMap();
+  const { openMap } = useTabNavigation();
   const { userId, fullName, phone, note } = party;
   const companions = party.travellers.slice(1);
 

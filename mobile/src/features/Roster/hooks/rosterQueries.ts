@@ -1,5 +1,5 @@
-import { hasTourPermission, type RoomAssignment, type RoomInput, type RosterParty } from '@qafila/domain';
-import { queryOptions, useQueries, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import type { RoomAssignment, RoomInput, RosterParty } from '@qafila/domain';
+import { queryOptions, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
 import { useSession } from '../../../context/SessionContext';
@@ -8,14 +8,13 @@ import type { HttpClient } from '../../../services/api/httpClient';
 import { fetchOwnRooms, fetchRoster, saveRoom, type RoomKey } from '../../../services/api/roster';
 import { PERSISTED_QUERY } from '../../../services/session/queryCache';
 import { tripKeys } from '../../Trip/hooks/tripQueries';
-import { useOfflineTours } from '../../Trip/hooks/useOfflineTours';
 
 const rosterKeys = {
   parties: (tourId: string) => [...tripKeys.tour(tourId), 'roster'],
   ownRooms: (tourId: string) => [...tripKeys.tour(tourId), 'ownRooms'],
 };
 
-function getRosterQueryOptions(http: HttpClient, tourId: string) {
+export function getRosterQueryOptions(http: HttpClient, tourId: string) {
   return queryOptions({
     ...PERSISTED_QUERY,
     queryKey: rosterKeys.parties(tourId),
@@ -23,7 +22,7 @@ function getRosterQueryOptions(http: HttpClient, tourId: string) {
   });
 }
 
-function getOwnRoomsQueryOptions(http: HttpClient, tourId: string) {
+export function getOwnRoomsQueryOptions(http: HttpClient, tourId: string) {
   return queryOptions({
     ...PERSISTED_QUERY,
     queryKey: rosterKeys.ownRooms(tourId),
@@ -37,17 +36,6 @@ export function useRosterQuery(tourId: string): UseQueryResult<RosterParty[]> {
 
 export function useOwnRoomsQuery(tourId: string): UseQueryResult<RoomAssignment[]> {
   return useQuery(getOwnRoomsQueryOptions(useSession().http, tourId));
-}
-
-/** Downloads the roster for staff, and the party's rooms for a pilgrim, before a screen asks for them. */
-export function useOfflineRosterCache(): void {
-  const { http } = useSession();
-  const tours = useOfflineTours();
-  const staffTours = tours.filter(({ membership }) => hasTourPermission(membership, 'superviseMembers'));
-  const pilgrimTours = tours.filter((tour) => !staffTours.includes(tour));
-
-  useQueries({ queries: staffTours.map(({ id }) => getRosterQueryOptions(http, id)) });
-  useQueries({ queries: pilgrimTours.map(({ id }) => getOwnRoomsQueryOptions(http, id)) });
 }
 
 export function useSaveRoomMutation(roomKey: RoomKey): AppMutation<RoomInput> {

@@ -7,7 +7,7 @@ import { AppText, Badge, Card, Icon, TextLink, type Action } from '../../../comp
 import { useFormatters } from '../../../i18n/useFormatters';
 import { joinDetails } from '../../../utils/joinDetails';
 import { SeenByLink } from '../../Receipts/components/SeenByLink';
-import { useAnnouncementReceipt } from '../hooks/useAnnouncementReceipts';
+import { useAnnouncementReceipt } from '../../Receipts/hooks/useAnnouncementReceipt';
 
 interface AnnouncementCardProps {
   announcement: Announcement;

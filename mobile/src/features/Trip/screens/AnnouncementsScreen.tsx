@@ -6,9 +6,9 @@ import { EmptyState, ScreenList } from '../../../components';
 import { useCurrentTime } from '../../../hooks/useCurrentTime';
 import type { RouteProps } from '../../../navigation/types';
 import { Viewport } from '../../Receipts/components/Viewport';
+import { useUnreadPredicate } from '../../Receipts/hooks/useUnreadPredicate';
 import { AnnouncementCard } from '../components/AnnouncementCard';
 import { TripScreen } from '../components/TripScreen';
-import { useUnreadPredicate } from '../hooks/useAnnouncementReceipts';
 
 export function AnnouncementsScreen({ route, navigation }: RouteProps<'Announcements'>): ReactElement {
   const { tourId } = route.params;

@@ -5,11 +5,10 @@ import { useTranslation } from 'react-i18next';
 import { AppText, ListGroup, ListRow, Sheet } from '../../../../components';
 import { useConfirm } from '../../../../context/ConfirmContext';
 import { useServices } from '../../../../context/ServicesContext';
-import { useSession } from '../../../../context/SessionContext';
 import { useAppMutation } from '../../../../hooks/useAppMutation';
-import { deleteMessage } from '../../../../services/api/chat';
 import { getTextDirection } from '../../../../utils/getTextDirection';
 import { getSenderLabel } from '../../chatLabels';
+import { useDeleteMessageMutation } from '../../hooks/chatMutations';
 import type { ThreadMessage } from '../../threadRows';
 
 interface MessageSheetProps {
@@ -22,16 +21,12 @@ export function MessageSheet({ message, canModerate, onClose }: MessageSheetProp
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { copyText } = useServices();
-  const { http } = useSession();
   const requestConfirmation = useConfirm();
   const { id, text, imageKey, status } = message;
   const isStored = status === 'sent' || status === 'received';
 
   const copyMutation = useAppMutation({ mutationFn: copyText, getSuccessMessage: () => t('chat.copied') });
-  const deleteMutation = useAppMutation({
-    mutationFn: (messageId: string) => deleteMessage(http, messageId),
-    getSuccessMessage: () => t('common.deleted'),
-  });
+  const deleteMutation = useDeleteMessageMutation();
 
   function openImage(): void {
     onClose();

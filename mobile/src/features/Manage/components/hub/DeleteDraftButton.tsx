@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { DestructiveButton } from '../../../../components';
-import { useDeleteDraftMutation } from '../../hooks/draftMutations';
+import { useDeleteDraftMutation } from '../../hooks/tourMutations';
 
 export function DeleteDraftButton({ tourId }: { tourId: string }): ReactElement {
   const { t } = useTranslation();

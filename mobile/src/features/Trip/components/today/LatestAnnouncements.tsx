@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useUnreadPredicate } from '../../hooks/useAnnouncementReceipts';
+import { useUnreadPredicate } from '../../../Receipts/hooks/useUnreadPredicate';
 import { AnnouncementCard } from '../AnnouncementCard';
 import type { SectionProps } from '../SectionProps';
 
