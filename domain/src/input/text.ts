@@ -21,6 +21,13 @@ export function normalizeSearchText(text: string): string {
     .replace(/\s+/g, ' ');
 }
 
+/** True when `text` contains every word of `searchText`. Case, diacritics and word order are ignored. */
+export function matchesSearchText(text: string, searchText: string): boolean {
+  const normalizedText = normalizeSearchText(text);
+  const searchWords = normalizeSearchText(searchText).split(' ');
+  return searchWords.every((word) => normalizedText.includes(word));
+}
+
 export function countCodePoints(text: string): number {
   return Array.from(text).length;
 }

@@ -1,21 +1,13 @@
-import { normalizeSearchText } from '../input';
+import { matchesSearchText } from '../input';
 import type { RoomAssignment, RosterParty } from './types';
 
 export function getRoomNumber(rooms: RoomAssignment[], hotelId: string | undefined): string | undefined {
   return rooms.find((room) => room.hotelId === hotelId)?.roomNumber;
 }
 
-/**
- * Returns the parties in which one traveller's name, or the room number at `hotelId`, contains every word of
- * `searchText`. Case, diacritics and word order are ignored.
- */
+/** Returns the parties in which one traveller's name, or the room number at `hotelId`, matches `searchText`. */
 export function searchParties(parties: RosterParty[], searchText: string, hotelId?: string): RosterParty[] {
-  const searchWords = normalizeSearchText(searchText).split(' ');
-
-  function isMatch(text: string | null | undefined): boolean {
-    const searchKey = normalizeSearchText(text ?? '');
-    return searchWords.every((word) => searchKey.includes(word));
-  }
+  const isMatch = (text: string | null | undefined): boolean => matchesSearchText(text ?? '', searchText);
 
   return parties.filter(
     ({ travellers, rooms }) =>

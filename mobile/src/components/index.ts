@@ -44,6 +44,7 @@ export { SectionHeader } from './SectionHeader';
 export { OptionSheet } from './sheets/OptionSheet';
 export { Sheet } from './sheets/Sheet';
 export { EmptyState } from './states/EmptyState';
+export { NoSearchResults } from './states/NoSearchResults';
 export { QueryBoundary, type QueryState } from './states/QueryBoundary';
 export { ListSkeleton, Skeleton, SkeletonBlock } from './states/Skeleton';
 export { TextLink, type Action } from './TextLink';

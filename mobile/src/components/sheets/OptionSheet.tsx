@@ -1,12 +1,12 @@
-import { normalizeSearchText } from '@qafila/domain';
+import { matchesSearchText } from '@qafila/domain';
 import { clsx } from 'clsx';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText } from '../AppText';
 import { SearchField } from '../forms/SearchField';
 import { Icon } from '../Icon';
+import { NoSearchResults } from '../states/NoSearchResults';
 import { Touchable } from '../Touchable';
 import { Sheet } from './Sheet';
 
@@ -25,21 +25,15 @@ interface OptionListProps<Value> {
 }
 
 export function OptionList<Value>({ options, selectedValue, onSelect }: OptionListProps<Value>): ReactElement {
-  const { t } = useTranslation();
   const [searchText, setSearchText] = useState('');
-  const searchKey = normalizeSearchText(searchText);
   const matchingOptions = options.filter(({ label, description = '' }) =>
-    normalizeSearchText(`${label} ${description}`).includes(searchKey),
+    matchesSearchText(`${label} ${description}`, searchText),
   );
 
   return (
     <>
       {options.length > MAX_OPTION_COUNT_WITHOUT_SEARCH && <SearchField value={searchText} onChange={setSearchText} />}
-      {matchingOptions.length === 0 && (
-        <AppText color="textMuted" align="center" className="py-6">
-          {t('common.noSearchResults')}
-        </AppText>
-      )}
+      {matchingOptions.length === 0 && <NoSearchResults />}
       <View className="gap-1">
         {matchingOptions.map(({ value, label, description }) => {
           const isSelected = value === selectedValue;

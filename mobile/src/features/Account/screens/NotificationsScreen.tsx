@@ -3,14 +3,14 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AppText, Banner, ListGroup, QueryBoundary, Screen, ScreenScrollView } from '../../../components';
-import { useServices } from '../../../context/ServicesContext';
+import { useSystemSettingsAction } from '../../../hooks/useSystemSettingsAction';
 import { useIsPushBlocked } from '../../Push/hooks/useIsPushBlocked';
 import { NotificationSwitch } from '../components/NotificationSwitch';
 import { useNotificationPreferencesQuery } from '../hooks/accountQueries';
 
 export function NotificationsScreen(): ReactElement {
   const { t } = useTranslation();
-  const { openSystemSettings } = useServices();
+  const settingsAction = useSystemSettingsAction();
   const isPushBlocked = useIsPushBlocked();
   const preferencesQuery = useNotificationPreferencesQuery();
 
@@ -24,7 +24,7 @@ export function NotificationsScreen(): ReactElement {
                 tone="warning"
                 icon="notifications-off"
                 message={t('account.notifications.blocked')}
-                action={{ label: t('common.openSettings'), onPress: openSystemSettings }}
+                action={settingsAction}
               />
             )}
             <ListGroup>

@@ -1,4 +1,4 @@
-import { normalizeSearchText } from '@qafila/domain';
+import { matchesSearchText } from '@qafila/domain';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -15,7 +15,6 @@ export function NewChatScreen({ route, navigation }: RouteProps<'NewChat'>): Rea
   const contactsQuery = useChatContactsQuery(tourId);
   const conversationMutation = useDirectConversationMutation(tourId);
   const [searchText, setSearchText] = useState('');
-  const searchKey = normalizeSearchText(searchText);
 
   function openThread(userId: string): void {
     conversationMutation.mutate(userId, (conversationId) => {
@@ -28,7 +27,7 @@ export function NewChatScreen({ route, navigation }: RouteProps<'NewChat'>): Rea
       <QueryBoundary query={contactsQuery}>
         {(contacts) => (
           <ScreenList
-            data={contacts.filter(({ fullName }) => normalizeSearchText(fullName).includes(searchKey))}
+            data={contacts.filter(({ fullName }) => matchesSearchText(fullName, searchText))}
             keyExtractor={({ userId }) => userId}
             onRefresh={contactsQuery.refetch}
             header={contacts.length > 0 && <SearchField value={searchText} onChange={setSearchText} />}

@@ -2,9 +2,9 @@ import { hasTourPermission } from '@qafila/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState, Screen, ScreenScrollView } from '../../../components';
+import { Screen } from '../../../components';
 import type { RouteProps } from '../../../navigation/types';
-import { useTabNavigation } from '../../../navigation/useTabNavigation';
+import { NoTourState } from '../../Trip/components/NoTourState';
 import { useMemberTourQuery } from '../../Trip/hooks/tripQueries';
 import { useTourSelection } from '../../Trip/hooks/useTourSelection';
 import { GroupFiles } from '../components/party/GroupFiles';
@@ -24,21 +24,13 @@ function TourDocuments({ tourId }: { tourId: string }): ReactElement {
 
 export function DocumentsScreen({ route }: RouteProps<'Documents'>): ReactElement {
   const { t } = useTranslation();
-  const { openTours } = useTabNavigation();
   const { currentTour } = useTourSelection();
   const tourId = route.params?.tourId ?? currentTour?.id;
 
   if (tourId) return <TourDocuments tourId={tourId} />;
   return (
     <Screen title={t('documents.title')}>
-      <ScreenScrollView>
-        <EmptyState
-          icon="id-card"
-          title={t('documents.noTour.title')}
-          message={t('documents.noTour.message')}
-          action={{ label: t('documents.noTour.action'), onPress: openTours }}
-        />
-      </ScreenScrollView>
+      <NoTourState icon="id-card" title={t('documents.noTour.title')} message={t('documents.noTour.message')} />
     </Screen>
   );
 }

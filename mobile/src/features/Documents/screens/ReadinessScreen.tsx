@@ -1,18 +1,26 @@
 import {
   isReadyToTravel,
   isRequirementMet,
-  normalizeSearchText,
+  matchesSearchText,
   TRAVEL_REQUIREMENTS,
   type TravellerReadiness,
 } from '@qafila/domain';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Chip, ChipRow, EmptyState, QueryBoundary, Screen, ScreenList, SearchField } from '../../../components';
+import {
+  Chip,
+  ChipRow,
+  EmptyState,
+  NoSearchResults,
+  QueryBoundary,
+  Screen,
+  ScreenList,
+  SearchField,
+} from '../../../components';
 import type { RouteProps } from '../../../navigation/types';
 import { joinDetails } from '../../../utils/joinDetails';
 import { useMemberTourQuery } from '../../Trip/hooks/tripQueries';
-import { NoSearchResults } from '../components/staff/NoSearchResults';
 import { ReadinessCard } from '../components/staff/ReadinessCard';
 import { useReadinessQuery } from '../hooks/documentQueries';
 import { useSharedFilesQuery } from '../hooks/sharedFileQueries';
@@ -27,10 +35,8 @@ function filterTravellers(
   filter: ReadinessFilter,
   searchText: string,
 ): TravellerReadiness[] {
-  const searchKey = normalizeSearchText(searchText);
   return travellers.filter((traveller) => {
-    if (!normalizeSearchText(joinDetails(traveller.fullName, traveller.accountHolderName)).includes(searchKey))
-      return false;
+    if (!matchesSearchText(joinDetails(traveller.fullName, traveller.accountHolderName), searchText)) return false;
     if (filter === 'all') return true;
     return filter === 'notReady' ? !isReadyToTravel(traveller) : !isRequirementMet(traveller, filter);
   });

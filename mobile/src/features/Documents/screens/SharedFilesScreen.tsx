@@ -1,4 +1,4 @@
-import { normalizeSearchText, type SharedFile, type Traveller } from '@qafila/domain';
+import { matchesSearchText, type SharedFile, type Traveller } from '@qafila/domain';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -8,6 +8,7 @@ import {
   Card,
   EmptyState,
   IconButton,
+  NoSearchResults,
   QueryBoundary,
   Screen,
   ScreenList,
@@ -19,7 +20,6 @@ import { combineQueries } from '../../../utils/combineQueries';
 import { joinDetails } from '../../../utils/joinDetails';
 import { useMemberTourQuery } from '../../Trip/hooks/tripQueries';
 import { SharedFileRow } from '../components/SharedFileRow';
-import { NoSearchResults } from '../components/staff/NoSearchResults';
 import { useReadinessQuery } from '../hooks/documentQueries';
 import { useRemoveSharedFileMutation, useSharedFilesQuery } from '../hooks/sharedFileQueries';
 import { getRecipientName } from '../travellerText';
@@ -38,9 +38,7 @@ export function SharedFilesScreen({ route, navigation }: RouteProps<'SharedFiles
   }
 
   function matchesSearch(file: SharedFile, travellers: Traveller[]): boolean {
-    return normalizeSearchText(`${file.title} ${describeFile(file, travellers)}`).includes(
-      normalizeSearchText(searchText),
-    );
+    return matchesSearchText(`${file.title} ${describeFile(file, travellers)}`, searchText);
   }
 
   async function handleRemove(file: SharedFile, travellers: Traveller[]): Promise<void> {

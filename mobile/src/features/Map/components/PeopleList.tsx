@@ -1,12 +1,12 @@
-import { normalizeSearchText } from '@qafila/domain';
+import { matchesSearchText } from '@qafila/domain';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { EmptyState, NoSearchResults, ScreenList, SearchField, SectionHeader } from '../../../components';
+import { PERSON_STATUSES, type MapPerson, type PersonStatus } from '../mapPeople';
 import type { PeopleViewProps } from './PeopleViewProps';
 import { PersonCard } from './PersonCard';
 import { PersonRow } from './PersonRow';
-import { AppText, EmptyState, ScreenList, SearchField, SectionHeader } from '../../../components';
-import { PERSON_STATUSES, type MapPerson, type PersonStatus } from '../mapPeople';
 
 interface PeopleListProps extends PeopleViewProps {
   header?: ReactNode;
@@ -21,8 +21,7 @@ type ListItem = MapPerson | PersonStatus;
 export function PeopleList({ people, header, expandedUserId, onRefresh, ...rowProps }: PeopleListProps): ReactElement {
   const { t } = useTranslation();
   const [searchText, setSearchText] = useState('');
-  const searchKey = normalizeSearchText(searchText);
-  const matches = people.filter(({ fullName }) => normalizeSearchText(fullName).includes(searchKey));
+  const matches = people.filter(({ fullName }) => matchesSearchText(fullName, searchText));
   const listSection = (status: PersonStatus): MapPerson[] => matches.filter((person) => person.status === status);
   const items = PERSON_STATUSES.flatMap((status): ListItem[] => {
     const section = listSection(status);
@@ -51,9 +50,7 @@ export function PeopleList({ people, header, expandedUserId, onRefresh, ...rowPr
       }
       emptyState={
         people.length > 0 ? (
-          <AppText color="textMuted" align="center">
-            {t('common.noSearchResults')}
-          </AppText>
+          <NoSearchResults />
         ) : (
           <EmptyState icon="people" title={t('map.nobody.title')} message={t('map.nobody.message')} />
         )

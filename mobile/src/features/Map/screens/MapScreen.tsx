@@ -3,13 +3,12 @@ import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState, QueryBoundary, ScreenScrollView, TabScreen } from '../../../components';
-import { useCurrentUser } from '../../../context/SessionContext';
+import { TabScreen } from '../../../components';
 import { useCurrentTime } from '../../../hooks/useCurrentTime';
 import { useFormatters } from '../../../i18n/useFormatters';
 import type { TabParams } from '../../../navigation/types';
 import { useTabNavigation } from '../../../navigation/useTabNavigation';
-import { useMemberToursQuery } from '../../Trip/hooks/tripQueries';
+import { NoTourState } from '../../Trip/components/NoTourState';
 import { useTourSelection } from '../../Trip/hooks/useTourSelection';
 import { TourMap } from '../components/TourMap';
 import { useMapTour } from '../hooks/useMapTour';
@@ -18,12 +17,11 @@ function InactiveMapState({ tour }: { tour: MemberTour | undefined }): ReactElem
   const { t } = useTranslation();
   const { formatWeekdayDate } = useFormatters();
   const now = useCurrentTime();
-  const { openTours, openTrip } = useTabNavigation();
-  const isPilgrim = useCurrentUser().role === 'pilgrim';
+  const { openTrip } = useTabNavigation();
 
   if (tour && getTourClock(tour, now).date < tour.startDate) {
     return (
-      <EmptyState
+      <NoTourState
         icon="map"
         title={t('map.beforeWindow.title', { date: formatWeekdayDate(getActiveWindow(tour).startDate) })}
         message={t('map.beforeWindow.message', { tour: tour.title })}
@@ -33,18 +31,16 @@ function InactiveMapState({ tour }: { tour: MemberTour | undefined }): ReactElem
   }
 
   return (
-    <EmptyState
+    <NoTourState
       icon="map"
       title={t('map.noTour.title')}
       message={tour ? t('map.noTour.ended') : t('map.noTour.message')}
-      action={{ label: isPilgrim ? t('tours.browse') : t('manage.openManage'), onPress: openTours }}
     />
   );
 }
 
 export function MapScreen({ route, navigation }: BottomTabScreenProps<TabParams, 'Map'>): ReactElement {
   const { t } = useTranslation();
-  const toursQuery = useMemberToursQuery();
   const { currentTour } = useTourSelection();
   const tour = useMapTour();
 
@@ -61,13 +57,7 @@ export function MapScreen({ route, navigation }: BottomTabScreenProps<TabParams,
 
   return (
     <TabScreen title={t('map.title')}>
-      <QueryBoundary query={toursQuery}>
-        {() => (
-          <ScreenScrollView onRefresh={toursQuery.refetch}>
-            <InactiveMapState tour={currentTour} />
-          </ScreenScrollView>
-        )}
-      </QueryBoundary>
+      <InactiveMapState tour={currentTour} />
     </TabScreen>
   );
 }

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { useDispatch } from 'react-redux';
 
 import { Banner, Card, SwitchRow } from '../../../components';
-import { useServices } from '../../../context/ServicesContext';
+import { useSystemSettingsAction } from '../../../hooks/useSystemSettingsAction';
 import { updateSettings } from '../../../store/settingsSlice';
 import type { Tone } from '../../../theme/tones';
 import { getRelayStatusText } from '../getRelayStatusText';
@@ -26,9 +26,8 @@ const STATUS_TONES: Record<RelayStatus, Tone> = {
 export function RelaySettingsCard(): ReactElement {
   const { t } = useTranslation();
   const dispatch = useDispatch();
-  const { openSystemSettings } = useServices();
+  const settingsAction = useSystemSettingsAction();
   const { status, peerCount } = useRelayStatus();
-  const settingsAction = { label: t('common.openSettings'), onPress: openSystemSettings };
 
   return (
     <Card isPadded={false}>

@@ -16,7 +16,6 @@ export const ar: Translation<typeof en> = {
   noTour: {
     title: 'لا وثائق بعد',
     message: 'عند انضمامك إلى رحلة ستجد هنا الجوازات والتأشيرات والتذاكر.',
-    action: 'عرض الرحلات',
   },
   type: {
     passport: 'جواز السفر',

@@ -13,7 +13,6 @@ export const en = {
   noTour: {
     title: 'No documents yet',
     message: 'Once you have a place on a tour, its passports, visas and tickets are kept here.',
-    action: 'See tours',
   },
   type: {
     passport: 'Passport',

@@ -16,7 +16,6 @@ export const id: Translation<typeof en> = {
   noTour: {
     title: 'Belum ada dokumen',
     message: 'Setelah Anda terdaftar di sebuah paket, paspor, visa, dan tiket tersimpan di sini.',
-    action: 'Lihat paket',
   },
   type: {
     passport: 'Paspor',

@@ -16,7 +16,6 @@ export const tr: Translation<typeof en> = {
   noTour: {
     title: 'Henüz belge yok',
     message: 'Bir tura katıldığınızda pasaport, vize ve biletler burada durur.',
-    action: 'Turları gör',
   },
   type: {
     passport: 'Pasaport',

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState, ScreenScrollView } from '../../../../components';
-import { useServices } from '../../../../context/ServicesContext';
+import { useSystemSettingsAction } from '../../../../hooks/useSystemSettingsAction';
 
 interface CameraAccessNoticeProps {
   reason: 'undetermined' | 'denied' | 'unavailable';
@@ -12,10 +12,10 @@ interface CameraAccessNoticeProps {
 
 export function CameraAccessNotice({ reason, onRequestPermission, onRetry }: CameraAccessNoticeProps): ReactElement {
   const { t } = useTranslation();
-  const { openSystemSettings } = useServices();
+  const settingsAction = useSystemSettingsAction();
   const actions = {
     undetermined: { label: t('documents.scanner.openCamera'), onPress: onRequestPermission },
-    denied: { label: t('common.openSettings'), onPress: openSystemSettings },
+    denied: settingsAction,
     unavailable: { label: t('common.retry'), onPress: onRetry },
   };
 
