@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import type { MemberTour, TourContent, User } from '@qafila/domain';
+import type { Conversation, HelpEventInput, MemberTour, Message, TourContent, User } from '@qafila/domain';
 
 export function buildUser(fields: Partial<User> = {}): User {
   return {
@@ -41,4 +41,49 @@ export function buildMemberTour(fields: Partial<MemberTour> = {}): MemberTour {
 
 export function buildTourContent(fields: Partial<TourContent> = {}): TourContent {
   return { revision: 1, programme: [], hotels: [], legs: [], announcements: [], rituals: [], staff: [], ...fields };
+}
+
+export function buildConversation(fields: Partial<Conversation> = {}): Conversation {
+  return {
+    id: 'group',
+    tourId: 'tour',
+    kind: 'group',
+    memberIds: [],
+    peer: null,
+    lastSequence: 0,
+    readSequence: 0,
+    ...fields,
+  };
+}
+
+/** A guide's message in the conversation of buildConversation. */
+export function buildMessage(sequence: number, fields: Partial<Message> = {}): Message {
+  return {
+    id: randomUUID(),
+    conversationId: 'group',
+    senderId: 'guide',
+    senderName: 'Yusuf Kaya',
+    senderRole: 'guide',
+    text: `Message ${sequence}`,
+    imageKey: null,
+    sentAt: '2027-01-06T12:00:00.000Z',
+    via: 'internet',
+    isDeleted: false,
+    createdSequence: sequence,
+    sequence,
+    ...fields,
+  };
+}
+
+export function buildHelpEventInput(fields: Partial<HelpEventInput> = {}): HelpEventInput {
+  return {
+    id: 'raise',
+    tourId: 'tour',
+    requesterId: 'pilgrim',
+    alertId: 'alert',
+    type: 'raise',
+    position: null,
+    at: '2026-01-08T10:00:00.000Z',
+    ...fields,
+  };
 }

@@ -2,13 +2,16 @@ import { createFormatters } from '../createFormatters';
 import { createI18n } from '../createI18n';
 
 const formatters = createFormatters(createI18n('en').t, 'en');
-const year = new Date().getFullYear();
+
+afterEach(() => jest.useRealTimers());
 
 it.each([
-  [`${year}-02-08`, `${year}-02-21`, '8–21 Feb'],
-  [`${year}-02-26`, `${year}-03-10`, '26 Feb – 10 Mar'],
-  [`${year}-12-28`, `${year + 1}-01-10`, `28 Dec – 10 Jan ${year + 1}`],
+  ['2027-02-08', '2027-02-21', '8–21 Feb'],
+  ['2027-02-26', '2027-03-10', '26 Feb – 10 Mar'],
+  ['2027-12-28', '2028-01-10', '28 Dec – 10 Jan 2028'],
 ])('formats the range from %s to %s as %s', (startDate, endDate, expectedText) => {
+  jest.useFakeTimers({ now: new Date('2027-01-08T10:00:00Z') });
+
   expect(formatters.formatDateRange(startDate, endDate)).toBe(expectedText);
 });
 

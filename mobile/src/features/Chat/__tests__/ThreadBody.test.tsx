@@ -3,7 +3,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { useSession } from '../../../context/SessionContext';
 import { storeConversations } from '../../../services/local/conversationStore';
 import { storeServerMessages } from '../../../services/local/messageStore';
-import { buildConversation, buildMessage } from '../../../test-utils/chatFactories';
+import { buildConversation, buildMessage } from '../../../test-utils/factories';
 import { renderWithProviders } from '../../../test-utils/renderWithProviders';
 import { MessageBubble } from '../components/thread/MessageBubble';
 import { ThreadBody } from '../components/thread/ThreadBody';

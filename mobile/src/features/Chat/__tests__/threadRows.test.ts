@@ -1,4 +1,4 @@
-import { buildMessage } from '../../../test-utils/chatFactories';
+import { buildMessage } from '../../../test-utils/factories';
 import { buildThreadRows, convertStoredMessage } from '../threadRows';
 
 function buildThreadMessage(fields) {

@@ -1,14 +1,8 @@
+import { buildHelpEventInput } from '../../../test-utils/factories';
 import { trackHelpAlerts } from '../trackHelpAlerts';
 
 const user = { id: 'pilgrim', fullName: 'Aisha Demir' };
-const raise = {
-  id: 'raise',
-  tourId: 'tour',
-  requesterId: 'pilgrim',
-  alertId: 'alert',
-  type: 'raise',
-  at: '2027-01-08T10:00:00Z',
-};
+const raise = buildHelpEventInput();
 const buildRecord = (payload, errorCode = null) => ({ id: payload.id, tourId: 'tour', payload, errorCode });
 
 it.each([

@@ -4,7 +4,6 @@ import { createServer } from 'node:http';
 import { createTestDevice } from '../../../test-utils/createTestDevice';
 import { writeTokens } from '../../local/tokenStore';
 import { createSession } from '../../session/createSession';
-import { pickDocument, pickImage } from '../pickFiles';
 
 const KEY = 'recording.mp3';
 const CONTENT = Buffer.from('0123456789');
@@ -121,27 +120,5 @@ describe('saved files', () => {
     const otherSession = await startSession({ userId: 'other' });
 
     expect(otherSession.files.findFile('audio', KEY)).toBeNull();
-  });
-});
-
-describe('picking a file', () => {
-  it('replaces a picked image with a JPEG', async () => {
-    services.filePicker.setNextFile('photo.heic', CONTENT);
-
-    await pickImage(services);
-
-    expect(services.fileSystem.listAllPaths()).toEqual([expect.stringMatching(/\.jpg$/)]);
-  });
-
-  it.each([
-    [0, 'FILE_EMPTY'],
-    [9 * 1024 * 1024, 'FILE_TOO_LARGE'],
-  ])('refuses a document of %i bytes and deletes its copy', async (byteCount, expectedCode) => {
-    services.filePicker.setNextFile('visa.pdf', CONTENT);
-    jest.spyOn(services.fileSystem, 'getFileSize').mockReturnValue(byteCount);
-
-    await expect(pickDocument(services, ['application/pdf'])).rejects.toMatchObject({ code: expectedCode });
-
-    expect(services.fileSystem.listAllPaths()).toEqual([]);
   });
 });

@@ -1,12 +1,11 @@
-import { openAccountDatabase } from '../../../db/accountDatabase';
-import { buildConversation, buildMessage } from '../../../test-utils/chatFactories';
-import { createTestDevice } from '../../../test-utils/createTestDevice';
+import { createTestDatabase } from '../../../test-utils/createTestDatabase';
+import { buildConversation, buildMessage } from '../../../test-utils/factories';
 import { markConversationRead, readConversations, storeConversations } from '../conversationStore';
 import { readMessages, storeRelayedMessage, storeServerMessages } from '../messageStore';
 import { updateHistoryCursor } from '../syncCursorStore';
 
 async function setUpAccount() {
-  const database = openAccountDatabase((await createTestDevice()).services.sqlite, 'user');
+  const database = await createTestDatabase();
   storeConversations(database, [buildConversation()]);
   return { database, userId: 'user' };
 }

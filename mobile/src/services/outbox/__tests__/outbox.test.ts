@@ -1,5 +1,4 @@
-import { openAccountDatabase } from '../../../db/accountDatabase';
-import { createTestDevice } from '../../../test-utils/createTestDevice';
+import { createTestDatabase } from '../../../test-utils/createTestDatabase';
 import { createObservable } from '../../../utils/createObservable';
 import { ApiError } from '../../api/ApiError';
 import { createOutbox } from '../createOutbox';
@@ -13,7 +12,7 @@ function createError(code) {
 
 /** The phone starts offline. `sendIds` receives the ids of each batch, joined with commas. */
 async function setUpOutbox() {
-  const database = openAccountDatabase((await createTestDevice()).services.sqlite, 'user');
+  const database = await createTestDatabase();
   jest.useFakeTimers();
   const status = createObservable('offline');
   const sendIds = jest.fn(async () => undefined);

@@ -1,5 +1,5 @@
-import { buildConversation, buildMessage } from '../../../test-utils/chatFactories';
 import { createTestDevice } from '../../../test-utils/createTestDevice';
+import { buildConversation, buildMessage } from '../../../test-utils/factories';
 import { getQueuedImageName } from '../../chat/imageMessageKind';
 import { enqueueImageMessage, enqueueTextMessage } from '../../chat/unsentMessages';
 import { insertAnnouncementReceipt } from '../../local/announcementReceiptStore';
