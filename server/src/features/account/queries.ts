@@ -15,6 +15,11 @@ class IdentifierTakenError extends ConflictError {
   }
 }
 
+export interface Credentials {
+  user: User;
+  passwordHash: string;
+}
+
 export type NewUser = Omit<User, 'id' | 'createdAt'> & { passwordHash: string };
 
 export async function insertUser(client: DatabaseClient, user: NewUser): Promise<User> {
@@ -37,10 +42,7 @@ export async function getUser(client: DatabaseClient, userId: string): Promise<U
 }
 
 /** `identifier` is a normalised e-mail address or phone number. */
-export async function findCredentials(
-  client: DatabaseClient,
-  identifier: string,
-): Promise<{ user: User; passwordHash: string } | undefined> {
+export async function findCredentials(client: DatabaseClient, identifier: string): Promise<Credentials | undefined> {
   const row = await queryOptionalRow<User & { passwordHash: string }>(
     client,
     `SELECT ${USER_COLUMNS}, password_hash AS "passwordHash" FROM users WHERE email = $1 OR phone = $1`,

@@ -18,38 +18,45 @@ import {
 } from './sessionQueries';
 import type { ServerContext } from '../../context';
 import { ApiError, UnauthenticatedError } from '../../errors';
-import { findCredentials, insertUser } from '../account/queries';
+import { findCredentials, insertUser, type Credentials } from '../account/queries';
 
-export async function createSession(context: ServerContext, user: User): Promise<AuthResponse> {
+class InvalidCredentialsError extends ApiError {
+  constructor() {
+    super(401, 'INVALID_CREDENTIALS', 'identifier and password do not match an account');
+  }
+}
+
+/** Throws when the password has changed, or the account has been deleted, since `credentials` were read. */
+export async function createSession(context: ServerContext, credentials: Credentials): Promise<AuthResponse> {
   const refreshToken = generateRefreshToken();
-  const session = await insertSession(context.pool, user.id, hashToken(refreshToken), context.getCurrentTime());
-  return { accessToken: context.accessTokens.signToken(session.id), refreshToken, user };
+  const session = await insertSession(context.pool, credentials, hashToken(refreshToken), context.getCurrentTime());
+  if (!session) throw new InvalidCredentialsError();
+  return { accessToken: context.accessTokens.signToken(session.id), refreshToken, user: credentials.user };
 }
 
 export async function signUpPilgrim(context: ServerContext, input: SignupInput): Promise<AuthResponse> {
   const isEmail = isEmailIdentifier(input.identifier);
+  const passwordHash = await hashPassword(input.password);
   const user = await insertUser(context.pool, {
     fullName: input.fullName,
     email: isEmail ? input.identifier : null,
     phone: isEmail ? null : input.identifier,
-    passwordHash: await hashPassword(input.password),
+    passwordHash,
     role: 'pilgrim',
     agencyId: null,
     locale: input.locale,
   });
-  return createSession(context, user);
+  return createSession(context, { user, passwordHash });
 }
 
 export async function logInUser(context: ServerContext, { identifier, password }: LoginInput): Promise<AuthResponse> {
   const credentials = await findCredentials(context.pool, identifier);
-  const user = await context.attemptLimiter.runAttempt(`login:${identifier}`, async () => {
+  const verifiedCredentials = await context.attemptLimiter.runAttempt(`login:${identifier}`, async () => {
     const isPasswordValid = await verifyPassword(credentials?.passwordHash, password);
-    if (!credentials || !isPasswordValid) {
-      throw new ApiError(401, 'INVALID_CREDENTIALS', 'identifier and password do not match an account');
-    }
-    return credentials.user;
+    if (!credentials || !isPasswordValid) throw new InvalidCredentialsError();
+    return credentials;
   });
-  return createSession(context, user);
+  return createSession(context, verifiedCredentials);
 }
 
 /** The refresh token is not rotated, so a refresh whose response was lost can be repeated. */

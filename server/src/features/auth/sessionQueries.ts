@@ -1,5 +1,6 @@
 import type { Actor } from './Actor';
-import { executeStatement, queryOptionalRow, queryRow, queryRowPerKey, type DatabaseClient } from '../../db/query';
+import { executeStatement, queryOptionalRow, queryRowPerKey, type DatabaseClient } from '../../db/query';
+import type { Credentials } from '../account/queries';
 
 const SESSION_IDLE_TIMEOUT = `interval '180 days'`;
 
@@ -14,16 +15,22 @@ export function findActors(client: DatabaseClient, sessionIds: readonly string[]
   );
 }
 
+/**
+ * Returns undefined unless the user still has `passwordHash`. The row lock makes a concurrent password change
+ * wait, and then delete this session too.
+ */
 export function insertSession(
   client: DatabaseClient,
-  userId: string,
+  { user, passwordHash }: Credentials,
   refreshTokenHash: Buffer,
   now: Date,
-): Promise<{ id: string }> {
-  return queryRow(
+): Promise<{ id: string } | undefined> {
+  return queryOptionalRow(
     client,
-    'INSERT INTO sessions (user_id, refresh_token_hash, refreshed_at) VALUES ($1, $2, $3) RETURNING id',
-    [userId, refreshTokenHash, now],
+    `INSERT INTO sessions (user_id, refresh_token_hash, refreshed_at)
+     SELECT id, $3, $4 FROM users WHERE id = $1 AND password_hash = $2 FOR SHARE
+     RETURNING id`,
+    [user.id, passwordHash, refreshTokenHash, now],
   );
 }
 

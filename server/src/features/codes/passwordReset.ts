@@ -3,7 +3,6 @@ import {
   type AuthResponse,
   type IssuedCode,
   type PasswordResetInput,
-  type User,
 } from '@qafila/domain';
 
 import { generateCode } from './generateCode';
@@ -19,7 +18,7 @@ import type { ServerContext } from '../../context';
 import type { DatabaseClient } from '../../db/query';
 import { runInTransaction } from '../../db/runInTransaction';
 import { ApiError, NotFoundError } from '../../errors';
-import { findCredentials, lockUser, updatePasswordHash } from '../account/queries';
+import { findCredentials, lockUser, updatePasswordHash, type Credentials } from '../account/queries';
 import type { Actor } from '../auth/Actor';
 import { hashPassword, hashToken } from '../auth/secrets';
 import { createSession } from '../auth/service';
@@ -64,7 +63,7 @@ export async function issueOperatorResetCode(
   return createResetCode(client, credentials.user.id, { issuerId: null, agencyId: null }, now);
 }
 
-async function redeemResetCode(context: ServerContext, input: PasswordResetInput): Promise<User> {
+async function redeemResetCode(context: ServerContext, input: PasswordResetInput): Promise<Credentials> {
   // Hashing first gives an unknown identifier about the same response time as a wrong code.
   const passwordHash = await hashPassword(input.newPassword);
   return runInTransaction(context.pool, async (client) => {
@@ -81,15 +80,15 @@ async function redeemResetCode(context: ServerContext, input: PasswordResetInput
 
     await updatePasswordHash(client, user.id, passwordHash);
     await deleteUserSessions(client, user.id);
-    return user;
+    return { user, passwordHash };
   });
 }
 
 /** Ends every login of the account, and starts a new one. */
 export async function resetPassword(context: ServerContext, input: PasswordResetInput): Promise<AuthResponse> {
-  const user = await context.attemptLimiter.runAttempt(`reset:${input.identifier}`, () =>
+  const credentials = await context.attemptLimiter.runAttempt(`reset:${input.identifier}`, () =>
     redeemResetCode(context, input),
   );
-  await context.realtime.syncUserAccess([user.id]);
-  return createSession(context, user);
+  await context.realtime.syncUserAccess([credentials.user.id]);
+  return createSession(context, credentials);
 }
