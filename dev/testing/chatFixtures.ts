@@ -3,8 +3,8 @@ import { randomUUID } from 'node:crypto';
 import type { Conversation, Message, MessageInput, Page, Tour } from '@qafila/domain';
 
 import { readBody, type TestApi } from './TestApi';
-import { createApprovedPilgrim, createAssignedStaff, createPublishedTour, getRelativeDate } from './tourFixtures';
-import { createAdmin, type TestUser } from './userFixtures';
+import { createApprovedPilgrim, createAssignedStaff, createTourInActiveWindow } from './tourFixtures';
+import { type TestUser } from './userFixtures';
 
 export async function listConversations(user: TestUser, tour: Pick<Tour, 'id'>): Promise<Conversation[]> {
   return (await readBody<Page<Conversation>>(user.get(`/tours/${tour.id}/conversations`))).items;
@@ -40,10 +40,9 @@ export function createMessage(
   return readBody(sender.post('/fixtures/messages', body));
 }
 
-/** A new agency's tour inside its active window, with a guide, a pilgrim and the group conversation. */
+/** A tour in its active window, with a guide, a pilgrim and the group conversation. */
 export async function createChatTour(api: TestApi) {
-  const admin = await createAdmin(api);
-  const tour = await createPublishedTour(admin, { startDate: getRelativeDate(2) });
+  const { admin, tour } = await createTourInActiveWindow(api);
   const guide = await createAssignedStaff(admin, tour);
   const pilgrim = await createApprovedPilgrim(admin, tour);
   return { admin, tour, guide, pilgrim, group: await getGroupConversation(pilgrim, tour) };

@@ -1,8 +1,11 @@
 export { TEST_PASSWORD } from '../testLogins';
 export * from './chatFixtures';
 export * from './contentFixtures';
+export * from './documentFixtures';
 export * from './fileFixtures';
+export * from './guideFixtures';
 export * from './locationFixtures';
 export * from './TestApi';
 export * from './tourFixtures';
+export * from './travellerFixtures';
 export * from './userFixtures';

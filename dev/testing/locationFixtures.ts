@@ -3,13 +3,12 @@ import { randomUUID } from 'node:crypto';
 import type { HelpEventInput, PingInput, Tour } from '@qafila/domain';
 
 import { readBody, type TestApi } from './TestApi';
-import { createApprovedPilgrim, createAssignedStaff, createPublishedTour, getRelativeDate } from './tourFixtures';
-import { createAdmin, type TestUser } from './userFixtures';
+import { createApprovedPilgrim, createAssignedStaff, createTourInActiveWindow } from './tourFixtures';
+import { type TestUser } from './userFixtures';
 
-/** A tour that starts tomorrow, and so is in its active window, with its leader and two pilgrims. */
+/** A tour in its active window, with its leader and two pilgrims. */
 export async function createTravellingGroup(api: TestApi) {
-  const admin = await createAdmin(api);
-  const tour = await createPublishedTour(admin, { startDate: getRelativeDate(1) });
+  const { admin, tour } = await createTourInActiveWindow(api);
   return {
     admin,
     tour,

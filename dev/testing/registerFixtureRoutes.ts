@@ -18,10 +18,8 @@ export async function registerFixtureRoutes({ app, context }: Server): Promise<v
     const agency = needsAgency
       ? await insertAgency(context.pool, { name: 'Nur Travel', contactPhone: '+902125550100' })
       : null;
-    return createSession(
-      context,
-      await insertUser(context.pool, { ...body, passwordHash, agencyId: agency?.id ?? body.agencyId }),
-    );
+    const user = await insertUser(context.pool, { ...body, passwordHash, agencyId: agency?.id ?? body.agencyId });
+    return createSession(context, { user, passwordHash });
   });
 
   app.get<{ Params: { userId: string } }>('/fixtures/users/:userId/push-tokens', ({ params }) =>

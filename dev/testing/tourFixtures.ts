@@ -1,6 +1,7 @@
 import {
   addCalendarDays,
   getSaudiDate,
+  shiftTourDates,
   type CalendarDate,
   type JoinRequest,
   type JoinRequestInput,
@@ -9,8 +10,8 @@ import {
   type TourInput,
 } from '@qafila/domain';
 
-import { readBody } from './TestApi';
-import { createPilgrim, createStaff, type TestUser, type UserFields } from './userFixtures';
+import { readBody, type TestApi } from './TestApi';
+import { createAdmin, createPilgrim, createStaff, type TestUser, type UserFields } from './userFixtures';
 
 /** Returns the date in Saudi Arabia, `dayOffset` days from now. */
 export function getRelativeDate(dayOffset: number): CalendarDate {
@@ -40,14 +41,26 @@ export async function createPublishedTour(admin: TestUser, fields?: Partial<Tour
   return readBody(admin.post(`/tours/${tour.id}/publish`));
 }
 
-/** Moves a 14-day tour so that today is its day `dayNumber`. Add its pilgrims first: a started tour takes no requests. */
+/**
+ * Creates an agency with a tour that starts in 2 days. The tour takes requests and is in its active window
+ * in every device time zone, also when midnight passes during the test.
+ */
+export async function createTourInActiveWindow(
+  api: TestApi,
+  fields?: Partial<TourInput>,
+): Promise<{ admin: TestUser; tour: Tour }> {
+  const admin = await createAdmin(api);
+  return { admin, tour: await createPublishedTour(admin, { startDate: getRelativeDate(2), ...fields }) };
+}
+
+/** Add the tour's pilgrims first: a started tour takes no requests. */
+export function moveTourToDate(admin: TestUser, tour: Tour, startDate: CalendarDate): Promise<Tour> {
+  return readBody(admin.patch(`/tours/${tour.id}`, shiftTourDates(tour, startDate)));
+}
+
+/** Moves the tour so that today is its day `dayNumber`. */
 export function moveTourToDay(admin: TestUser, tour: Tour, dayNumber: number): Promise<Tour> {
-  return readBody(
-    admin.patch(`/tours/${tour.id}`, {
-      startDate: getRelativeDate(1 - dayNumber),
-      endDate: getRelativeDate(14 - dayNumber),
-    }),
-  );
+  return moveTourToDate(admin, tour, getRelativeDate(1 - dayNumber));
 }
 
 export function createJoinRequest(

@@ -1,23 +1,24 @@
-import {
-  createAdmin,
-  createApprovedPilgrim,
-  createAssignedStaff,
-  createContentItem,
-  createPublishedTour,
-  getRelativeDate,
-} from '@qafila/dev/testing';
+import { createAssignedStaff, createContentItem, createTourWithParty, moveTourToDate } from '@qafila/dev/testing';
+import { addCalendarDays, formatOffsetDateTime, getWallClock } from '@qafila/domain';
 
 import { setUpServer } from './support/setUpServer';
 import { startPhone } from './support/startPhone';
 
 const server = setUpServer();
 
+/** The flight departs from a time zone where it is now noon, so the tour's date cannot change during the test. */
 async function createTourStartingIn(dayCount) {
-  const admin = await createAdmin(server);
-  const tour = await createPublishedTour(admin, { startDate: getRelativeDate(dayCount) });
+  const now = new Date();
+  const utcOffsetMinutes = (12 - now.getUTCHours()) * 60;
+  const date = addCalendarDays(getWallClock(now, utcOffsetMinutes).date, dayCount);
+  const { admin, pilgrim, tour: futureTour } = await createTourWithParty(server);
+  const tour = await moveTourToDate(admin, futureTour, date);
   await createContentItem(admin, tour, 'hotels');
-  await createContentItem(admin, tour, 'legs');
-  return { admin, tour, pilgrim: await createApprovedPilgrim(admin, tour) };
+  await createContentItem(admin, tour, 'legs', {
+    departAt: formatOffsetDateTime({ date, time: '09:15', utcOffsetMinutes }),
+    arriveAt: formatOffsetDateTime({ date, time: '12:55', utcOffsetMinutes }),
+  });
+  return { admin, tour, pilgrim };
 }
 
 it('opens on Day 0, with the hotel and the flight, the day before the tour', async () => {

@@ -1,11 +1,4 @@
-import {
-  createAdmin,
-  createApprovedPilgrim,
-  createAssignedStaff,
-  createContentItem,
-  createPublishedTour,
-  getRelativeDate,
-} from '@qafila/dev/testing';
+import { createContentItem, createTourWithParty, createTravellingGroup } from '@qafila/dev/testing';
 
 import { tapLatestPush, waitForPushRegistration } from './support/pushes';
 import { waitForLocalReceipt } from './support/receipts';
@@ -14,26 +7,20 @@ import { startPhone } from './support/startPhone';
 
 const server = setUpServer();
 
-async function createTourWithPilgrim(startDate) {
-  const admin = await createAdmin(server);
-  const tour = await createPublishedTour(admin, { startDate });
-  return { admin, tour, pilgrim: await createApprovedPilgrim(admin, tour) };
-}
-
 it("opens Today, with the guide's announcement on top, when its push is tapped", async () => {
-  const { admin, tour, pilgrim } = await createTourWithPilgrim(getRelativeDate(1));
+  const { admin, tour, leader, pilgrim } = await createTravellingGroup(server);
   await createContentItem(admin, tour, 'announcements', { title: 'Notice: welcome' });
   const pilgrimPhone = await startPhone(server, pilgrim);
   await pilgrimPhone.press('Hotel');
   await waitForPushRegistration(pilgrim);
 
-  const guidePhone = await startPhone(server, await createAssignedStaff(admin, tour));
-  await guidePhone.press('Manage');
-  await guidePhone.press(tour.title);
-  await guidePhone.press('Post an announcement');
-  await guidePhone.fillField('Title', 'Notice: new gate');
-  await guidePhone.fillField('Message', 'We meet at gate 79.');
-  await guidePhone.press('Send to the group');
+  const leaderPhone = await startPhone(server, leader);
+  await leaderPhone.press('Manage');
+  await leaderPhone.press(tour.title);
+  await leaderPhone.press('Post an announcement');
+  await leaderPhone.fillField('Title', 'Notice: new gate');
+  await leaderPhone.fillField('Message', 'We meet at gate 79.');
+  await leaderPhone.press('Send to the group');
   await tapLatestPush(pilgrimPhone);
 
   await pilgrimPhone.findByText('We meet at gate 79.');
@@ -42,7 +29,7 @@ it("opens Today, with the guide's announcement on top, when its push is tapped",
 });
 
 it('opens the tour of a push that launches the app, before its active window', async () => {
-  const { admin, tour, pilgrim } = await createTourWithPilgrim(getRelativeDate(30));
+  const { admin, tour, pilgrim } = await createTourWithParty(server);
   const phone = await startPhone(server, pilgrim);
   await waitForPushRegistration(pilgrim);
   phone.stopApp();
@@ -55,7 +42,7 @@ it('opens the tour of a push that launches the app, before its active window', a
 });
 
 it('shows a new announcement in the app when notifications are refused', async () => {
-  const { admin, tour, pilgrim } = await createTourWithPilgrim(getRelativeDate(1));
+  const { admin, tour, pilgrim } = await createTravellingGroup(server);
   const phone = await startPhone(server, pilgrim, {
     prepareDevice: (device) => device.permissions.notifications.setValue(false),
   });
@@ -67,7 +54,7 @@ it('shows a new announcement in the app when notifications are refused', async (
 });
 
 it('clears the unread mark after the pilgrim has left Today', async () => {
-  const { admin, tour, pilgrim } = await createTourWithPilgrim(getRelativeDate(1));
+  const { admin, tour, pilgrim } = await createTravellingGroup(server);
   const announcement = await createContentItem(admin, tour, 'announcements');
   const phone = await startPhone(server, pilgrim);
   await phone.findByText('New');

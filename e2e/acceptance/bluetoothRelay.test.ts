@@ -3,6 +3,7 @@ import { createTravellingGroup, getGroupConversation, listMessages, readBody } f
 import { openAccountDatabase } from '@qafila/mobile/src/db/accountDatabase';
 import { act, waitFor } from '@testing-library/react-native';
 
+import { openGroupThread, sendText } from './support/chatSteps';
 import { setUpServer } from './support/setUpServer';
 import { startPhone } from './support/startPhone';
 
@@ -22,17 +23,6 @@ async function startNearbyPhones(tour, users) {
     for (const { publicKey } of devices) await phone.waitForCachedText(publicKey);
   }
   return phones;
-}
-
-async function openGroupThread(phone, tour) {
-  await phone.press(/^Chat/);
-  await phone.press(new RegExp(`^${tour.title} group`));
-  await phone.findByLabelText('Message');
-}
-
-async function sendMessage(phone, text) {
-  await phone.fillField('Message', text);
-  await phone.press('Send');
 }
 
 function movePhone(phone, x) {
@@ -56,11 +46,11 @@ it("delivers an offline phone's message and ping through an online phone, withou
 
   await offlinePhone.press(/^Map/);
   await offlinePhone.findByText('Share my location');
-  await openGroupThread(offlinePhone, tour);
+  await openGroupThread(offlinePhone);
 
   offlinePhone.setOnline(false);
   await offlinePhone.findByText('No internet. 1 group phone is nearby.');
-  await sendMessage(offlinePhone, 'I am at gate 79.');
+  await sendText(offlinePhone, 'I am at gate 79.');
   await offlinePhone.press('Back');
   await offlinePhone.press(/^Map/);
   await offlinePhone.press('Share my location');
@@ -77,11 +67,11 @@ it("delivers an offline phone's message and ping through an online phone, withou
 it("shows an online leader's message to an offline pilgrim who comes into range later", async () => {
   const { tour, leader, pilgrim } = await createTravellingGroup(server);
   const [pilgrimPhone, leaderPhone] = await startNearbyPhones(tour, [pilgrim, leader]);
-  await openGroupThread(pilgrimPhone, tour);
+  await openGroupThread(pilgrimPhone);
   pilgrimPhone.setOnline(false);
   movePhone(pilgrimPhone, 100);
-  await openGroupThread(leaderPhone, tour);
-  await sendMessage(leaderPhone, 'We leave at 14:30.');
+  await openGroupThread(leaderPhone);
+  await sendText(leaderPhone, 'We leave at 14:30.');
   await leaderPhone.findByText('Sent');
 
   movePhone(pilgrimPhone, 0);

@@ -9,23 +9,12 @@ import {
 } from '@qafila/dev/testing';
 import { fireEvent, waitFor } from '@testing-library/react-native';
 
+import { openGroupThread, sendText, startPhoneOnGroupThread } from './support/chatSteps';
 import { tapLatestPush, waitForPushRegistration } from './support/pushes';
 import { setUpServer } from './support/setUpServer';
 import { startPhone } from './support/startPhone';
 
 const server = setUpServer();
-
-async function openGroupThread(phone) {
-  await phone.press(/^Chat(,|$)/);
-  await phone.press('Ramadan Umrah group');
-  await phone.findByLabelText('Message');
-  return phone;
-}
-
-async function sendText(phone, text) {
-  await phone.fillField('Message', text);
-  await phone.press('Send');
-}
 
 function countSavedImages({ device }) {
   return device.services.fileSystem.listAllPaths().filter((path) => path.includes('/chat/')).length;
@@ -33,8 +22,8 @@ function countSavedImages({ device }) {
 
 it('queues a message in airplane mode, keeps it across a restart, and delivers it exactly once', async () => {
   const { guide, pilgrim, group } = await createChatTour(server);
-  const guidePhone = await openGroupThread(await startPhone(server, guide));
-  const pilgrimPhone = await openGroupThread(await startPhone(server, pilgrim));
+  const guidePhone = await startPhoneOnGroupThread(server, guide);
+  const pilgrimPhone = await startPhoneOnGroupThread(server, pilgrim);
 
   pilgrimPhone.setOnline(false);
   await sendText(pilgrimPhone, 'We are at gate 79');
@@ -65,7 +54,7 @@ it('counts unread messages on the tab until their thread is read', async () => {
 
 it('sends text while an image upload keeps failing, and the image afterwards', async () => {
   const { guide, pilgrim, group } = await createChatTour(server);
-  const phone = await openGroupThread(await startPhone(server, pilgrim));
+  const phone = await startPhoneOnGroupThread(server, pilgrim);
   const { filePicker, fileTransfer } = phone.device.services;
   fileTransfer.isInterrupted.setValue(true);
   filePicker.setNextFile('photo.png', createSamplePng());
@@ -87,8 +76,8 @@ it('sends text while an image upload keeps failing, and the image afterwards', a
 it('removes a deleted message and its image from a phone that was offline at the time', async () => {
   const { guide, pilgrim, group } = await createChatTour(server);
   await createMessage(guide, group, { text: 'Wrong photo', imageKey: await uploadFile(guide, createSamplePng()) });
-  const guidePhone = await openGroupThread(await startPhone(server, guide));
-  const pilgrimPhone = await openGroupThread(await startPhone(server, pilgrim));
+  const guidePhone = await startPhoneOnGroupThread(server, guide);
+  const pilgrimPhone = await startPhoneOnGroupThread(server, pilgrim);
   await waitFor(() => expect(countSavedImages(pilgrimPhone)).toBe(1));
   pilgrimPhone.setOnline(false);
 
@@ -106,7 +95,7 @@ it('removes a deleted message and its image from a phone that was offline at the
 it('keeps the history and a draft readable after an offline restart', async () => {
   const { guide, pilgrim, group } = await createChatTour(server);
   await createMessage(guide, group, { text: 'We leave at 14:30' });
-  const phone = await openGroupThread(await startPhone(server, pilgrim));
+  const phone = await startPhoneOnGroupThread(server, pilgrim);
   await phone.findByText('We leave at 14:30');
   await phone.fillField('Message', 'From which door');
 
@@ -156,7 +145,7 @@ it('opens the thread of a chat that an admin starts, when its push launches the 
 
 it('warns of queued messages before a sign-out', async () => {
   const { pilgrim } = await createChatTour(server);
-  const phone = await openGroupThread(await startPhone(server, pilgrim));
+  const phone = await startPhoneOnGroupThread(server, pilgrim);
   phone.setOnline(false);
   await sendText(phone, 'We are at gate 79');
 

@@ -1,10 +1,8 @@
 import {
-  createAdmin,
   createApprovedPilgrim,
   createContentItem,
-  createPublishedTour,
   createSilentMp3,
-  getRelativeDate,
+  createTourInActiveWindow,
   uploadFile,
 } from '@qafila/dev/testing';
 import { waitFor } from '@testing-library/react-native';
@@ -14,13 +12,8 @@ import { startPhone } from './support/startPhone';
 
 const server = setUpServer();
 
-async function createActiveTour() {
-  const admin = await createAdmin(server);
-  return { admin, tour: await createPublishedTour(admin, { startDate: getRelativeDate(1) }) };
-}
-
 async function startPilgrimPhone(options?) {
-  const { admin, tour } = await createActiveTour();
+  const { admin, tour } = await createTourInActiveWindow(server);
   const audioKey = await uploadFile(admin, createSilentMp3(5));
   const ritual = await createContentItem(admin, tour, 'rituals', { audioKey });
   const phone = await startPhone(server, await createApprovedPilgrim(admin, tour), options);
@@ -69,7 +62,7 @@ it("deletes the phone's copy when staff delete the prayer", async () => {
 });
 
 it('keeps the form after a failed upload, and saves it on the next try', async () => {
-  const { admin, tour } = await createActiveTour();
+  const { admin, tour } = await createTourInActiveWindow(server);
   const phone = await startPhone(server, admin);
   const { filePicker, fileTransfer } = phone.device.services;
   await phone.press('Prayers');

@@ -82,6 +82,6 @@ it('delivers every queued push after a restart, including those that the killed 
   await startServerProcess(fixtureServer.databaseUrl, gateway.environment);
 
   await expect
-    .poll(() => gateway.deliveredTitles, WAIT_OPTIONS)
+    .poll(() => gateway.deliveredTitles)
     .toEqual(expect.arrayContaining([lockedTitle, ...announcements.results]));
 });

@@ -13,7 +13,7 @@ import {
 import { lockTable } from './support/lockTable';
 import { startDatabaseProxy } from './support/startDatabaseProxy';
 import { startFakeGorush } from './support/startFakeGorush';
-import { setUpFixtureServer, startServerProcess, WAIT_OPTIONS } from './support/startServerProcess';
+import { setUpFixtureServer, startServerProcess } from './support/startServerProcess';
 
 const fixtureServer = setUpFixtureServer();
 
@@ -51,7 +51,7 @@ it('keeps an open socket working across an outage', async () => {
   expect(await socket.emitWithAck('message:send', input)).toMatchObject({ error: { code: 'SERVICE_UNAVAILABLE' } });
 
   proxy.endOutage();
-  await expect.poll(() => socket.emitWithAck('message:send', input), WAIT_OPTIONS).toMatchObject({ ok: true });
+  await expect.poll(() => socket.emitWithAck('message:send', input)).toMatchObject({ ok: true });
   expect(await broadcast).toMatchObject({ id: input.id });
 });
 
@@ -80,5 +80,5 @@ it('retries a push whose failure could not be recorded, once its lock has expire
     `UPDATE graphile_worker._private_jobs SET locked_at = locked_at - interval '1 minute'`,
   );
 
-  await expect.poll(() => gateway.deliveredTitles, WAIT_OPTIONS).toContain(title);
+  await expect.poll(() => gateway.deliveredTitles).toContain(title);
 });

@@ -18,6 +18,8 @@ export interface TestServer extends Server, TestApi {
   runPendingJobs: () => Promise<void>;
   /** Moves the server's clock forward until the end of the test. */
   advanceClock: (durationMs: number) => void;
+  /** Sets the server's clock to noon in Saudi Arabia on `date`, until the end of the test. */
+  setDate: (date: string) => void;
 }
 
 /** Gives the test file a server on an empty database. The returned object is filled in before the first test. */
@@ -40,6 +42,7 @@ export function setUpTestServer(options: DevServerOptions = {}): TestServer {
       pushSender,
       runPendingJobs: () => runOnce(getWorkerOptions(server.context)),
       advanceClock: (durationMs: number) => void (clockOffsetMs += durationMs),
+      setDate: (date: string) => void (clockOffsetMs = Date.parse(`${date}T12:00:00+03:00`) - Date.now()),
     });
 
     return async () => {

@@ -1,4 +1,5 @@
-import { expect, it, vi } from 'vitest';
+import { getDateOfDay } from '@qafila/domain';
+import { expect, it } from 'vitest';
 
 import {
   connectSocket,
@@ -8,7 +9,6 @@ import {
   createContentItem,
   createPilgrim,
   createPublishedTour,
-  moveTourToDay,
   setUpTestServer,
   TEST_PASSWORD,
 } from '../../../test-utils';
@@ -32,7 +32,7 @@ it('disconnects the open sockets', async () => {
 
   await deleteAccount(pilgrim);
 
-  await vi.waitFor(() => expect(socket.connected).toBe(false), { timeout: 10_000 });
+  await expect.poll(() => socket.connected).toBe(false);
 });
 
 it('keeps the account after a wrong password', async () => {
@@ -49,7 +49,7 @@ it.each([
   const admin = await createAdmin(server);
   const tour = await createPublishedTour(admin);
   const pilgrim = await createApprovedPilgrim(admin, tour, { companions: 2 });
-  await moveTourToDay(admin, tour, dayNumber);
+  server.setDate(getDateOfDay(tour, dayNumber));
 
   expect((await deleteAccount(pilgrim)).statusCode).toBe(204);
   expect((await admin.get(`/tours/${tour.id}`)).json().approvedCount).toBe(expectedCount);

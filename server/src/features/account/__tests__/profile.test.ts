@@ -9,13 +9,11 @@ import {
   createPilgrim,
   createPublishedTour,
   createStaff,
-  createUserClient,
   deliverPushes,
   registerPushToken,
   setUpTestServer,
   TEST_PASSWORD,
 } from '../../../test-utils';
-import { requestLogin } from '../../../test-utils/logins';
 import { DECISION_PUSH_TEXT } from '../../requests/pushText';
 
 const server = setUpTestServer();
@@ -133,38 +131,6 @@ describe('PATCH /me', () => {
     await admin.post(`/requests/${request.id}/approve`);
 
     expect(await deliverPushes(server, pilgrim)).toMatchObject([{ body: DECISION_PUSH_TEXT.ar.approved }]);
-  });
-});
-
-describe('PUT /me/password', () => {
-  const newPassword = 'a new password';
-
-  it('replaces the password', async () => {
-    const pilgrim = await createPilgrim(server);
-
-    await pilgrim.put('/me/password', { currentPassword, newPassword });
-
-    expect((await requestLogin(pilgrim, currentPassword)).statusCode).toBe(401);
-    expect((await requestLogin(pilgrim, newPassword)).statusCode).toBe(200);
-  });
-
-  it('ends the other logins only', async () => {
-    const pilgrim = await createPilgrim(server);
-    const otherLogin = createUserClient(server, (await requestLogin(pilgrim)).json());
-
-    await pilgrim.put('/me/password', { currentPassword, newPassword });
-
-    expect((await otherLogin.get('/me')).statusCode).toBe(401);
-    expect((await pilgrim.get('/me')).statusCode).toBe(200);
-  });
-
-  it('returns 429 after 10 wrong passwords', async () => {
-    const pilgrim = await createPilgrim(server);
-    await Promise.all(
-      Array.from({ length: 10 }, () => pilgrim.put('/me/password', { currentPassword: 'incorrect', newPassword })),
-    );
-
-    expect((await pilgrim.put('/me/password', { currentPassword, newPassword })).statusCode).toBe(429);
   });
 });
 

@@ -157,8 +157,8 @@ describe('account deletion', () => {
 
 describe('retention', () => {
   function purgeAfterTour(tour, dayCount) {
-    const now = new Date(`${addCalendarDays(tour.endDate, dayCount)}T12:00:00+03:00`);
-    return purgeExpiredDocuments({ ...server.context, getCurrentTime: () => now });
+    server.setDate(addCalendarDays(tour.endDate, dayCount));
+    return purgeExpiredDocuments(server.context);
   }
 
   it.each([

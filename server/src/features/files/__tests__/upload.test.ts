@@ -113,10 +113,10 @@ describe('POST /files', () => {
     const headers = { authorization: `Bearer ${user.accessToken}`, 'content-type': MULTIPART_CONTENT_TYPE };
     const request = createRequest(`${server.url}/files`, { method: 'POST', headers });
     request.write(encodeMultipartFile(createPdf(MEGABYTE), 'visa.pdf').subarray(0, MEGABYTE / 2));
-    await expect.poll(listStoredFiles, { timeout: 10_000 }).toHaveLength(expectedFiles.length + 1);
+    await expect.poll(listStoredFiles).toHaveLength(expectedFiles.length + 1);
 
     await new Promise((resolve) => request.once('error', resolve).destroy());
 
-    await expect.poll(listStoredFiles, { timeout: 10_000 }).toEqual(expectedFiles);
+    await expect.poll(listStoredFiles).toEqual(expectedFiles);
   });
 });

@@ -100,5 +100,5 @@ it('downloads a message whose live event was lost, once the next one reveals the
   await createMessage(guide, group, { text: 'Lost event' });
   phone.sendText('Third');
 
-  await vi.waitFor(() => expect(phone.readTexts()).toEqual(['First', 'Lost event', 'Third']), WAIT_OPTIONS);
+  await expect.poll(phone.readTexts).toEqual(['First', 'Lost event', 'Third']);
 });

@@ -1,4 +1,4 @@
-import { DAY_MS } from '@qafila/domain';
+import { addCalendarDays } from '@qafila/domain';
 import { beforeEach, expect, it } from 'vitest';
 
 import {
@@ -59,7 +59,7 @@ it('returns 409 when the party exceeds the available seats', async () => {
 
 it('refuses an approval after the tour has finished', async () => {
   const request = await createJoinRequest(pilgrim, tour);
-  server.advanceClock(44 * DAY_MS);
+  server.setDate(addCalendarDays(tour.endDate, 1));
 
   expect((await admin.post(`/requests/${request.id}/approve`)).json().code).toBe('TOUR_FINISHED');
 });
