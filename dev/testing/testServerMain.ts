@@ -4,6 +4,7 @@ import { startServer } from '@qafila/server/src/app';
 import { runCommand } from '@qafila/server/src/runCommand';
 
 import { createTestDatabase } from './createTestDatabase';
+import { registerControlRoutes } from './registerControlRoutes';
 import { registerFixtureRoutes } from './registerFixtureRoutes';
 import { seedDatabase } from '../seed/seedDatabase';
 import { createDevServer } from '../server/createDevServer';
@@ -18,7 +19,8 @@ export interface TestServerOptions {
 
 await runCommand(async () => {
   const { isSeeded, clockOffsetMs = 0, previewDirectory }: TestServerOptions = JSON.parse(process.argv[2] ?? '{}');
-  const getCurrentTime = (): Date => new Date(Date.now() + clockOffsetMs);
+  const clock = { offsetMs: clockOffsetMs };
+  const getCurrentTime = (): Date => new Date(Date.now() + clock.offsetMs);
   const { databaseUrl, dropTestDatabase } = await createTestDatabase();
   if (isSeeded) await seedDatabase(databaseUrl, getCurrentTime());
 
@@ -26,6 +28,7 @@ await runCommand(async () => {
     getCurrentTime,
     async extendApp(extendedServer) {
       await registerFixtureRoutes(extendedServer);
+      registerControlRoutes(extendedServer, { clock, databaseUrl });
       if (previewDirectory) await extendedServer.app.register(fastifyStatic, { root: previewDirectory });
     },
   });

@@ -87,7 +87,6 @@ test('a tour typed in by an admin is requested, approved and followed by a new p
   await pilgrimPhone.press(/Spring Umrah.*14 days/);
   await pilgrimPhone.press('Request to join');
   await pilgrimPhone.press('Send request');
-  await pilgrimPhone.press('My requests');
 
   await adminPhone.press('Approve');
 

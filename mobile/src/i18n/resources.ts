@@ -10,6 +10,7 @@ import { errors } from './locales/errors';
 import { help } from './locales/help';
 import { manage } from './locales/manage';
 import { map } from './locales/map';
+import { nextStep } from './locales/nextStep';
 import { privacy } from './locales/privacy';
 import { receipts } from './locales/receipts';
 import { relay } from './locales/relay';
@@ -34,6 +35,7 @@ const NAMESPACES = {
   help,
   manage,
   map,
+  nextStep,
   privacy,
   receipts,
   relay,

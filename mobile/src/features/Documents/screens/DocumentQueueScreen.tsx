@@ -31,6 +31,8 @@ export function DocumentQueueScreen({ route, navigation }: RouteProps<'DocumentQ
       <QueryBoundary query={query}>
         {([travellers, documents]) => (
           <ScreenList
+            // A FlashList that became empty behind the review screen renders no later row until it is remounted.
+            key={documents.some(({ status }) => status === 'submitted') ? 'filled' : 'empty'}
             data={filterByStatus(documents, selectedStatus)}
             keyExtractor={(document) => document.id}
             renderItem={({ item: { travellerId, type, surname, submittedAt } }) => (

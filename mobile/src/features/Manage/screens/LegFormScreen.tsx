@@ -49,6 +49,12 @@ export function LegFormScreen({ route }: RouteProps<'LegForm'>): ReactElement {
     onSubmit: useSaveContentMutation(path).mutateAsync,
   });
 
+  function changeDeparture(departAt: OffsetDateTimeParts): void {
+    const { arriveAt, departAt: previousDepartAt } = form.values;
+    const arrivesSameDay = arriveAt.date === previousDepartAt.date;
+    form.setValues({ departAt, arriveAt: arrivesSameDay ? { ...arriveAt, date: departAt.date } : arriveAt });
+  }
+
   return (
     <ContentFormScreen path={path} form={form} title={leg ? t('manage.leg.edit') : t('manage.leg.add')}>
       <ChipRow>
@@ -73,7 +79,12 @@ export function LegFormScreen({ route }: RouteProps<'LegForm'>): ReactElement {
       </FieldRow>
       <SectionHeader title={t('manage.leg.departure.title')} note={t('trip.transport.localTimes')} />
       <TextField {...form.getFieldProps('from')} label={t('manage.leg.departure.place')} autoCapitalize="words" />
-      <LegTimeFields {...form.getFieldProps('departAt')} endpoint="departure" defaultDate={tourStartDate} />
+      <LegTimeFields
+        {...form.getFieldProps('departAt')}
+        endpoint="departure"
+        defaultDate={tourStartDate}
+        onChange={changeDeparture}
+      />
       <SectionHeader title={t('manage.leg.arrival.title')} />
       <TextField {...form.getFieldProps('to')} label={t('manage.leg.arrival.place')} autoCapitalize="words" />
       <LegTimeFields

@@ -15,6 +15,7 @@ import {
 } from '../../../components';
 import { useCurrentUser } from '../../../context/SessionContext';
 import { useMemberToursQuery } from '../../Trip/hooks/tripQueries';
+import { AgencySetupSteps } from '../components/AgencySetupSteps';
 import { ManagedTourCard } from '../components/ManagedTourCard';
 
 const STATUS_ORDER: TourStatus[] = ['active', 'published', 'closed', 'draft', 'finished'];
@@ -44,6 +45,7 @@ export function ManageScreen(): ReactElement {
           <Button variant="outline" icon="people" label={t('team.title')} onPress={() => navigation.navigate('Team')} />
         </ButtonRow>
       )}
+      {isAdmin && <AgencySetupSteps />}
       {groups.length > 1 && (
         <ChipRow>
           <Chip label={t('common.all')} isSelected={!selectedGroup} onPress={() => setSelectedStatus(null)} />

@@ -23,6 +23,7 @@ import { HubContentGroup } from '../components/hub/HubContentGroup';
 import { HubStats } from '../components/hub/HubStats';
 import { HubTravellerSection } from '../components/hub/HubTravellerSection';
 import { JoinRequestsRow } from '../components/hub/JoinRequestsRow';
+import { MissingStaffBanner } from '../components/hub/MissingStaffBanner';
 import { TourStatusButton } from '../components/hub/TourStatusButton';
 import { TourStatusBadge } from '../components/TourStatusBadge';
 
@@ -57,6 +58,7 @@ export function TourHubScreen({ route, navigation }: RouteProps<'TourHub'>): Rea
               <HubStats tour={tour} />
               {isDraft && <Banner tone="primary" message={t('manage.hub.draftHint')} />}
               {isDraft && canManage && <TourStatusButton tour={tour} action="publish" />}
+              {canManage && <MissingStaffBanner tour={tour} content={content} />}
               {!isDraft && (
                 <>
                   <Button

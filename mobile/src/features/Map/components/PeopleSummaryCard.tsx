@@ -6,6 +6,7 @@ import type { PeopleViewProps } from './PeopleViewProps';
 import { PersonRow } from './PersonRow';
 import { AppText, Badge, Card, ListRow, TextLink, type BadgeAppearance } from '../../../components';
 import { joinDetails } from '../../../utils/joinDetails';
+import { useMemberTourQuery } from '../../Trip/hooks/tripQueries';
 import { PERSON_STATUSES, type MapPerson, type PersonStatus } from '../mapPeople';
 
 /** In points divided by the text scale. A shorter screen keeps the second row's space for the map. */
@@ -38,6 +39,7 @@ export function PeopleSummaryCard({
   ...rowProps
 }: PeopleViewProps & { onOpenList: () => void }): ReactElement {
   const { t } = useTranslation();
+  const { data: tour } = useMemberTourQuery(rowProps.viewpoint.tourId);
   const { height, fontScale } = useWindowDimensions();
   const rowCount = height / fontScale < MIN_TWO_ROW_SCREEN_HEIGHT ? 1 : 2;
   const locatedCount = people.filter(({ position }) => position).length;
@@ -55,9 +57,14 @@ export function PeopleSummaryCard({
   return (
     <Card>
       <View className="flex-row items-center justify-between gap-3">
-        <AppText role="heading" variant="item" weight="bold" className="shrink">
-          {t('map.locatedCount', { located: locatedCount, total: people.length })}
-        </AppText>
+        <View className="shrink">
+          <AppText role="heading" variant="item" weight="bold">
+            {t('map.locatedCount', { located: locatedCount, total: people.length })}
+          </AppText>
+          <AppText variant="secondary" color="textMuted" numberOfLines={1}>
+            {tour?.title}
+          </AppText>
+        </View>
         <TextLink label={t('map.showList')} onPress={onOpenList} />
       </View>
       {listedPeople.slice(0, rowCount).map((person) => (

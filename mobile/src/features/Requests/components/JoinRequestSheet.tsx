@@ -8,12 +8,18 @@ import { useFormatters } from '../../../i18n/useFormatters';
 import { joinDetails } from '../../../utils/joinDetails';
 import { useCreateRequestMutation } from '../hooks/requestQueries';
 
-function JoinRequestForm({ tour }: { tour: TourSummary }): ReactElement {
+interface JoinRequestFormProps {
+  tour: TourSummary;
+  onSent: () => void;
+}
+
+function JoinRequestForm({ tour, onSent }: JoinRequestFormProps): ReactElement {
   const { t } = useTranslation();
+  const requestMutation = useCreateRequestMutation(tour.id);
   const form = useForm({
     schema: joinRequestSchema,
     initialValues: { companions: 0, note: '' },
-    onSubmit: useCreateRequestMutation(tour.id).mutateAsync,
+    onSubmit: (input) => requestMutation.mutateAsync(input).then(onSent),
   });
 
   return (
@@ -31,7 +37,11 @@ function JoinRequestForm({ tour }: { tour: TourSummary }): ReactElement {
   );
 }
 
-export function JoinRequestSheet({ tour, onClose }: { tour: TourSummary; onClose: () => void }): ReactElement {
+export function JoinRequestSheet({
+  tour,
+  onSent,
+  onClose,
+}: JoinRequestFormProps & { onClose: () => void }): ReactElement {
   const { t } = useTranslation();
   const { formatDateRange } = useFormatters();
   return (
@@ -40,7 +50,7 @@ export function JoinRequestSheet({ tour, onClose }: { tour: TourSummary; onClose
       subtitle={joinDetails(tour.title, formatDateRange(tour.startDate, tour.endDate))}
       onClose={onClose}
     >
-      <JoinRequestForm tour={tour} />
+      <JoinRequestForm tour={tour} onSent={onSent} />
     </Sheet>
   );
 }

@@ -1,10 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { PrayerPreview } from './prayers/PrayerPreview';
 import { PrayerTimesLink } from './times/PrayerTimesLink';
-import { SectionHeader } from '../../../components';
+import { AppText, SectionHeader } from '../../../components';
 import { useTripQuery } from '../../Trip/hooks/tripQueries';
 
 /** The prayers and prayer times below the counter, for a member of a tour. */
@@ -20,7 +21,14 @@ export function TourSections({ tourId }: { tourId: string }): ReactElement {
 
   return (
     <>
-      <SectionHeader title={t('trip.section.prayers')} action={prayerCount > 0 ? showAllAction : undefined} />
+      <View>
+        <SectionHeader title={t('trip.section.prayers')} action={prayerCount > 0 ? showAllAction : undefined} />
+        {tripQuery.data && (
+          <AppText variant="secondary" color="textMuted">
+            {tripQuery.data.tour.title}
+          </AppText>
+        )}
+      </View>
       <PrayerPreview tripQuery={tripQuery} />
       <PrayerTimesLink trip={tripQuery.data} />
     </>

@@ -17,6 +17,11 @@ export function TourDetailFooter({ tour }: { tour: TourDetail }): ReactElement {
   );
   const isFull = tour.status === 'closed' && tour.availableSeatCount === 0;
 
+  function openMyRequests(): void {
+    setIsSheetOpen(false);
+    navigation.navigate('MyRequests', undefined, { pop: true });
+  }
+
   return (
     <ScreenFooter>
       {hasRequest && (
@@ -24,10 +29,7 @@ export function TourDetailFooter({ tour }: { tour: TourDetail }): ReactElement {
           <AppText variant="secondary" color="textMuted" className="flex-1">
             {t('errors.REQUEST_ALREADY_EXISTS')}
           </AppText>
-          <TextLink
-            label={t('requests.title')}
-            onPress={() => navigation.navigate('MyRequests', undefined, { pop: true })}
-          />
+          <TextLink label={t('requests.title')} onPress={openMyRequests} />
         </View>
       )}
       {!hasRequest && tour.status !== 'published' && (
@@ -50,7 +52,7 @@ export function TourDetailFooter({ tour }: { tour: TourDetail }): ReactElement {
           />
         </View>
       </View>
-      {isSheetOpen && <JoinRequestSheet tour={tour} onClose={() => setIsSheetOpen(false)} />}
+      {isSheetOpen && <JoinRequestSheet tour={tour} onSent={openMyRequests} onClose={() => setIsSheetOpen(false)} />}
     </ScreenFooter>
   );
 }

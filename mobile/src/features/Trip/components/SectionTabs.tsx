@@ -3,8 +3,16 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
-import { AppText, Touchable } from '../../../components';
+import { AppText, Icon, Touchable, type IconName } from '../../../components';
 import { TRIP_SECTIONS, type TripSection } from '../routeParams';
+
+const SECTION_ICONS: Record<TripSection, IconName> = {
+  today: 'sunny',
+  hotel: 'bed',
+  transport: 'airplane',
+  prayers: 'book',
+  staff: 'people',
+};
 
 interface SectionTabsProps {
   selectedSection: TripSection;
@@ -24,19 +32,18 @@ export function SectionTabs({ selectedSection, onSelect }: SectionTabsProps): Re
       >
         {TRIP_SECTIONS.map((section) => {
           const isSelected = section === selectedSection;
+          const color = isSelected ? 'primary' : 'textMuted';
           return (
             <Touchable
               key={section}
               role="tab"
+              aria-label={t(`trip.section.${section}`)}
               aria-selected={isSelected}
               onPress={() => onSelect(section)}
-              className="min-h-12 min-w-12 justify-center px-[5px]"
+              className="min-h-12 min-w-12 items-center justify-center px-[5px] pb-1.5 pt-1"
             >
-              <AppText
-                align="center"
-                color={isSelected ? 'primary' : 'textMuted'}
-                weight={isSelected ? 'semibold' : 'regular'}
-              >
+              <Icon name={SECTION_ICONS[section]} size={20} color={color} />
+              <AppText variant="secondary" align="center" color={color} weight={isSelected ? 'semibold' : 'regular'}>
                 {t(`trip.section.${section}`)}
               </AppText>
               <View

@@ -13,13 +13,13 @@ import { useTourSelection } from '../hooks/useTourSelection';
 export function MyTripScreen({ route, navigation }: BottomTabScreenProps<TabParams, 'MyTrip'>): ReactElement {
   const { t } = useTranslation();
   const toursQuery = useMemberToursQuery();
-  const { tripTour, selectableTours } = useTourSelection();
+  const { tripTour, currentTour } = useTourSelection();
 
   if (!tripTour) {
     return (
       <TabScreen title={t('trip.title')}>
         <QueryBoundary query={toursQuery}>
-          {() => <NoActiveTour upcomingTour={selectableTours[0]} onRefresh={toursQuery.refetch} />}
+          {() => <NoActiveTour inactiveTour={currentTour} onRefresh={toursQuery.refetch} />}
         </QueryBoundary>
       </TabScreen>
     );

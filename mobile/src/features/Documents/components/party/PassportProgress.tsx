@@ -1,10 +1,10 @@
 import { needsPassport, type TravellerReadiness } from '@qafila/domain';
-import { useNavigation } from '@react-navigation/native';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { AppText, Button, IconText, ProgressBar } from '../../../../components';
+import { NextPassportAction } from './NextPassportAction';
+import { AppText, IconText, ProgressBar } from '../../../../components';
 import { joinDetails } from '../../../../utils/joinDetails';
 import { getTravellerName } from '../../travellerText';
 
@@ -14,7 +14,6 @@ export function PassportProgress({
   children,
 }: PropsWithChildren<{ travellers: TravellerReadiness[] }>): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const missingTravellers = travellers.filter(needsPassport);
   const [nextTraveller] = missingTravellers;
   const sentCount = travellers.length - missingTravellers.length;
@@ -36,14 +35,7 @@ export function PassportProgress({
             icon="id-card-outline"
             text={t('documents.progress.missing', { names: joinDetails(...missingNames) })}
           />
-          <Button
-            size="compact"
-            icon="scan"
-            label={t('documents.progress.scanNext')}
-            onPress={() =>
-              navigation.navigate('DocumentSubmission', { tourId: nextTraveller.tourId, travellerId: nextTraveller.id })
-            }
-          />
+          <NextPassportAction traveller={nextTraveller} isFirst={sentCount === 0} />
         </>
       )}
     </>

@@ -7,24 +7,26 @@ import { useUnreadPredicate } from '../../../Receipts/hooks/useUnreadPredicate';
 import { AnnouncementCard } from '../AnnouncementCard';
 import type { SectionProps } from '../SectionProps';
 
-/** More cards or lines would push the next programme item off the screen. */
-const MAX_CARD_COUNT = 2;
-const MAX_BODY_LINE_COUNT = 4;
+/** More cards or lines would push the next programme item off the screen. Staff also have a row of shortcuts. */
+const PILGRIM_LIMITS = { cardCount: 2, lineCount: 4 };
+const STAFF_LIMITS = { cardCount: 1, lineCount: 2 };
 
 /** The newest announcement, followed by an unread one from the last 24 hours. */
 export function LatestAnnouncements({ tour, content: { announcements }, now }: SectionProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isUnread = useUnreadPredicate();
+  const limits = tour.membership.role === 'pilgrim' ? PILGRIM_LIMITS : STAFF_LIMITS;
   const shownAnnouncements = announcements
     .filter(
       (announcement, index) =>
         index === 0 || (isUnread(announcement) && now.getTime() - Date.parse(announcement.createdAt) < DAY_MS),
     )
-    .slice(0, MAX_CARD_COUNT);
+    .slice(0, limits.cardCount);
 
   const openAllAction = {
-    label: t('common.allCount', { total: announcements.length }),
+    label:
+      announcements.length > 1 ? t('common.allCount', { total: announcements.length }) : t('nextStep.openAnnouncement'),
     onPress: () => navigation.navigate('Announcements', { tourId: tour.id }),
   };
 
@@ -37,7 +39,7 @@ export function LatestAnnouncements({ tour, content: { announcements }, now }: S
           membership={tour.membership}
           now={now}
           isUnread={isUnread(announcement)}
-          maxLineCount={MAX_BODY_LINE_COUNT}
+          maxLineCount={limits.lineCount}
           action={openAllAction}
         />
       ))}

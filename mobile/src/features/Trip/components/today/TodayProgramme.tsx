@@ -6,25 +6,30 @@ import { View } from 'react-native';
 
 import { Banner, EmptyState, SectionHeader, TextLink } from '../../../../components';
 import { useFormatters } from '../../../../i18n/useFormatters';
+import { mergeDepartures } from '../../mergeDepartures';
 import type { SectionProps } from '../SectionProps';
 import { Timeline } from '../timeline/Timeline';
 
-/** A started item tells a late pilgrim where the group is. */
+/** A started item tells a late pilgrim where the group is. Staff need the space for their shortcuts. */
 const STARTED_ITEM_VISIBLE_MINUTES = 90;
 
-export function TodayProgramme({ tour, content: { programme }, clock }: SectionProps): ReactElement {
+export function TodayProgramme({ tour, content, clock }: SectionProps): ReactElement | null {
   const { t } = useTranslation();
   const { formatTourDay } = useFormatters();
   const navigation = useNavigation();
   const [areEarlierItemsShown, setAreEarlierItemsShown] = useState(false);
 
-  const shownDay = Math.max(1, clock.dayNumber);
-  const hasEnded = clock.dayNumber > getDayCount(tour);
+  const programme = mergeDepartures(t, tour.startDate, content);
+  // A departure can precede day 1.
+  const firstDay = Math.min(1, programme[0]?.day ?? 1);
+  const shownDay = Math.max(firstDay, clock.dayNumber);
   const items = programme.filter(({ day }) => day === shownDay);
   const nextItem = getNextProgrammeItem(programme, clock);
-  const remainingItems = items.filter((item) => getMinutesUntilItem(item, clock) > -STARTED_ITEM_VISIBLE_MINUTES);
+  const visibleMinutes = tour.membership.role === 'pilgrim' ? STARTED_ITEM_VISIBLE_MINUTES : 0;
+  const remainingItems = items.filter((item) => getMinutesUntilItem(item, clock) >= -visibleMinutes);
   const shownItems = areEarlierItemsShown ? items : remainingItems;
   const hiddenCount = items.length - shownItems.length;
+  if (clock.dayNumber > getDayCount(tour) && !nextItem) return null;
 
   return (
     <>
@@ -44,13 +49,11 @@ export function TodayProgramme({ tour, content: { programme }, clock }: SectionP
           />
         </View>
       )}
-      {items.length === 0 && nextItem && <Banner tone="neutral" icon="sunny" message={t('trip.programme.emptyDay')} />}
-      {items.length === 0 && !nextItem && (
-        <EmptyState
-          cover="makkahDawn"
-          title={hasEnded ? t('trip.programme.welcomeHome') : t('trip.programme.empty')}
-          message={hasEnded ? t('trip.programme.farewell') : t('trip.notAddedYet')}
-        />
+      {items.length === 0 && programme.length > 0 && (
+        <Banner tone="neutral" icon="sunny" message={t('trip.programme.emptyDay')} />
+      )}
+      {programme.length === 0 && (
+        <EmptyState cover="makkahDawn" title={t('trip.programme.empty')} message={t('trip.notAddedYet')} />
       )}
       {nextItem && nextItem.day > shownDay && (
         <>
