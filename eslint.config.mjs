@@ -65,6 +65,10 @@ export default defineConfig(
             'JSXAttribute[name.name="className"] Literal[value=/(^| )-?([mp][lr]|left|right|rounded-[tb]?[lr]|border-[lrse])-/]',
           message: 'Use a start or end class, which mirrors in a right-to-left layout.',
         },
+        {
+          selector: 'JSXAttribute[name.name="pointerEvents"]',
+          message: 'The prop is deprecated; use style.pointerEvents.',
+        },
       ],
     },
   },

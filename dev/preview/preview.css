@@ -22,3 +22,16 @@ textarea {
 * {
   scrollbar-width: none;
 }
+
+/* emulateFontScale.ts sets these variables. */
+[style*='--scaled-font-size'] {
+  font-size: var(--scaled-font-size) !important;
+  line-height: var(--scaled-line-height) !important;
+}
+
+/* The status bar's glyphs are white on a dark backdrop and black on a light one. */
+#status-bar {
+  backdrop-filter: grayscale(1) invert(1) contrast(100);
+  -webkit-mask-image: linear-gradient(black, black);
+  -webkit-mask-clip: text;
+}

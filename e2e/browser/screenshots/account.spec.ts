@@ -1,55 +1,52 @@
 import { defineLoadStateScreenshots } from '../support/defineLoadStateScreenshots';
-import { describeVariants, matchRow } from '../support/describeVariants';
 import { test } from '../support/test';
 
-describeVariants('account', ['default', 'arabicDark', 'turkishNarrow'], ({ t, outputDirectory }) => {
-  test('before sign-in', async ({ phone }) => {
-    await phone.fillField(t('auth.identifier'), '+90 532 000 00 00');
-    await phone.captureScreen(`${outputDirectory}/sign-in`);
-    await phone.press(matchRow(t('account.settings.language')));
-    await phone.captureScreen(`${outputDirectory}/language`, 'Bahasa Indonesia');
-    await phone.press(t('common.close'));
-    await phone.press(t('auth.reset.title'));
-    await phone.fillField(t('auth.reset.code'), '7K2M-9QXA-4TBE');
-    await phone.fillField(t('auth.newPassword'), 'a new password');
-    await phone.press(t('auth.reset.submit'));
-    await phone.captureScreen(`${outputDirectory}/reset-password`, t('errors.INVALID_CODE'));
-  });
+test('before sign-in', async ({ phone }) => {
+  await phone.fillField('E-mail or phone number', '+90 532 000 00 00');
+  await phone.captureScreen('account/sign-in');
+  await phone.press(/^Language/);
+  await phone.captureScreen('account/language', 'Bahasa Indonesia');
+  await phone.press('Close');
+  await phone.press('Forgot your password?');
+  await phone.fillField('Code from the agency', '7K2M-9QXA-4TBE');
+  await phone.fillField('New password', 'a new password');
+  await phone.press('Save and sign in');
+  await phone.captureScreen('account/reset-password', /^This code does not work/);
+});
 
-  test('account', async ({ phone }) => {
-    await phone.signInAs('newPilgrim');
-    await phone.press(t('account.title'));
-    await phone.captureScreen(`${outputDirectory}/account`, t('account.profile.title'));
-    for (const name of ['password', 'join']) {
-      await phone.press(matchRow(t(`account.${name}.title`)));
-      await phone.captureScreen(`${outputDirectory}/${name}`);
-      await phone.press(t('common.back'));
-    }
-    await phone.press(matchRow(t('account.profile.title')));
-    await phone.fillField(t('account.profile.phone'), '+62 812 3456 7890');
-    await phone.captureScreen(`${outputDirectory}/profile`, t('account.profile.passwordHint'));
-  });
+test('account', async ({ phone }) => {
+  await phone.signInAs('newPilgrim');
+  await phone.press('Account');
+  await phone.captureScreen('account/account', 'Personal details');
+  for (const [name, rowName] of Object.entries({ password: /^Change password/, join: /^Join an agency/ })) {
+    await phone.press(rowName);
+    await phone.captureScreen(`account/${name}`);
+    await phone.press('Back');
+  }
+  await phone.press(/^Personal details/);
+  await phone.fillField('Phone number', '+62 812 3456 7890');
+  await phone.captureScreen('account/profile', 'Needed to change your phone number or e-mail.');
+});
 
-  test('settings', async ({ phone }) => {
-    await phone.denyPermission('notifications');
-    await phone.signInAs('pilgrim');
-    await phone.press(t('account.title'));
-    await phone.press(matchRow(t('account.settings.title')));
-    await phone.captureScreen(`${outputDirectory}/settings`, t('account.notifications.blockedHint'));
-    await phone.press(matchRow(t('account.notifications.title')));
-    await phone.captureScreen(`${outputDirectory}/notifications-denied`, t('account.notifications.blocked'));
-    await phone.press(t('common.back'));
-    await phone.press(matchRow(t('account.appearance.title')));
-    await phone.captureScreen(`${outputDirectory}/appearance`, t('account.appearance.dark'));
-    await phone.press(t('common.close'));
-    await phone.press(t('account.signOut'));
-    await phone.captureScreen(`${outputDirectory}/sign-out`, t('account.signOutTitle'));
-    await phone.press(t('common.notNow'));
-    await phone.press(matchRow(t('privacy.title')));
-    await phone.captureScreen(`${outputDirectory}/privacy`, t('privacy.contact.title'));
-    await phone.press(t('account.deletion.title'));
-    await phone.captureScreen(`${outputDirectory}/delete-account`, t('account.deletion.submit'));
-  });
+test('settings', async ({ phone }) => {
+  await phone.denyPermission('notifications');
+  await phone.signInAs('pilgrim');
+  await phone.press('Account');
+  await phone.press(/^Settings/);
+  await phone.captureScreen('account/settings', "Off in your phone's settings");
+  await phone.press(/^Notifications/);
+  await phone.captureScreen('account/notifications-denied', /^Notifications are off in your/);
+  await phone.press('Back');
+  await phone.press(/^Appearance/);
+  await phone.captureScreen('account/appearance', 'Dark');
+  await phone.press('Close');
+  await phone.press('Sign out');
+  await phone.captureScreen('account/sign-out', 'Sign out?');
+  await phone.press('Not now');
+  await phone.press(/^Your data/);
+  await phone.captureScreen('account/privacy', 'Name and contact details');
+  await phone.press('Delete account');
+  await phone.captureScreen('account/delete-account', 'Delete my account for good');
 });
 
 test('notifications offline', async ({ phone }) => {

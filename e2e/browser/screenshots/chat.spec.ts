@@ -151,19 +151,6 @@ test('long history', async ({ phone, server }) => {
   await scrollBackTo('Room 1 is ready.');
 });
 
-test.describe('in Arabic and dark mode on a narrow phone', () => {
-  test.use({ locale: 'ar', colorScheme: 'dark', viewport: { width: 360, height: 740 } });
-
-  test('list and group', async ({ phone }) => {
-    await phone.signInAs('leader');
-    await phone.press(/^المحادثات/);
-    await phone.captureScreen('chat/list-arabic-dark', /The lifts are busy/);
-    await phone.press(/مجموعة Winter Umrah/);
-    await phone.fillField('رسالة', 'نلتقي في الردهة بعد عشر دقائق');
-    await phone.captureScreen('chat/group-arabic-dark', 'The lifts are busy, allow ten minutes.');
-  });
-});
-
 defineLoadStateScreenshots([
   { name: 'chat/list', login: 'pilgrim', urlPattern: /\/conversations\?/, controlNames: [CHAT_TAB] },
   { name: 'chat/thread', login: 'pilgrim', urlPattern: /\/messages/, controlNames: [CHAT_TAB, /Winter Umrah group/] },

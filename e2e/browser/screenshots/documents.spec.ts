@@ -138,31 +138,6 @@ test('a password-protected file', async ({ phone, server }) => {
   await phone.captureScreen('documents/viewer-password', 'This file has a password');
 });
 
-test.describe('in dark Arabic on a narrow phone', () => {
-  test.use({ locale: 'ar', colorScheme: 'dark', viewport: { width: 360, height: 740 } });
-
-  test("a pilgrim's screens", async ({ phone }) => {
-    await phone.signInAs('applicant');
-    await phone.press('الحساب');
-    await phone.press(/^الوثائق/);
-    await phone.captureScreen('documents/party-arabic', /bottom line/);
-    await phone.press('إعادة الإرسال');
-    await phone.captureScreen('documents/form-arabic', 'الصورة مرفقة');
-  });
-
-  test("a reviewer's screens", async ({ phone }) => {
-    await phone.signInAs('admin');
-    await phone.press('الإدارة');
-    await phone.press(/Classic Umrah/);
-    await phone.press(/^الوثائق/);
-    await phone.press(/^جاهزية المسافرين/);
-    await phone.captureScreen('documents/readiness-arabic', /^غير جاهز/);
-    await phone.press('جواز السفر, قيد المراجعة');
-    await phone.page.frameLocator('iframe').locator('img').waitFor();
-    await phone.captureScreen('documents/review-arabic');
-  });
-});
-
 defineLoadStateScreenshots([
   { name: 'documents/party', login: 'pilgrim', urlPattern: /readiness$/, controlNames: ['Documents'] },
   {

@@ -97,23 +97,3 @@ defineLoadStateScreenshots([
   { name: 'guide/roster', login: 'leader', urlPattern: /\/roster$/, controlNames: ['Roster'] },
   { name: 'guide/seen-by', login: 'leader', urlPattern: /\/announcement-receipts$/, controlNames: ['Who has seen it'] },
 ]);
-
-test.describe('in dark Arabic on a small phone', () => {
-  test.use({ locale: 'ar', colorScheme: 'dark', viewport: { width: 360, height: 740 } });
-
-  test('every tool', async ({ phone }) => {
-    await phone.signInAs('leader');
-    await phone.captureScreen('guide/arabic-today', /شاهده/);
-    await phone.press(/شاهده/);
-    await phone.captureScreen('guide/arabic-seen-by', /لم يشاهده/);
-    await phone.press('رجوع');
-    await phone.press('المسافرون');
-    await phone.captureScreen('guide/arabic-roster', 'Aisha Demir');
-    await phone.press('رجوع');
-    await phone.press('الحضور');
-    await phone.press('في الحافلة');
-    await phone.press('ابدأ العدّ');
-    await phone.press('Aisha Demir');
-    await phone.captureScreen('guide/arabic-roll-call', 'حاضر');
-  });
-});

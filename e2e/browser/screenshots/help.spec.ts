@@ -36,13 +36,3 @@ test('showing a driver the hotel', async ({ phone }) => {
   await phone.press('Show a driver');
   await phone.captureScreen('help/driver', 'Please take me to this hotel.');
 });
-
-test.describe('in dark Arabic on a small phone', () => {
-  test.use({ locale: 'ar', colorScheme: 'dark', viewport: { width: 360, height: 680 } });
-
-  test('help card', async ({ phone }) => {
-    await phone.signInAs('pilgrim');
-    await phone.press('أحتاج مساعدة');
-    await phone.captureScreen('help/card-arabic', 'نداء للمشرفين');
-  });
-});

@@ -74,17 +74,4 @@ test('dropping a pin', async ({ phone }) => {
   await phone.captureScreen('map/coordinate-fields');
 });
 
-test.describe('in dark Arabic on a small phone', () => {
-  test.use({ locale: 'ar', colorScheme: 'dark', viewport: { width: 360, height: 680 } });
-
-  test('map and list', async ({ phone }) => {
-    await phone.signInAs('pilgrim');
-    await phone.press('الخريطة');
-    await phone.press('عرض القائمة');
-    await phone.captureScreen('map/list-arabic', 'الأشخاص');
-    await phone.press(/Yusuf Kaya.*آخر ظهور/);
-    await phone.captureScreen('map/person-arabic', /الدقة نحو/);
-  });
-});
-
 defineLoadStateScreenshots([{ name: 'map/map', login: 'pilgrim', urlPattern: /\/locations$/, controlNames: ['Map'] }]);

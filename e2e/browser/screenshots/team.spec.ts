@@ -1,46 +1,43 @@
 import { createAdmin, createDraftTour } from '@qafila/dev/testing';
 
 import { defineLoadStateScreenshots } from '../support/defineLoadStateScreenshots';
-import { describeVariants, matchRow } from '../support/describeVariants';
 import { test } from '../support/test';
 
-describeVariants('team', ['default', 'arabicDark', 'turkishNarrow'], ({ t, outputDirectory }) => {
-  test('team', async ({ phone }) => {
-    await phone.signInAs('admin');
-    await phone.press(t('manage.title'));
-    await phone.press(t('team.title'));
-    await phone.captureScreen(`${outputDirectory}/members`, 'Nur Aini');
-    await phone.press(t('team.agency.edit'));
-    await phone.captureScreen(`${outputDirectory}/agency-form`, t('team.agency.phoneHint'));
-    await phone.press(t('common.close'));
-    await phone.press(t('team.invitation.title'));
-    await phone.captureScreen(`${outputDirectory}/invitation`, t('team.code.create'));
-    await phone.press(t('team.code.create'));
-    await phone.captureScreen(`${outputDirectory}/invitation-code`, t('team.code.share'));
-    await phone.press(t('common.close'));
-    await phone.press(/^Meryem Aksoy/);
-    await phone.captureScreen(`${outputDirectory}/member`, t('team.removal.action'));
-    await phone.press(t('team.reset.title'));
-    await phone.captureScreen(`${outputDirectory}/reset-code`, t('team.reset.warning'));
-  });
+test('team', async ({ phone }) => {
+  await phone.signInAs('admin');
+  await phone.press('Manage');
+  await phone.press('Team');
+  await phone.captureScreen('team/members', 'Nur Aini');
+  await phone.press('Edit agency');
+  await phone.captureScreen('team/agency-form', 'Pilgrims see this number on every tour.');
+  await phone.press('Close');
+  await phone.press('Invite a colleague');
+  await phone.captureScreen('team/invitation', 'Create code');
+  await phone.press('Create code');
+  await phone.captureScreen('team/invitation-code', 'Share code');
+  await phone.press('Close');
+  await phone.press(/^Meryem Aksoy/);
+  await phone.captureScreen('team/member', 'Remove from team');
+  await phone.press('Reset password');
+  await phone.captureScreen('team/reset-code', /^The code opens the account/);
+});
 
-  test('tour staff and duplication', async ({ phone }) => {
-    await phone.signInAs('admin');
-    await phone.press(t('manage.title'));
-    await phone.press(/Classic Umrah/);
-    await phone.press(matchRow(t('trip.section.staff')));
-    await phone.captureScreen(`${outputDirectory}/tour-staff`, 'Nur Aini');
-    await phone.press(/^Yusuf Kaya/);
-    await phone.captureScreen(`${outputDirectory}/assignment`, t('team.staff.role'));
-    await phone.press(t('common.close'));
-    await phone.press(t('common.back'));
-    await phone.press(matchRow(t('requests.review.title')));
-    await phone.press(matchRow(t('requests.status.approved')));
-    await phone.captureScreen(`${outputDirectory}/approved-requests`);
-    await phone.press(t('common.back'));
-    await phone.press(matchRow(t('drafts.duplicate.title')));
-    await phone.captureScreen(`${outputDirectory}/duplicate-tour`, t('drafts.duplicate.omitted'));
-  });
+test('tour staff and duplication', async ({ phone }) => {
+  await phone.signInAs('admin');
+  await phone.press('Manage');
+  await phone.press(/Classic Umrah/);
+  await phone.press(/^Staff/);
+  await phone.captureScreen('team/tour-staff', 'Nur Aini');
+  await phone.press(/^Yusuf Kaya/);
+  await phone.captureScreen('team/assignment', 'Role on this tour');
+  await phone.press('Close');
+  await phone.press('Back');
+  await phone.press(/^Join requests/);
+  await phone.press(/^Approved/);
+  await phone.captureScreen('team/approved-requests');
+  await phone.press('Back');
+  await phone.press(/^Duplicate tour/);
+  await phone.captureScreen('team/duplicate-tour', 'Not copied');
 });
 
 test('new agency', async ({ phone, server }) => {

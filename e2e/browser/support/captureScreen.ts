@@ -1,6 +1,7 @@
 import { expect, type Page } from '@playwright/test';
 
 import { findAccessibilityViolations } from './findAccessibilityViolations';
+import { findClippedText } from './findClippedText';
 
 /** Saves a screenshot once two consecutive ones are equal, which means that images and animations have settled. */
 export async function captureScreen(page: Page, name: string): Promise<void> {
@@ -12,4 +13,5 @@ export async function captureScreen(page: Page, name: string): Promise<void> {
   }).toPass({ intervals: [150], timeout: 20_000 });
 
   expect.soft(await findAccessibilityViolations(page), `accessibility of ${name}`).toEqual([]);
+  expect.soft(await findClippedText(page), `clipped text in ${name}`).toEqual([]);
 }

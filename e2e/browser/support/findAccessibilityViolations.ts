@@ -12,8 +12,23 @@ const RULE_IDS = [
   'label',
 ];
 
+async function injectAxe(page: Page): Promise<void> {
+  await page.evaluate(axeCore.source);
+  // By default axe accepts 3:1 for large text.
+  await page.evaluate(() =>
+    globalThis.axe.configure({
+      checks: [
+        {
+          id: 'color-contrast',
+          options: { ignoreUnicode: true, contrastRatio: { normal: { expected: 4.5 }, large: { expected: 4.5 } } },
+        },
+      ],
+    }),
+  );
+}
+
 export async function findAccessibilityViolations(page: Page): Promise<string[]> {
-  if (!(await page.evaluate(() => 'axe' in globalThis))) await page.evaluate(axeCore.source);
+  if (!(await page.evaluate(() => 'axe' in globalThis))) await injectAxe(page);
   const { violations } = await page.evaluate(
     (runOnly) => globalThis.axe.run('[data-testid="app"]', { runOnly, resultTypes: ['violations'] }),
     RULE_IDS,

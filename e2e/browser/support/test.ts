@@ -22,6 +22,8 @@ async function providePreviewServer(isSeeded: boolean, runTests: (server: Previe
 interface TestFixtures {
   /** False gives the test an empty database of its own. */
   isSeeded: boolean;
+  /** The phone's text size setting; 1.5 is 150%. */
+  fontScale: number;
   server: PreviewServer;
   phone: BrowserPhone;
 }
@@ -29,11 +31,12 @@ interface TestFixtures {
 /** Tests share a worker's seeded server, so a test that writes creates its own users and draft or started tours. */
 export const test = baseTest.extend<TestFixtures, { seededServer: PreviewServer }>({
   isSeeded: [true, { option: true }],
+  fontScale: [1, { option: true }],
   seededServer: [({}, provide) => providePreviewServer(true, provide), { scope: 'worker', timeout: 180_000 }],
   server: ({ isSeeded, seededServer }, provide) =>
     isSeeded ? provide(seededServer) : providePreviewServer(false, provide),
-  async phone({ page, server }, provide) {
-    const phone = await openBrowserPhone(page, server);
+  async phone({ page, server, fontScale }, provide) {
+    const phone = await openBrowserPhone(page, server, '1', fontScale);
     await provide(phone);
     expect([...new Set(phone.consoleProblems)]).toEqual([]);
   },

@@ -44,7 +44,7 @@ export function Button({
       onPress={() => onPress()}
       className={clsx(
         'flex-row items-center justify-center gap-2 rounded-hero border py-2',
-        isCompact ? 'min-h-12 px-3' : 'min-h-[54px] px-6',
+        isCompact ? 'min-h-12 px-3' : 'min-h-[54px] px-5',
         appearance.className,
         className,
       )}
@@ -56,6 +56,7 @@ export function Button({
         weight="semibold"
         color={appearance.color}
         align="center"
+        numberOfLines={3}
         className="shrink"
       >
         {label}

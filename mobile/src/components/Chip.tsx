@@ -23,12 +23,12 @@ export function Chip({ label, isSelected, onPress, icon, hasMenu }: ChipProps): 
       aria-label={label}
       onPress={() => onPress()}
       className={clsx(
-        'min-h-12 flex-row items-center justify-center gap-1.5 rounded-full border px-4',
+        'min-h-12 max-w-72 flex-row items-center justify-center gap-1.5 rounded-full border px-4',
         isSelected ? 'border-primaryContainer bg-primaryContainer' : 'border-outline bg-surface',
       )}
     >
       {icon && <Icon name={icon} size={17} color={color} />}
-      <AppText color={color} weight={isSelected ? 'semibold' : 'regular'}>
+      <AppText color={color} weight={isSelected ? 'semibold' : 'regular'} numberOfLines={1} className="shrink">
         {label}
       </AppText>
       {hasMenu && <Icon name="chevron-down" size={16} color={color} />}

@@ -1,3 +1,4 @@
+import { clsx } from 'clsx';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -6,8 +7,7 @@ import { Icon, type IconName } from './Icon';
 import { IconTile } from './IconTile';
 import { Touchable } from './Touchable';
 import type { Tone } from '../theme/tones';
-
-const ROW_CLASSES = 'min-h-16 flex-row items-center gap-3 px-4 py-2.5';
+import { useIsStackedLayout } from '../hooks/useIsStackedLayout';
 
 export interface ListRowProps {
   title: string;
@@ -18,13 +18,28 @@ export interface ListRowProps {
   leading?: ReactNode;
   /** Replaces the chevron. In a row with `onPress`, it must not be a control. */
   trailing?: ReactNode;
+  /** Replaces the chevron, and moves below the subtitle at large text. */
+  badge?: ReactNode;
   onPress?: () => void;
 }
 
-export function ListRow({ title, subtitle, icon, tone, leading, trailing, onPress }: ListRowProps): ReactElement {
+export function ListRow({
+  title,
+  subtitle,
+  icon,
+  tone,
+  leading,
+  trailing,
+  badge,
+  onPress,
+}: ListRowProps): ReactElement {
+  const isStacked = useIsStackedLayout();
+  const rowClasses = clsx('min-h-16 flex-row items-center py-2.5', isStacked ? 'gap-2.5 px-3' : 'gap-3 px-4');
+  // At large text, a trailing control leaves no width for the icon.
+  const showsIcon = !isStacked || !trailing;
   const content = (
     <>
-      {leading ?? (icon && <IconTile icon={icon} tone={tone} />)}
+      {leading ?? (icon && showsIcon && <IconTile icon={icon} tone={tone} />)}
       <View className="flex-1">
         <AppText variant="item" color={tone === 'error' ? 'error' : 'text'}>
           {title}
@@ -34,16 +49,17 @@ export function ListRow({ title, subtitle, icon, tone, leading, trailing, onPres
             {subtitle}
           </AppText>
         ) : null}
+        {isStacked && badge && <View className="items-start pt-1">{badge}</View>}
       </View>
-      {trailing || (onPress && <Icon name="chevron-forward" size={20} color="textMuted" />)}
+      {trailing || (!isStacked && badge) || (onPress && <Icon name="chevron-forward" size={20} color="textMuted" />)}
     </>
   );
 
   return onPress ? (
-    <Touchable onPress={() => onPress()} className={ROW_CLASSES}>
+    <Touchable onPress={() => onPress()} className={rowClasses}>
       {content}
     </Touchable>
   ) : (
-    <View className={ROW_CLASSES}>{content}</View>
+    <View className={rowClasses}>{content}</View>
   );
 }

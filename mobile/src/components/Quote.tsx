@@ -7,7 +7,7 @@ import { AppText } from './AppText';
 export function Quote({ text }: { text: string }): ReactElement {
   return (
     <View className="rounded-input bg-surfaceVariant px-3.5 py-2.5">
-      <AppText>{`“${text}”`}</AppText>
+      <AppText direction="auto">{`“${text}”`}</AppText>
     </View>
   );
 }

@@ -12,7 +12,7 @@ export const BUTTON_VARIANTS = {
   surface: { className: 'border-divider bg-surface', color: 'text' },
   text: { className: 'border-transparent bg-surface/0', color: 'primary' },
   danger: { className: 'border-transparent bg-errorContainer', color: 'error' },
-  onHero: { className: 'border-transparent bg-onHero/15', color: 'onHero' },
+  onHero: { className: 'border-onHero/20 bg-onHero/10', color: 'onHero' },
   heroAlert: { className: 'border-transparent bg-onHero', color: 'heroAlert' },
 } satisfies Record<string, ButtonAppearance>;
 

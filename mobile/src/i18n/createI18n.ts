@@ -4,6 +4,7 @@ import 'intl-pluralrules';
 import type { Locale } from '@qafila/domain';
 import { createInstance, type i18n } from 'i18next';
 
+import { isolateOppositeText } from './isolateOppositeText';
 import { getTranslation } from './resources';
 
 export function createI18n(locale: Locale): i18n {
@@ -13,8 +14,8 @@ export function createI18n(locale: Locale): i18n {
     lng: locale,
     fallbackLng: false,
     initAsync: false,
-    // React Native renders strings as text, so escaping would show entities.
-    interpolation: { escapeValue: false },
+    // Replaces the default HTML escaping, whose entities React Native would show as text.
+    interpolation: { escape: (value) => isolateOppositeText(value, locale === 'ar' ? 'rtl' : 'ltr') },
   });
   return instance;
 }

@@ -4,10 +4,12 @@ import {
   type BottomTabNavigationOptions,
 } from '@react-navigation/bottom-tabs';
 import { clsx } from 'clsx';
+import { LinearGradient } from 'expo-linear-gradient';
 import { use, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText, Icon, Touchable } from '../components';
+import { useTheme } from '../theme/ThemeProvider';
 import { SHADOWS } from '../theme/tokens';
 
 /** Five labels share the screen's width, so they grow less than other text. */
@@ -25,6 +27,7 @@ export function createTabOptions(title: string, icon: TabIconName): BottomTabNav
 }
 
 export function FloatingTabBar({ state, descriptors, navigation, insets }: BottomTabBarProps): ReactElement {
+  const { colors } = useTheme();
   const reportHeight = use(BottomTabBarHeightCallbackContext);
 
   return (
@@ -33,6 +36,12 @@ export function FloatingTabBar({ state, descriptors, navigation, insets }: Botto
       style={{ paddingBottom: Math.max(insets.bottom, 12) }}
       onLayout={(event) => reportHeight?.(event.nativeEvent.layout.height)}
     >
+      {/* Fades out the content that scrolls behind the bar, so that none shows below it. */}
+      <LinearGradient
+        colors={[`${colors.background}00`, colors.background]}
+        locations={[0, 0.6]}
+        style={StyleSheet.absoluteFill}
+      />
       <View
         role="tablist"
         className="flex-row rounded-full border border-outline bg-surface p-1.5"
@@ -49,7 +58,7 @@ export function FloatingTabBar({ state, descriptors, navigation, insets }: Botto
               aria-selected={isFocused}
               onPress={() => navigation.navigate(route.name, route.params)}
               className={clsx(
-                'min-h-14 min-w-12 shrink grow items-center justify-center rounded-full px-1.5',
+                'min-h-14 min-w-[18%] shrink grow items-center justify-center rounded-full px-1.5',
                 isFocused ? 'bg-primaryContainer' : 'bg-surface',
               )}
             >

@@ -5,7 +5,7 @@ import { useColorScheme, View } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
 
 import { createPaperTheme, getColorVariables } from './libraryThemes';
-import { DARK_COLORS, FONT_FAMILIES, LIGHT_COLORS, type FontWeight, type ThemeColors } from './tokens';
+import { DARK_COLORS, LIGHT_COLORS, type ThemeColors } from './tokens';
 import { useServices } from '../context/ServicesContext';
 import { useRequiredContext } from '../hooks/useRequiredContext';
 import { useLocale } from '../i18n/useLocale';
@@ -13,7 +13,6 @@ import { useAppSelector } from '../store/hooks';
 
 interface Theme {
   colors: ThemeColors;
-  fontFamilies: Record<FontWeight, string>;
   isDark: boolean;
   isRtl: boolean;
 }
@@ -34,10 +33,7 @@ export function ThemeProvider({ children }: PropsWithChildren): ReactElement {
 
   useEffect(() => setAppearance(appearance), [appearance, setAppearance]);
 
-  const theme = useMemo(
-    () => ({ colors, fontFamilies: isRtl ? FONT_FAMILIES.arabic : FONT_FAMILIES.latin, isDark, isRtl }),
-    [colors, isDark, isRtl],
-  );
+  const theme = useMemo(() => ({ colors, isDark, isRtl }), [colors, isDark, isRtl]);
   const paperTheme = useMemo(() => createPaperTheme(colors, isDark), [colors, isDark]);
   const colorVariables = useMemo(() => vars(getColorVariables(colors)), [colors]);
 

@@ -94,5 +94,8 @@ export const TEXT_VARIANTS = {
 
 export type TextVariant = keyof typeof TEXT_VARIANTS;
 
+/** Titles are large already, and a header never scrolls away, so the phone's text size enlarges both less. */
+export const MAX_TITLE_FONT_SCALE = 1.25;
+
 /** Arabic letters extend further above and below the line than Latin ones, and a phone clips them. */
 export const ARABIC_MIN_LINE_HEIGHT_RATIO = 1.5;

@@ -1,4 +1,4 @@
-const ARABIC_SCRIPT_PATTERN = /[\u0600-\u06FF]/;
+import { getTextScript } from './getTextScript';
 
 /**
  * Joins the non-empty parts of a detail line with a middle dot. In a line with Arabic text, the first part sets the
@@ -6,6 +6,6 @@ const ARABIC_SCRIPT_PATTERN = /[\u0600-\u06FF]/;
  */
 export function joinDetails(...parts: (string | null | undefined | false)[]): string {
   const texts = parts.flatMap((part) => part || []);
-  const hasArabicText = texts.some((text) => ARABIC_SCRIPT_PATTERN.test(text));
+  const hasArabicText = texts.some((text) => getTextScript(text) === 'arabic');
   return texts.map((text, index) => (hasArabicText && index > 0 ? `\u2068${text}\u2069` : text)).join(' · ');
 }

@@ -29,7 +29,7 @@ export function SearchField({ value, onChange, label }: SearchFieldProps): React
         value={value}
         onChangeText={onChange}
         className="min-h-12 min-w-0 flex-1"
-        style={useInputStyle()}
+        style={useInputStyle(value)}
       />
       {value !== '' && (
         <IconButton icon="close-circle" variant="text" label={t('common.clearSearch')} onPress={() => onChange('')} />

@@ -1,10 +1,9 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
-import { Switch } from 'react-native-paper';
 
 import type { FieldProps } from '../../hooks/useForm';
 import { ListRow, type ListRowProps } from '../ListRow';
 import { Touchable } from '../Touchable';
+import { SwitchIndicator } from './SwitchIndicator';
 
 interface SwitchRowProps extends FieldProps<boolean>, Pick<ListRowProps, 'title' | 'subtitle' | 'icon'> {
   isDisabled?: boolean;
@@ -25,11 +24,7 @@ export function SwitchRow({ title, subtitle, icon, value, isDisabled, onChange }
         title={title}
         subtitle={subtitle}
         icon={icon}
-        trailing={
-          <View aria-hidden style={{ pointerEvents: 'none' }}>
-            <Switch value={value} disabled={isDisabled} />
-          </View>
-        }
+        trailing={<SwitchIndicator isOn={value} isDisabled={isDisabled} />}
       />
     </Touchable>
   );

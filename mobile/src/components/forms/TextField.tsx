@@ -60,7 +60,7 @@ export function TextField({
           onFocus={() => setIsFocused(true)}
           onBlur={handleBlur}
           className={clsx('p-0', inputProps.multiline ? 'max-h-56 min-h-24' : 'min-h-6')}
-          style={[useInputStyle(), inputProps.style]}
+          style={[useInputStyle(inputProps.value), inputProps.style]}
         />
       </Pressable>
       {trailing}

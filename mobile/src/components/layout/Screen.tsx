@@ -6,6 +6,7 @@ import { AppText } from '../AppText';
 import { BackButton } from './BackButton';
 import { ConnectionBanner } from './ConnectionBanner';
 import { ScreenFooter } from './ScreenFooter';
+import { MAX_TITLE_FONT_SCALE } from '../../theme/tokens';
 
 export interface ScreenProps {
   title: string;
@@ -32,11 +33,16 @@ export function Screen({
       <View className="flex-row items-center gap-3 px-5 pb-3 pt-2">
         <BackButton />
         <View className="flex-1">
-          <AppText role="heading" variant="heading" numberOfLines={2}>
+          <AppText role="heading" variant="heading" numberOfLines={2} maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}>
             {title}
           </AppText>
           {subtitle ? (
-            <AppText variant="secondary" color="textMuted" numberOfLines={2}>
+            <AppText
+              variant="secondary"
+              color="textMuted"
+              numberOfLines={2}
+              maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
+            >
               {subtitle}
             </AppText>
           ) : null}

@@ -30,7 +30,9 @@ export function EmptyState({
   return (
     <View className="grow items-center justify-center gap-2 px-3 py-6">
       <View className="mb-3">
-        <Cover name={cover} className="size-44 rounded-full" />
+        <View className="rounded-full bg-primary/15 p-1.5">
+          <Cover name={cover} className="size-44 rounded-full" />
+        </View>
         {icon && (
           <View
             className={clsx(

@@ -10,7 +10,6 @@ import { useServices } from '../../../context/ServicesContext';
 import { useAppMutation } from '../../../hooks/useAppMutation';
 import { useFormatters } from '../../../i18n/useFormatters';
 import type { LocalMessage } from '../../../services/local/messageStore';
-import { getTextDirection } from '../../../utils/getTextDirection';
 import { joinDetails } from '../../../utils/joinDetails';
 import { getSenderLabel } from '../chatLabels';
 import { useDayLabel } from '../hooks/useDayLabel';
@@ -51,7 +50,7 @@ export function ImageViewer({ message, uri, onClose }: ImageViewerProps): ReactE
       </View>
       <ZoomableImage uri={uri} label={t('chat.photo.title')} />
       {message.text !== '' && (
-        <AppText color="onHero" direction={getTextDirection(message.text)} numberOfLines={4} className="mx-5 my-4">
+        <AppText color="onHero" direction="auto" numberOfLines={4} className="mx-5 my-4">
           {message.text}
         </AppText>
       )}

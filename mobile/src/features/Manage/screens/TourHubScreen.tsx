@@ -1,6 +1,7 @@
 import { hasTourPermission } from '@qafila/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import {
   Banner,
@@ -26,6 +27,7 @@ import { JoinRequestsRow } from '../components/hub/JoinRequestsRow';
 import { MissingStaffBanner } from '../components/hub/MissingStaffBanner';
 import { TourStatusButton } from '../components/hub/TourStatusButton';
 import { TourStatusBadge } from '../components/TourStatusBadge';
+import { useIsStackedLayout } from '../../../hooks/useIsStackedLayout';
 
 const skeleton = (
   <ListSkeleton>
@@ -40,6 +42,7 @@ export function TourHubScreen({ route, navigation }: RouteProps<'TourHub'>): Rea
   const { formatDateRange } = useFormatters();
   const headerTour = useMemberTourQuery(tourId).data;
   const tripQuery = useTripQuery(tourId);
+  const isStacked = useIsStackedLayout();
 
   return (
     <Screen
@@ -47,7 +50,7 @@ export function TourHubScreen({ route, navigation }: RouteProps<'TourHub'>): Rea
       subtitle={
         headerTour && joinDetails(formatDateRange(headerTour.startDate, headerTour.endDate), headerTour.departureCity)
       }
-      headerAction={headerTour && <TourStatusBadge status={headerTour.status} />}
+      headerAction={headerTour && !isStacked && <TourStatusBadge status={headerTour.status} />}
     >
       <QueryBoundary query={tripQuery} skeleton={skeleton}>
         {({ tour, content }) => {
@@ -55,6 +58,11 @@ export function TourHubScreen({ route, navigation }: RouteProps<'TourHub'>): Rea
           const canManage = hasTourPermission(tour.membership, 'manageTour');
           return (
             <ScreenScrollView onRefresh={tripQuery.refetch}>
+              {isStacked && (
+                <View className="items-start">
+                  <TourStatusBadge status={tour.status} />
+                </View>
+              )}
               <HubStats tour={tour} />
               {isDraft && <Banner tone="primary" message={t('manage.hub.draftHint')} />}
               {isDraft && canManage && <TourStatusButton tour={tour} action="publish" />}

@@ -27,7 +27,7 @@ export function RollCallRow({ rollCall, presentIds, parties, onPress }: RollCall
         tone={tone}
         title={rollCall.title}
         subtitle={formatStartTime(formatters, rollCall)}
-        trailing={<Badge tone={tone} label={t('rollCall.total', { presentCount, totalCount })} />}
+        badge={<Badge tone={tone} label={t('rollCall.total', { presentCount, totalCount })} />}
         onPress={onPress}
       />
     </ListGroup>

@@ -48,7 +48,7 @@ export function TeamScreen({ navigation }: RouteProps<'Team'>): ReactElement {
                 <MemberRow
                   key={member.id}
                   member={member}
-                  trailing={member.id === userId && <Badge tone="primary" label={t('team.you')} />}
+                  badge={member.id === userId && <Badge tone="primary" label={t('team.you')} />}
                   onPress={() => (member.id === userId ? navigation.navigate('Profile') : setSelectedMember(member))}
                 />
               ))}

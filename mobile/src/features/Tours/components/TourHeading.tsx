@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { AppText, Cover, getTourCover } from '../../../components';
 import { useFormatters } from '../../../i18n/useFormatters';
 import { joinDetails } from '../../../utils/joinDetails';
+import { useIsStackedLayout } from '../../../hooks/useIsStackedLayout';
 
 interface TourHeadingProps {
   tour: TourSummary;
@@ -16,6 +17,7 @@ interface TourHeadingProps {
 /** The first row of a card about a tour: thumbnail, title, dates and a badge. */
 export function TourHeading({ tour, detail, badge }: TourHeadingProps): ReactElement {
   const { formatDateRange } = useFormatters();
+  const isStacked = useIsStackedLayout();
   return (
     <View className="flex-row gap-3">
       <Cover name={getTourCover(tour.id)} className="size-12 rounded-tile" />
@@ -24,11 +26,12 @@ export function TourHeading({ tour, detail, badge }: TourHeadingProps): ReactEle
           <AppText variant="item" className="flex-1">
             {tour.title}
           </AppText>
-          <View className="max-w-[55%]">{badge}</View>
+          {!isStacked && <View className="max-w-[55%]">{badge}</View>}
         </View>
         <AppText variant="secondary" color="textMuted">
           {joinDetails(formatDateRange(tour.startDate, tour.endDate), detail)}
         </AppText>
+        {isStacked && badge && <View className="items-start pt-1">{badge}</View>}
       </View>
     </View>
   );

@@ -53,7 +53,11 @@ export function TourDetailScreen({ route }: RouteProps<'TourDetail'>): ReactElem
                   <TourFacts tour={tour} />
                 </View>
                 <SeatsCard tour={tour} />
-                {tour.description ? <AppText color="textMuted">{tour.description}</AppText> : null}
+                {tour.description ? (
+                  <AppText color="textMuted" direction="auto">
+                    {tour.description}
+                  </AppText>
+                ) : null}
                 <TourOutline tour={tour} />
               </View>
             </ScrollView>

@@ -5,6 +5,7 @@ import { ScrollView, View } from 'react-native';
 
 import { AppText, Icon, Touchable, type IconName } from '../../../components';
 import { TRIP_SECTIONS, type TripSection } from '../routeParams';
+import { useIsStackedLayout } from '../../../hooks/useIsStackedLayout';
 
 const SECTION_ICONS: Record<TripSection, IconName> = {
   today: 'sunny',
@@ -21,6 +22,7 @@ interface SectionTabsProps {
 
 export function SectionTabs({ selectedSection, onSelect }: SectionTabsProps): ReactElement {
   const { t } = useTranslation();
+  const isStacked = useIsStackedLayout();
   return (
     <View className="-mx-5 -mt-2">
       <View className="absolute inset-x-5 bottom-0 h-px bg-divider" />
@@ -40,7 +42,7 @@ export function SectionTabs({ selectedSection, onSelect }: SectionTabsProps): Re
               aria-label={t(`trip.section.${section}`)}
               aria-selected={isSelected}
               onPress={() => onSelect(section)}
-              className="min-h-12 min-w-12 items-center justify-center px-[5px] pb-1.5 pt-1"
+              className={clsx('min-h-12 min-w-12 items-center justify-center pb-1.5 pt-1', isStacked ? 'px-2.5' : 'px-[5px]')}
             >
               <Icon name={SECTION_ICONS[section]} size={20} color={color} />
               <AppText variant="secondary" align="center" color={color} weight={isSelected ? 'semibold' : 'regular'}>

@@ -1,3 +1,4 @@
+import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -8,11 +9,13 @@ import { useSession } from '../../../context/SessionContext';
 import { useFormatters } from '../../../i18n/useFormatters';
 import { ChatButton } from '../../Chat/components/ChatButton';
 import { AgencyContact } from '../../Tours/components/AgencyContact';
+import { useIsStackedLayout } from '../../../hooks/useIsStackedLayout';
 
 export function StaffSection({ tour, content: { staff } }: SectionProps): ReactElement {
   const { t } = useTranslation();
   const { formatPhone } = useFormatters();
   const session = useSession();
+  const isStacked = useIsStackedLayout();
 
   return (
     <>
@@ -22,7 +25,7 @@ export function StaffSection({ tour, content: { staff } }: SectionProps): ReactE
         </ListGroup>
       )}
       {staff.map(({ userId, fullName, phone, staffRole }) => (
-        <Card key={userId} className="flex-row items-center">
+        <Card key={userId} className="flex-row flex-wrap items-center">
           <Avatar name={fullName} />
           <View className="flex-1">
             <AppText variant="item">{fullName}</AppText>
@@ -36,7 +39,7 @@ export function StaffSection({ tour, content: { staff } }: SectionProps): ReactE
             ) : null}
           </View>
           {userId !== session.userId && (
-            <View className="flex-row gap-2">
+            <View className={clsx('flex-row justify-end gap-2', isStacked && 'w-full')}>
               {phone ? <CallButton name={fullName} phone={phone} /> : null}
               <ChatButton tourId={tour.id} userId={userId} name={fullName} />
             </View>

@@ -9,6 +9,7 @@ import { useFormatters } from '../../../i18n/useFormatters';
 import { joinDetails } from '../../../utils/joinDetails';
 import { getFirstName } from '../../../utils/names';
 import { formatHijriDate } from '../../Rituals/formatHijriDate';
+import { MAX_TITLE_FONT_SCALE } from '../../../theme/tokens';
 
 export function TripGreeting({ tour }: { tour: MemberTour }): ReactElement {
   const { t } = useTranslation();
@@ -18,10 +19,10 @@ export function TripGreeting({ tour }: { tour: MemberTour }): ReactElement {
 
   return (
     <>
-      <AppText variant="item" numberOfLines={2}>
+      <AppText variant="item" numberOfLines={2} maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}>
         {t('trip.greeting', { name: getFirstName(user.fullName) })}
       </AppText>
-      <AppText variant="secondary" color="textMuted">
+      <AppText variant="secondary" color="textMuted" maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}>
         {joinDetails(formatWeekdayDate(date), formatHijriDate(t, date))}
       </AppText>
     </>

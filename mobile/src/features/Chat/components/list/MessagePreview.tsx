@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText, Icon } from '../../../../components';
-import { getTextDirection } from '../../../../utils/getTextDirection';
 import { getFirstName } from '../../../../utils/names';
 import type { ThreadMessage } from '../../threadRows';
 import { STATUS_ICONS } from '../statusIcons';
@@ -25,7 +24,6 @@ export function MessagePreview({ message, showsSender, isUnread }: MessagePrevie
     return showsSender && status === 'received' && senderName ? `${getFirstName(senderName)}: ${text}` : text;
   }
 
-  const previewText = getPreviewText();
   return (
     <View className="flex-1 flex-row items-center gap-1">
       {message && message.status !== 'received' && (
@@ -36,13 +34,8 @@ export function MessagePreview({ message, showsSender, isUnread }: MessagePrevie
         />
       )}
       {message?.hasImage && <Icon name="image-outline" size={16} color="textMuted" />}
-      <AppText
-        color={isUnread ? 'text' : 'textMuted'}
-        direction={getTextDirection(previewText)}
-        numberOfLines={1}
-        className="shrink"
-      >
-        {previewText}
+      <AppText color={isUnread ? 'text' : 'textMuted'} direction="auto" numberOfLines={1} className="shrink">
+        {getPreviewText()}
       </AppText>
     </View>
   );

@@ -8,7 +8,6 @@ import { MessageImage } from './MessageImage';
 import { MessageStatusLine } from './MessageStatusLine';
 import { AppText, IconText, Touchable } from '../../../../components';
 import type { ColorName } from '../../../../theme/tokens';
-import { getTextDirection } from '../../../../utils/getTextDirection';
 import { getSenderLabel } from '../../chatLabels';
 import type { ThreadRow } from '../../threadRows';
 
@@ -71,7 +70,7 @@ export function MessageBubble({ message, showsSender, onLongPress }: MessageBubb
       <View className="gap-0.5 px-2.5 pb-1 pt-1.5">
         {isDeleted && <IconText icon="ban" text={t('chat.deletedMessage')} />}
         {text !== '' && (
-          <AppText variant="item" weight="regular" color={color} direction={getTextDirection(text)}>
+          <AppText variant="item" weight="regular" color={color} direction="auto">
             {text}
           </AppText>
         )}

@@ -8,16 +8,10 @@ import { AppText, IconButton } from '../../../../components';
 import { useInputStyle } from '../../../../components/forms/useInputStyle';
 import type { LocalConversation } from '../../../../services/local/conversationStore';
 import { useTheme } from '../../../../theme/ThemeProvider';
-import { FONT_FAMILIES, RADII } from '../../../../theme/tokens';
-import { getTextDirection } from '../../../../utils/getTextDirection';
+import { RADII } from '../../../../theme/tokens';
 import { useComposer } from '../../hooks/useComposer';
 
 const THUMBNAIL_STYLE = { width: 64, height: 64, borderRadius: RADII.tile };
-
-const DIRECTION_STYLES = {
-  ltr: { textAlign: 'left', writingDirection: 'ltr', fontFamily: FONT_FAMILIES.latin.regular },
-  rtl: { textAlign: 'right', writingDirection: 'rtl', fontFamily: FONT_FAMILIES.arabic.regular },
-} as const;
 
 interface MessageComposerProps {
   conversation: LocalConversation;
@@ -29,9 +23,8 @@ export function MessageComposer({ conversation, onEnqueued }: MessageComposerPro
   const { t } = useTranslation();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
-  const inputStyle = useInputStyle();
   const composer = useComposer(conversation.tourId, conversation.id, onEnqueued);
-  const direction = getTextDirection(composer.text);
+  const inputStyle = useInputStyle(composer.text);
 
   return (
     <View
@@ -67,7 +60,7 @@ export function MessageComposer({ conversation, onEnqueued }: MessageComposerPro
           value={composer.text}
           onChangeText={composer.setText}
           className="max-h-36 min-h-12 min-w-0 flex-1 rounded-3xl bg-surfaceVariant px-4 py-3"
-          style={[inputStyle, direction && DIRECTION_STYLES[direction]]}
+          style={inputStyle}
         />
         <IconButton
           icon="send"

@@ -6,7 +6,6 @@ import { AppText, ListGroup, ListRow, Sheet } from '../../../../components';
 import { useConfirm } from '../../../../context/ConfirmContext';
 import { useServices } from '../../../../context/ServicesContext';
 import { useAppMutation } from '../../../../hooks/useAppMutation';
-import { getTextDirection } from '../../../../utils/getTextDirection';
 import { getSenderLabel } from '../../chatLabels';
 import { useDeleteMessageMutation } from '../../hooks/chatMutations';
 import type { ThreadMessage } from '../../threadRows';
@@ -46,7 +45,7 @@ export function MessageSheet({ message, canModerate, onClose }: MessageSheetProp
   return (
     <Sheet title={getSenderLabel(t, message)} onClose={onClose}>
       {text !== '' && (
-        <AppText color="textMuted" direction={getTextDirection(text)} numberOfLines={3}>
+        <AppText color="textMuted" direction="auto" numberOfLines={3}>
           {text}
         </AppText>
       )}

@@ -22,7 +22,7 @@ export function ReviewSummaryRow({ title, travellers, onPress }: ReviewSummaryRo
       icon="id-card"
       title={title}
       subtitle={travellers.length > 0 ? summary : null}
-      trailing={reviewCount > 0 && <Badge tone="warning" label={t('documents.review.count', { total: reviewCount })} />}
+      badge={reviewCount > 0 && <Badge tone="warning" label={t('documents.review.count', { total: reviewCount })} />}
       onPress={onPress}
     />
   );

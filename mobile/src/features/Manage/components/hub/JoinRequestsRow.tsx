@@ -22,7 +22,7 @@ export function JoinRequestsRow({ tour }: { tour: MemberTour }): ReactElement {
           ? t('manage.hub.waitlistedCount', { total: waitlistedCount })
           : t('tours.seatsLeft', { count: tour.availableSeatCount })
       }
-      trailing={
+      badge={
         tour.pendingRequestCount > 0 && (
           <Badge tone="warning" label={t('manage.pendingCount', { total: tour.pendingRequestCount })} />
         )

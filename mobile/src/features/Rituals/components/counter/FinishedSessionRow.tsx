@@ -19,7 +19,7 @@ export function FinishedSessionRow({ session }: { session: FinishedSession }): R
       tone="success"
       title={t(`rituals.${kind}.name`)}
       subtitle={joinDetails(formatWithPattern(finishedAt, 'd MMM yyyy'), formatWithPattern(finishedAt, 'HH:mm'))}
-      trailing={<Badge tone="neutral" icon="time-outline" label={formatDuration(minuteCount)} />}
+      badge={<Badge tone="neutral" icon="time-outline" label={formatDuration(minuteCount)} />}
     />
   );
 }

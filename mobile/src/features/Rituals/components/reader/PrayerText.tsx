@@ -5,7 +5,6 @@ import { View, type TextStyle } from 'react-native';
 
 import { AppText, Card, IconText } from '../../../../components';
 import { PRAYER_TEXT, type ColorName } from '../../../../theme/tokens';
-import { getTextDirection } from '../../../../utils/getTextDirection';
 import { usePrayerTextScale } from '../../hooks/usePrayerTextScale';
 
 const PARAGRAPH_TEXT = { fontSize: 19, lineHeight: 29 };
@@ -22,12 +21,7 @@ function Paragraph({ label, text, color }: { label: string; text: string; color:
       <AppText role="heading" variant="secondary" weight="semibold" color="primary">
         {label}
       </AppText>
-      <AppText
-        selectable
-        color={color}
-        direction={getTextDirection(text)}
-        style={scaleText(PARAGRAPH_TEXT, scalePercent)}
-      >
+      <AppText selectable color={color} direction="auto" style={scaleText(PARAGRAPH_TEXT, scalePercent)}>
         {text}
       </AppText>
     </View>

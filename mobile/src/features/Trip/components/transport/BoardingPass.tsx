@@ -39,13 +39,18 @@ export function BoardingPass({ leg, now, isNext }: BoardingPassProps): ReactElem
   const minutesUntilDeparture = Math.ceil((Date.parse(leg.departAt) - now.getTime()) / MINUTE_MS);
   const countdownText = useCountdownText(minutesUntilDeparture);
 
+  function renderTime(dateTime: OffsetDateTime): ReactElement {
+    return (
+      <AppText variant="title" color={palette.text}>
+        {parseOffsetDateTime(dateTime).time}
+      </AppText>
+    );
+  }
+
   function renderEndpoint(placeName: string, dateTime: OffsetDateTime, align: 'start' | 'end'): ReactElement {
-    const { date, time } = parseOffsetDateTime(dateTime);
+    const { date } = parseOffsetDateTime(dateTime);
     return (
       <View className="flex-1">
-        <AppText variant="title" color={palette.text} align={align} numberOfLines={1} adjustsFontSizeToFit>
-          {time}
-        </AppText>
         <AppText variant="item" color={palette.text} align={align}>
           {placeName}
         </AppText>
@@ -74,9 +79,9 @@ export function BoardingPass({ leg, now, isNext }: BoardingPassProps): ReactElem
         {isNext && <View className="absolute -start-3 size-5 rounded-full bg-background" />}
         {isNext && <View className="absolute -end-3 size-5 rounded-full bg-background" />}
       </View>
-      <View className="flex-row gap-1 px-4 pb-4 pt-3">
-        {renderEndpoint(leg.from, leg.departAt, 'start')}
-        <View className="flex-1 pt-2.5">
+      <View className="flex-row items-center gap-3 px-4 pt-3">
+        {renderTime(leg.departAt)}
+        <View className="flex-1">
           <AppText variant="secondary" color={palette.muted} align="center">
             {formatDuration((Date.parse(leg.arriveAt) - Date.parse(leg.departAt)) / MINUTE_MS)}
           </AppText>
@@ -86,6 +91,10 @@ export function BoardingPass({ leg, now, isNext }: BoardingPassProps): ReactElem
             <View className={clsx('h-0.5 flex-1', palette.line)} />
           </View>
         </View>
+        {renderTime(leg.arriveAt)}
+      </View>
+      <View className="flex-row gap-4 px-4 pb-4">
+        {renderEndpoint(leg.from, leg.departAt, 'start')}
         {renderEndpoint(leg.to, leg.arriveAt, 'end')}
       </View>
     </View>
