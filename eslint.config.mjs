@@ -30,7 +30,7 @@ export default defineConfig(
       'import/order': [
         'error',
         {
-          groups: ['builtin', ['external', 'internal', 'unknown'], ['parent', 'sibling', 'index']],
+          groups: ['builtin', ['external', 'internal', 'unknown'], 'parent', ['sibling', 'index']],
           'newlines-between': 'always',
           alphabetize: { order: 'asc', caseInsensitive: true },
         },

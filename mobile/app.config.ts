@@ -36,6 +36,7 @@ const config: ExpoConfig = {
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   primaryColor: BRAND_COLOR,
+  updates: { enabled: false },
   icon: './assets/images/icon.png',
   locales: permissionPrompts,
   ios: {

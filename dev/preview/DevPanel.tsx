@@ -4,6 +4,7 @@ import { ScrollView, Text } from 'react-native';
 
 import { PERMISSION_NAMES } from '../standIns/FakeDeviceContext';
 import { TEST_LOGINS } from '../testLogins';
+
 import type { PreviewPhone } from './createPreviewPhone';
 import { LocationPanel } from './LocationPanel';
 import { PanelButton, PanelSection, PanelSwitch } from './panelControls';

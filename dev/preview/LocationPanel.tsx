@@ -1,9 +1,10 @@
 import { HOLY_CITY_COORDINATES } from '@qafila/domain';
 import type { ReactElement } from 'react';
 
-import { PanelButton, PanelSection, PanelSwitch } from './panelControls';
 import type { FakeLocationProvider } from '../standIns/createFakeLocationProvider';
 import { offsetCoordinates } from '../standIns/map/projection';
+
+import { PanelButton, PanelSection, PanelSwitch } from './panelControls';
 
 const AREA_WIDTH_M = 700;
 

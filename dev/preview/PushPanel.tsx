@@ -1,9 +1,10 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { Text } from 'react-native';
 
-import { PanelButton, PanelSection } from './panelControls';
 import type { FakePushGateway } from '../standIns/createFakePushGateway';
 import type { DeliveredPush } from '../standIns/DeliveredPush';
+
+import { PanelButton, PanelSection } from './panelControls';
 
 const POLL_INTERVAL_MS = 2000;
 const MAX_PUSH_COUNT = 4;

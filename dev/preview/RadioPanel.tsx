@@ -3,8 +3,9 @@ import type { WritableObservable } from '@qafila/mobile/src/utils/createObservab
 import type { ReactElement } from 'react';
 import { Pressable, Text, View } from 'react-native';
 
-import { PanelSection, PanelSwitch } from './panelControls';
 import type { FakeRelayTransport } from '../standIns/createFakeRelayTransport';
+
+import { PanelSection, PanelSwitch } from './panelControls';
 
 interface NumberOptionsProps {
   label: string;

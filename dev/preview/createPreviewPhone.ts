@@ -7,13 +7,14 @@ import { createObservable, type Observable } from '@qafila/mobile/src/utils/crea
 import { randomUUID } from 'expo-crypto';
 import { getLocales } from 'expo-localization';
 
-import { loadDeviceStorage } from './loadDeviceStorage';
-import { previewOptions } from './previewOptions';
 import { createFakeDevice, type FakeDevice } from '../standIns/createFakeDevice';
 import type { FakeRadio } from '../standIns/createFakeRadio';
 import type { DeviceStorage } from '../standIns/fakeStorage';
 import { storeLogin } from '../standIns/storeLogin';
 import { TEST_PASSWORD } from '../testLogins';
+
+import { loadDeviceStorage } from './loadDeviceStorage';
+import { previewOptions } from './previewOptions';
 
 /** What differs between a browser and a phone's development client. Each has its own entry point. */
 export interface PreviewHost {

@@ -4,13 +4,14 @@ import './preview.css';
 
 import initSqlJs from 'sql.js/dist/sql-asm.js';
 
+import { createFakeSqlite } from '../standIns/createFakeSqlite';
+
 import { BrowserDocumentView } from './BrowserDocumentView';
 import { createBroadcastRadio } from './createBroadcastRadio';
 import { createBrowserFileServices } from './createBrowserFileServices';
 import { emulateFontScale } from './emulateFontScale';
 import { previewOptions } from './previewOptions';
 import { registerPreview } from './registerPreview';
-import { createFakeSqlite } from '../standIns/createFakeSqlite';
 
 if (previewOptions.fontScale > 1) emulateFontScale(previewOptions.fontScale);
 

@@ -1,4 +1,5 @@
 import { createContentItem, createJoinRequest, readBody } from '../testing';
+
 import { TURKISH_AIRLINE } from './itinerary';
 import { MINUTES_PER_DAY, type SeedContext, type SeededTour } from './SeedContext';
 import { seedParties } from './seedParties';

@@ -10,6 +10,7 @@ import {
   type MessageFields,
   type TestUser,
 } from '../testing';
+
 import { MINUTES_PER_DAY, type SeedContext, type SeededTour } from './SeedContext';
 
 const IMAGE_URL = new URL('../../mobile/assets/images/makkah-dawn.webp', import.meta.url);

@@ -1,6 +1,7 @@
 import { readBody } from '../testing';
-import type { SeededTour } from './SeedContext';
 import { fetchTravellers } from '../testing/travellerFixtures';
+
+import type { SeededTour } from './SeedContext';
 
 const GIVEN_NAMES = 'Hatice Mehmet Elif Yunus Sümeyye Hüseyin Esra Ömer Gülsüm Kerem Nesrin'.split(' ');
 

@@ -6,6 +6,7 @@ import { createAdmin, createPilgrim, createStaff, type TestApi } from '../testin
 import { createInProcessApi } from '../testing/createInProcessApi';
 import { registerFixtureRoutes } from '../testing/registerFixtureRoutes';
 import { TEST_LOGINS } from '../testLogins';
+
 import { seedActiveTour } from './seedActiveTour';
 import { seedChat } from './seedChat';
 import { seedCompanionNames } from './seedCompanionNames';

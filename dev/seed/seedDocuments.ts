@@ -1,11 +1,12 @@
 import { normalizeSearchText, type SharedFileFieldsInput, type Tour, type Traveller } from '@qafila/domain';
 
-import { MINUTES_PER_DAY, type SeedContext, type SeededTour } from './SeedContext';
-import { seedPassports } from './seedPassports';
 import { createSpecimenPdf, type SpecimenPage } from '../specimens/createSpecimenPdf';
 import { uploadFile, type TestUser } from '../testing';
 import { createSharedFile } from '../testing/documentFixtures';
 import { fetchTravellers } from '../testing/travellerFixtures';
+
+import { MINUTES_PER_DAY, type SeedContext, type SeededTour } from './SeedContext';
+import { seedPassports } from './seedPassports';
 
 async function sharePdf(
   admin: TestUser,

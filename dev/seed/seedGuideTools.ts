@@ -1,8 +1,9 @@
 import type { TourContent } from '@qafila/domain';
 
 import { readBody } from '../testing';
-import type { SeedContext, SeededTour } from './SeedContext';
 import { reportReceipts, setRoom } from '../testing/guideFixtures';
+
+import type { SeedContext, SeededTour } from './SeedContext';
 
 const FIRST_ROOM_NUMBER = 1204;
 

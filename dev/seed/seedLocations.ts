@@ -1,9 +1,10 @@
 import { HOLY_CITY_COORDINATES, type Tour } from '@qafila/domain';
 
-import type { SeedContext, SeededTour } from './SeedContext';
 import { offsetCoordinates, type Offset } from '../standIns/map/projection';
 import type { TestUser } from '../testing';
 import { uploadPing } from '../testing/locationFixtures';
+
+import type { SeedContext, SeededTour } from './SeedContext';
 
 /** Successive multiples of this angle spread points evenly on a spiral. */
 const GOLDEN_ANGLE_RADIANS = 2.39996;

@@ -1,11 +1,12 @@
 import { normalizeSearchText, type DocumentStatus, type Traveller } from '@qafila/domain';
 
-import { MINUTES_PER_DAY, type SeedContext, type SeededTour } from './SeedContext';
 import { renderSpecimenPhoto } from '../specimens/renderSpecimenPhoto';
 import { createSpecimen, type Specimen } from '../specimens/specimens';
 import { readBody, uploadFile } from '../testing';
 import { createDocument } from '../testing/documentFixtures';
 import { fetchTravellers } from '../testing/travellerFixtures';
+
+import { MINUTES_PER_DAY, type SeedContext, type SeededTour } from './SeedContext';
 
 const REJECTION_REASON = 'The bottom line is cut off. Please take the photo again.';
 const FEMALE_NAMES = 'AISHA ELIF EMINE ESRA FATMA GULSUM HATICE HAVVA NESRIN RABIA SERIFE SUMEYYE ZEHRA'.split(' ');

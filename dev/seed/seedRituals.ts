@@ -3,6 +3,7 @@ import { readFile } from 'node:fs/promises';
 import type { Page, RitualContent, Tour } from '@qafila/domain';
 
 import { readBody, uploadFile } from '../testing';
+
 import type { SeedContext } from './SeedContext';
 
 const TITLES_WITH_AUDIO = ['Setting out', 'Talbiyah', 'Between the two corners'];

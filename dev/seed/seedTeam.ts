@@ -1,4 +1,5 @@
 import { createStaff } from '../testing';
+
 import type { SeedContext } from './SeedContext';
 
 /** Adds the members of the agency who are on no tour. */

@@ -2,6 +2,7 @@ import { addCalendarDays, type StaffAssignmentInput, type Tour, type TourInput }
 import { executeStatement } from '@qafila/server/src/db/query';
 
 import { createContentItem, createDraftTour, readBody, type TestUser } from '../testing';
+
 import { getHotels, getLegs, getProgramme, type Airline } from './itinerary';
 import type { SeedContext } from './SeedContext';
 

@@ -1,6 +1,7 @@
 import { addCalendarDays, type JoinRequestInput, type Tour } from '@qafila/domain';
 
 import { createDraftTour, createJoinRequest, createPilgrim, readBody, type TestUser } from '../testing';
+
 import { MINUTES_PER_DAY, type SeedContext, type SeededTour } from './SeedContext';
 import { seedParties } from './seedParties';
 import { seedTour } from './seedTour';

@@ -2,6 +2,7 @@ import { startServer } from '@qafila/server/src/app';
 import { runCommand } from '@qafila/server/src/runCommand';
 
 import { DEV_SERVER_PORT, TEST_LOGINS, TEST_PASSWORD } from '../testLogins';
+
 import { createDevServer } from './createDevServer';
 import { createFakePushSender } from './createFakePushSender';
 import { getDatabaseUrl } from './database';

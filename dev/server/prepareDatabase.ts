@@ -3,9 +3,10 @@ import { parseArgs } from 'node:util';
 import { runMigrations } from '@qafila/server/src/db/runMigrations';
 import { runCommand } from '@qafila/server/src/runCommand';
 
+import { seedDatabase } from '../seed/seedDatabase';
+
 import { createDatabaseIfMissing, dropDatabase, getDatabaseUrl } from './database';
 import { deleteFileDirectory } from './fileDirectory';
-import { seedDatabase } from '../seed/seedDatabase';
 
 await runCommand(async () => {
   const { values } = parseArgs({ options: { reset: { type: 'boolean' } } });

@@ -2,11 +2,12 @@ import type { Camera, CameraPreviewProps } from '@qafila/mobile/src/services/dev
 import axios from 'axios';
 import { useEffect, useImperativeHandle, useState, type ReactElement } from 'react';
 
+import { getSpecimens, type SpecimenName } from '../specimens/specimens';
+
 import type { FakeFileSystem } from './createFakeFileSystem';
 import { createFakeTextRecognizer, type FakeTextRecognizer } from './createFakeTextRecognizer';
 import type { FakeDeviceContext } from './FakeDeviceContext';
 import { SpecimenPicker } from './SpecimenPicker';
-import { getSpecimens, type SpecimenName } from '../specimens/specimens';
 
 /** The camera photographs a specimen that the dev server renders, and hands its zone to the text recogniser. */
 export function createFakeScannerServices(

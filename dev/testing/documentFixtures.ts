@@ -1,10 +1,11 @@
 import type { DocumentInput, IdentityDocument, SharedFile, SharedFileInput, Tour } from '@qafila/domain';
 
+import { getSpecimenFields } from '../specimens/specimens';
+
 import { createSamplePng, uploadFile } from './fileFixtures';
 import { readBody, type TestResponse } from './TestApi';
 import { fetchTravellers } from './travellerFixtures';
 import type { TestUser } from './userFixtures';
-import { getSpecimenFields } from '../specimens/specimens';
 
 /** Has the signature of a PDF and no pages: the server accepts it, and the viewer reports it as damaged. */
 export const TRUNCATED_PDF = Buffer.from('%PDF-1.7\n1 0 obj\n<< /Type /Catalog');

@@ -1,8 +1,9 @@
 import type { UploadedFile } from '@qafila/domain';
 
+import { encodeMultipartFile, MULTIPART_CONTENT_TYPE } from '../standIns/encodeMultipartFile';
+
 import { readBody, type TestResponse } from './TestApi';
 import type { TestUser } from './userFixtures';
-import { encodeMultipartFile, MULTIPART_CONTENT_TYPE } from '../standIns/encodeMultipartFile';
 
 export { createSamplePng, createSilentMp3 } from '../standIns/sampleFiles';
 

@@ -5,8 +5,9 @@ import { insertAgency } from '@qafila/server/src/features/agencies/queries';
 import { hashPassword } from '@qafila/server/src/features/auth/secrets';
 import { createSession } from '@qafila/server/src/features/auth/service';
 
-import { registerChatFixtureRoutes } from './registerChatFixtureRoutes';
 import { TEST_PASSWORD } from '../testLogins';
+
+import { registerChatFixtureRoutes } from './registerChatFixtureRoutes';
 
 /** Lets the seed and the tests create a signed-in user of any role. An admin without `agencyId` gets a new agency. */
 export async function registerFixtureRoutes({ app, context }: Server): Promise<void> {

@@ -9,10 +9,11 @@ import { createSession, type Session, type SessionServices } from '@qafila/mobil
 import { createObservable, type Unsubscribe } from '@qafila/mobile/src/utils/createObservable';
 import initSqlJs from 'sql.js';
 
-import type { TestUser } from './userFixtures';
 import { createFakeFileServices } from '../standIns/createFakeFileServices';
 import { createFakeSqlite } from '../standIns/createFakeSqlite';
 import { createFakeKeyValueStorage } from '../standIns/fakeStorage';
+
+import type { TestUser } from './userFixtures';
 
 /** Runs the app's own session, outbox and chat synchronisation for one conversation, without any screen. */
 export async function startHeadlessPhone(serverUrl: string, user: TestUser, conversation: Conversation) {

@@ -3,11 +3,12 @@ import fastifyStatic from '@fastify/static';
 import { startServer } from '@qafila/server/src/app';
 import { runCommand } from '@qafila/server/src/runCommand';
 
+import { seedDatabase } from '../seed/seedDatabase';
+import { createDevServer } from '../server/createDevServer';
+
 import { createTestDatabase } from './createTestDatabase';
 import { registerControlRoutes } from './registerControlRoutes';
 import { registerFixtureRoutes } from './registerFixtureRoutes';
-import { seedDatabase } from '../seed/seedDatabase';
-import { createDevServer } from '../server/createDevServer';
 
 export interface TestServerOptions {
   isSeeded?: boolean;

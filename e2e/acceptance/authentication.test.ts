@@ -1,6 +1,7 @@
 import { createPilgrim, TEST_PASSWORD } from '@qafila/dev/testing';
 
 import { spawnTestServer } from '../support/spawnTestServer';
+
 import { setUpServer } from './support/setUpServer';
 import { startPhone } from './support/startPhone';
 

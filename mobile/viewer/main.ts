@@ -1,7 +1,8 @@
 /** The entry point of the viewer page, which scripts/buildViewer.mts bundles into one HTML file. */
+import type { ViewerContent, ViewerEvent } from '../src/services/device/documentView/viewerProtocol';
+
 import { showImage } from './showImage';
 import { showPdf } from './showPdf';
-import type { ViewerContent, ViewerEvent } from '../src/services/device/documentView/viewerProtocol';
 
 declare global {
   interface Window {

@@ -1,6 +1,7 @@
 import type { InferType } from 'yup';
 
 import { createEnumField, createObjectSchema, createTextField, createUuidField, LIMITS } from '../input';
+
 import { createCodeField } from './codes';
 import { createPhoneField } from './fields';
 import { regionField } from './schemas';

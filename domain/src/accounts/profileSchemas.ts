@@ -1,6 +1,7 @@
 import type { InferType } from 'yup';
 
 import { allowNull, createEnumField, createObjectSchema, createTextField, LIMITS, type InputSchema } from '../input';
+
 import { createCodeField } from './codes';
 import {
   createEmailField,

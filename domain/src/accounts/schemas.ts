@@ -2,6 +2,7 @@ import type { InferType } from 'yup';
 
 import { allowNull, createEnumField, createObjectSchema, createTextField, LIMITS } from '../input';
 import { signingPublicKeyField } from '../relay/schemas';
+
 import {
   createEmailField,
   createIdentifierField,

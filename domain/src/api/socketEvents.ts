@@ -4,6 +4,7 @@ import type { HelpEvent, LocationPing } from '../locations';
 import type { AnnouncementReceipt } from '../receipts';
 import type { RelayDevice } from '../relay';
 import type { JoinRequest } from '../requests';
+
 import type { ErrorBody } from './errors';
 
 /** Sent after the database commit. */

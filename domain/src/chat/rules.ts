@@ -1,4 +1,5 @@
 import type { TourRole } from '../tours';
+
 import type { Conversation } from './types';
 
 /** A direct chat needs two current members of the tour, at least one of them staff. */

@@ -1,4 +1,5 @@
 import { normalizeSearchText, type Coordinates } from '../input';
+
 import type { Hotel } from './types';
 
 export type HolyCity = 'makkah' | 'madinah';

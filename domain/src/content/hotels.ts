@@ -1,4 +1,5 @@
 import { countDaysBetween, type CalendarDate } from '../dates';
+
 import type { Hotel } from './types';
 
 export function getNightCount(hotel: Pick<Hotel, 'checkIn' | 'checkOut'>): number {

@@ -1,4 +1,5 @@
 import { getMinuteOfDay } from '../dates';
+
 import type { ProgrammeItem } from './types';
 
 const MINUTES_PER_DAY = 1440;

@@ -17,6 +17,7 @@ import {
   LIMITS,
   parseCoordinatePair,
 } from '../input';
+
 import { STAFF_ROLES, TRANSPORT_KINDS } from './types';
 
 function createCoordinatePairRule(otherFieldName: 'lat' | 'lng'): TestConfig<number | null> {

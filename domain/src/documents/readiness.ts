@@ -1,6 +1,7 @@
+import type { Traveller } from '../travellers';
+
 import { canSubmitDocument } from './rules';
 import type { DocumentStatus, DocumentType } from './types';
-import type { Traveller } from '../travellers';
 
 /** A traveller's states, without any field of a document. */
 export interface TravellerReadiness extends Traveller {

@@ -1,7 +1,8 @@
-import type { DocumentStatus, ReviewedStatus } from './types';
 import { addCalendarDays, type CalendarDate } from '../dates';
 import { IMAGE_MIME_TYPES, type FileMimeType } from '../files';
 import type { TourDates } from '../tours';
+
+import type { DocumentStatus, ReviewedStatus } from './types';
 
 export const SHARED_FILE_MIME_TYPES: readonly FileMimeType[] = ['application/pdf', ...IMAGE_MIME_TYPES];
 

@@ -1,7 +1,5 @@
 import type { InferType } from 'yup';
 
-import { isNationalityCode } from './nationalities';
-import { DOCUMENT_TYPES, SEXES, SHARED_FILE_KINDS } from './types';
 import { createFileKeyField } from '../files';
 import {
   createDateField,
@@ -15,6 +13,9 @@ import {
   LIMITS,
   normalizeDigits,
 } from '../input';
+
+import { isNationalityCode } from './nationalities';
+import { DOCUMENT_TYPES, SEXES, SHARED_FILE_KINDS } from './types';
 
 /** The longest number that fits a TD1 zone. */
 const MAX_NUMBER_LENGTH = 23;

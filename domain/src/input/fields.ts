@@ -5,6 +5,7 @@
 import { mixed, object, type AnyObject, type MixedSchema, type ObjectShape, type TestConfig } from 'yup';
 
 import { isCalendarDate, isOffsetDateTime } from '../dates';
+
 import { parseDecimal } from './coordinates';
 import { countCodePoints, isStorableText, normalizeDigits } from './text';
 import type { IssueCode } from './validateInput';

@@ -1,4 +1,5 @@
 import { DAY_MS, MINUTE_MS } from '../dates';
+
 import type { Position } from './types';
 
 export const FOREGROUND_PING_INTERVAL_MS = MINUTE_MS;

@@ -6,6 +6,7 @@ import {
   createObjectSchema,
   createUuidField,
 } from '../input';
+
 import { MAX_ACCURACY_M, MAX_PING_BATCH_SIZE } from './positions';
 import { HELP_EVENT_TYPES } from './types';
 

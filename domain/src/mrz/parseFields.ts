@@ -1,7 +1,8 @@
-import { hasValidCheckDigit, type CheckedField } from './checkDigit';
-import { convertToDigits, convertToLetters, findLookalikeGroup, listVariants } from './lookalikes';
 import { isCalendarDate, type CalendarDate } from '../dates';
 import { isNationalityCode, type Sex } from '../documents';
+
+import { hasValidCheckDigit, type CheckedField } from './checkDigit';
+import { convertToDigits, convertToLetters, findLookalikeGroup, listVariants } from './lookalikes';
 
 /** Each letter doubles the number of repairs to try. */
 const MAX_REPAIRABLE_LETTER_COUNT = 9;

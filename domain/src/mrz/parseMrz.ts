@@ -1,7 +1,8 @@
-import { findMrzZones, type MrzZone } from './findMrzZones';
-import { parseBirthDate, parseExpiryDate, parseName, parseNationality, parseNumber, parseSex } from './parseFields';
 import type { CalendarDate } from '../dates';
 import type { DocumentType, Sex } from '../documents';
+
+import { findMrzZones, type MrzZone } from './findMrzZones';
+import { parseBirthDate, parseExpiryDate, parseName, parseNationality, parseNumber, parseSex } from './parseFields';
 
 const CHECKED_FIELD_NAMES = ['number', 'birthDate', 'expiryDate'] as const;
 

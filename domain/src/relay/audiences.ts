@@ -1,5 +1,6 @@
 /* An audience names the users who share one encryption key. */
 import { hasTourPermission, type Membership } from '../tours';
+
 import type { RelayDevice, RelayRecord } from './types';
 
 /** Every member of the tour. */

@@ -2,6 +2,7 @@ import { decode, DecodeError, encode } from '@msgpack/msgpack';
 import { bytesToHex, isBytes } from '@noble/hashes/utils.js';
 
 import { isUuid } from '../input';
+
 import { RELAY_LIMITS } from './limits';
 
 const FORMAT_VERSION = 1;

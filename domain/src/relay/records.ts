@@ -8,6 +8,7 @@ import {
   type InputSchema,
 } from '../input';
 import { canSendHelpEvent, helpEventSchema, pingSchema } from '../locations';
+
 import { getRecordAudience } from './audiences';
 import type { Envelope, EnvelopeHeader } from './envelope';
 import { decryptEnvelope, sealEnvelope } from './envelopeCrypto';

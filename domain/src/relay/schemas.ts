@@ -1,6 +1,7 @@
 import type { InferType } from 'yup';
 
 import { createArrayField, createObjectSchema, createRule, createStringField, createUuidField } from '../input';
+
 import { RELAY_LIMITS } from './limits';
 
 const { envelopeBytes, uploadBatchSize } = RELAY_LIMITS;

@@ -1,6 +1,5 @@
 import { CalculationMethod, Coordinates, PrayerTimes } from 'adhan';
 
-import { getHijriDate } from './hijriDate';
 import { HOLY_CITY_COORDINATES, type HolyCity } from '../content';
 import {
   addCalendarDays,
@@ -10,6 +9,8 @@ import {
   type CalendarDate,
   type WallClock,
 } from '../dates';
+
+import { getHijriDate } from './hijriDate';
 
 export const PRAYER_TIME_NAMES = ['fajr', 'sunrise', 'dhuhr', 'asr', 'maghrib', 'isha'] as const;
 

@@ -1,4 +1,5 @@
 import { matchesSearchText } from '../input';
+
 import type { RoomAssignment, RosterParty } from './types';
 
 export function getRoomNumber(rooms: RoomAssignment[], hotelId: string | undefined): string | undefined {

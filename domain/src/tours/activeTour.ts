@@ -6,6 +6,7 @@ import {
   type CalendarDate,
   type WallClock,
 } from '../dates';
+
 import type { LegTimes, MemberTour, TourDates } from './types';
 
 export const WINDOW_DAYS_BEFORE_START = 3;

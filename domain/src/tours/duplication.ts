@@ -1,5 +1,6 @@
 import type { CalendarDate } from '../dates';
 import { createDateField, createObjectSchema, createRule, createTextField, LIMITS, type InputSchema } from '../input';
+
 import { getDateOfDay, getDayCount } from './activeTour';
 import type { Tour, TourDates } from './types';
 

@@ -13,6 +13,7 @@ import {
   LIMITS,
   type InputSchema,
 } from '../input';
+
 import { getDayCount } from './activeTour';
 import type { Tour } from './types';
 

@@ -1,4 +1,5 @@
 import type { CalendarDate } from '../dates';
+
 import { getAvailableSeatCount } from './seats';
 import type { StoredTourStatus, TourDates, TourSeats, TourStatus } from './types';
 

@@ -1,3 +1,5 @@
+import { expect, test } from '../support/test';
+
 import { createAgency, inviteGuide } from './wholeTour/accountSteps';
 import { approveRequest, reopenAfterApproval, sendRequest } from './wholeTour/bookingSteps';
 import { askGuide, assignRoom, showVisaOffline } from './wholeTour/departureSteps';
@@ -21,7 +23,6 @@ import {
   shareLocations,
   takeRollCall,
 } from './wholeTour/umrahSteps';
-import { expect, test } from '../support/test';
 
 /** Each step starts on the screens where the previous steps left the phones. */
 const STEPS = [

@@ -1,9 +1,10 @@
 import { test as baseTest, expect } from '@playwright/test';
 import { getSaudiDate } from '@qafila/domain';
 
+import { spawnTestServer, type TestServerProcess } from '../../support/spawnTestServer';
+
 import { PREVIEW_DIRECTORY } from './exportPreview';
 import { openBrowserPhone, type BrowserPhone } from './openBrowserPhone';
-import { spawnTestServer, type TestServerProcess } from '../../support/spawnTestServer';
 
 /** Every run shows the same time of day. */
 const SAUDI_TIME_OF_DAY = '13:48';

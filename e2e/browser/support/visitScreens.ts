@@ -1,6 +1,6 @@
 import type { TestLoginName } from '@qafila/dev/testLogins';
 
-import type { BrowserPhone } from '../openBrowserPhone';
+import type { BrowserPhone } from './openBrowserPhone';
 
 export interface ScreenStep {
   name: string;

@@ -2,9 +2,10 @@ import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { AppText } from './AppText';
 import { TONES, type Tone } from '../theme/tones';
 import { getInitials } from '../utils/names';
+
+import { AppText } from './AppText';
 
 interface AvatarProps {
   name: string;

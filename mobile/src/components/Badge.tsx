@@ -2,9 +2,10 @@ import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { TONES, type Tone } from '../theme/tones';
+
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
-import { TONES, type Tone } from '../theme/tones';
 
 export interface BadgeAppearance {
   tone: Tone;

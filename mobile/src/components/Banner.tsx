@@ -2,11 +2,12 @@ import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { TONES, type Tone } from '../theme/tones';
+
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { Icon, type IconName } from './Icon';
 import type { Action } from './TextLink';
-import { TONES, type Tone } from '../theme/tones';
 
 const DEFAULT_ICONS: Record<Tone, IconName> = {
   primary: 'information-circle',

@@ -2,11 +2,12 @@ import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
 import { ActivityIndicator } from 'react-native';
 
+import { useTheme } from '../theme/ThemeProvider';
+
 import { AppText } from './AppText';
 import { BUTTON_VARIANTS, DISABLED_BUTTON, type ButtonVariant } from './buttonVariants';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
-import { useTheme } from '../theme/ThemeProvider';
 
 interface ButtonProps {
   label: string;

@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { IconButton } from './IconButton';
 import { useExternalLinks } from '../hooks/useExternalLinks';
+
+import { IconButton } from './IconButton';
 
 export function CallButton({ name, phone }: { name: string; phone: string }): ReactElement {
   const { t } = useTranslation();

@@ -2,8 +2,9 @@ import { clsx } from 'clsx';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { Touchable } from './Touchable';
 import { SHADOWS } from '../theme/tokens';
+
+import { Touchable } from './Touchable';
 
 interface CardProps {
   /** False lets the content reach the card's edges. */

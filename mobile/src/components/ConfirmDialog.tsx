@@ -2,12 +2,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
+import { useHardwareBack } from '../hooks/useHardwareBack';
+import { useScreenReaderMessage } from '../hooks/useScreenReaderMessage';
+
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { FadeIn } from './FadeIn';
 import { IconTile } from './IconTile';
-import { useHardwareBack } from '../hooks/useHardwareBack';
-import { useScreenReaderMessage } from '../hooks/useScreenReaderMessage';
 
 export interface ConfirmOptions {
   title: string;

@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 
+import { useConfirm } from '../context/ConfirmContext';
+
 import { Button } from './Button';
 import type { ConfirmOptions } from './ConfirmDialog';
 import type { IconName } from './Icon';
-import { useConfirm } from '../context/ConfirmContext';
 
 interface DestructiveButtonProps {
   label: string;

@@ -2,8 +2,9 @@ import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { Icon, type IconName } from './Icon';
 import { TONES, type Tone } from '../theme/tones';
+
+import { Icon, type IconName } from './Icon';
 
 export function IconTile({ icon, tone = 'primary' }: { icon: IconName; tone?: Tone }): ReactElement {
   return (

@@ -2,12 +2,13 @@ import { clsx } from 'clsx';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { useIsStackedLayout } from '../hooks/useIsStackedLayout';
+import type { Tone } from '../theme/tones';
+
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { IconTile } from './IconTile';
 import { Touchable } from './Touchable';
-import type { Tone } from '../theme/tones';
-import { useIsStackedLayout } from '../hooks/useIsStackedLayout';
 
 export interface ListRowProps {
   title: string;

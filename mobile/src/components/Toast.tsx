@@ -2,10 +2,11 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { SHADOWS } from '../theme/tokens';
+
 import { AppText } from './AppText';
 import { FadeIn } from './FadeIn';
 import { IconTile } from './IconTile';
-import { SHADOWS } from '../theme/tokens';
 
 export interface ToastProps {
   message: string;

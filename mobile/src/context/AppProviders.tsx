@@ -4,13 +4,14 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { Provider as StoreProvider } from 'react-redux';
 import { PersistGate } from 'redux-persist/integration/react';
 
-import { ConfirmProvider } from './ConfirmContext';
-import { ServicesContext } from './ServicesContext';
-import { ToastProvider } from './ToastContext';
 import { LocaleProvider } from '../i18n/LocaleProvider';
 import type { DeviceServices } from '../services/device/DeviceServices';
 import { createAppStore } from '../store/createAppStore';
 import { ThemeProvider } from '../theme/ThemeProvider';
+
+import { ConfirmProvider } from './ConfirmContext';
+import { ServicesContext } from './ServicesContext';
+import { ToastProvider } from './ToastContext';
 
 /** The providers that need no signed-in user. Paper's provider, inside ThemeProvider, supplies the safe area. */
 export function AppProviders({ services, children }: PropsWithChildren<{ services: DeviceServices }>): ReactElement {

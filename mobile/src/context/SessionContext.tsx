@@ -3,10 +3,11 @@ import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client
 import { createContext, useEffect, useState, type PropsWithChildren, type ReactElement } from 'react';
 import { useDispatch } from 'react-redux';
 
-import { useServices } from './ServicesContext';
 import { useRequiredContext } from '../hooks/useRequiredContext';
 import { createSession, type Session } from '../services/session/createSession';
 import { signOutUser } from '../store/authSlice';
+
+import { useServices } from './ServicesContext';
 
 export const SessionContext = createContext<Session | null>(null);
 const UserContext = createContext<User | null>(null);

@@ -1,6 +1,7 @@
-import { MIGRATIONS } from './migrations';
 import type { Sqlite, SqliteConnection } from '../services/device/sqlite/Sqlite';
 import { createObservable, type WritableObservable, type Observable } from '../utils/createObservable';
+
+import { MIGRATIONS } from './migrations';
 
 export interface AccountDatabase extends SqliteConnection {
   /** Counts the notifyChange calls for `topic`, usually a table name. */

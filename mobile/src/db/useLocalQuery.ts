@@ -1,8 +1,9 @@
 import { useMemo } from 'react';
 
-import type { AccountDatabase } from './accountDatabase';
 import { useSession } from '../context/SessionContext';
 import { useObservable } from '../hooks/useObservable';
+
+import type { AccountDatabase } from './accountDatabase';
 
 /** Reads SQLite synchronously, and again after each notifyChange(topic). `readValue` must be a stable function. */
 export function useLocalQuery<Value>(topic: string, readValue: (database: AccountDatabase) => Value): Value {

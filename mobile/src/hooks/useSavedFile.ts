@@ -1,9 +1,10 @@
 import { useCallback, useEffect } from 'react';
 
-import { useCatchUp } from './useCatchUp';
-import { useObservable } from './useObservable';
 import { useSession } from '../context/SessionContext';
 import type { FileCollection, SavedFileState } from '../services/files/FileService';
+
+import { useCatchUp } from './useCatchUp';
+import { useObservable } from './useObservable';
 
 export type SavedFile = SavedFileState & { retryDownload: () => void };
 

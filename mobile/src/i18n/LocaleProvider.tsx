@@ -2,9 +2,10 @@ import { useEffect, useMemo, type PropsWithChildren, type ReactElement } from 'r
 import { I18nextProvider } from 'react-i18next';
 import type { Persistor } from 'redux-persist';
 
+import { useServices } from '../context/ServicesContext';
+
 import { createI18n } from './createI18n';
 import { useLocale } from './useLocale';
-import { useServices } from '../context/ServicesContext';
 
 export function LocaleProvider({ persistor, children }: PropsWithChildren<{ persistor: Persistor }>): ReactElement {
   const { setLayoutDirection, crashReporter } = useServices();

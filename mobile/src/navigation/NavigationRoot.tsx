@@ -2,10 +2,11 @@ import { NavigationContainer } from '@react-navigation/native';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { useMemo, useState, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
 
-import { Stack } from './Stack';
 import { SheetHost } from '../components/sheets/SheetHost';
 import { createNavigationTheme } from '../theme/libraryThemes';
 import { useTheme } from '../theme/ThemeProvider';
+
+import { Stack } from './Stack';
 
 /** Mounts `children` once navigation is ready. Sheets render here, so that they keep every surrounding context. */
 export function NavigationRoot({ routes, children }: PropsWithChildren<{ routes: ReactNode }>): ReactElement {

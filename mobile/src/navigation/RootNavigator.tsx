@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
 
-import { NavigationRoot } from './NavigationRoot';
-import { SignedInNavigator } from './SignedInNavigator';
 import { SessionProvider } from '../context/SessionContext';
 import { authRoutes } from '../features/Auth/routes';
 import { useAppSelector } from '../store/hooks';
+
+import { NavigationRoot } from './NavigationRoot';
+import { SignedInNavigator } from './SignedInNavigator';
 
 export function RootNavigator(): ReactElement {
   const user = useAppSelector((state) => state.auth.user);

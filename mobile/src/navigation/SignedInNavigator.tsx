@@ -1,11 +1,6 @@
 import { useIsRestoring } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 
-import { LaunchScreen } from './LaunchScreen';
-import { NavigationRoot } from './NavigationRoot';
-import { SessionTasks } from './SessionTasks';
-import { Stack } from './Stack';
-import { TabNavigator } from './TabNavigator';
 import { accountRoutes } from '../features/Account/routes';
 import { chatRoutes } from '../features/Chat/routes';
 import { documentsRoutes } from '../features/Documents/routes';
@@ -20,6 +15,12 @@ import { teamRoutes } from '../features/Team/routes';
 import { toursRoutes } from '../features/Tours/routes';
 import { useMemberToursQuery } from '../features/Trip/hooks/tripQueries';
 import { tripRoutes } from '../features/Trip/routes';
+
+import { LaunchScreen } from './LaunchScreen';
+import { NavigationRoot } from './NavigationRoot';
+import { SessionTasks } from './SessionTasks';
+import { Stack } from './Stack';
+import { TabNavigator } from './TabNavigator';
 
 const routes = (
   <>

@@ -2,18 +2,19 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { createTabOptions, FloatingTabBar } from './FloatingTabBar';
-import type { TabParams } from './types';
 import { useCurrentUser } from '../context/SessionContext';
 import { useChatTabOptions } from '../features/Chat/hooks/useChatTabOptions';
 import { ChatScreen } from '../features/Chat/screens/ChatScreen';
 import { ManageScreen } from '../features/Manage/screens/ManageScreen';
-import { RitualsScreen } from '../features/Rituals/screens/RitualsScreen';
 import { useMapTabOptions } from '../features/Map/hooks/useMapTabOptions';
 import { MapScreen } from '../features/Map/screens/MapScreen';
+import { RitualsScreen } from '../features/Rituals/screens/RitualsScreen';
 import { TourListScreen } from '../features/Tours/screens/TourListScreen';
 import { useTourSelection } from '../features/Trip/hooks/useTourSelection';
 import { MyTripScreen } from '../features/Trip/screens/MyTripScreen';
+
+import { createTabOptions, FloatingTabBar } from './FloatingTabBar';
+import type { TabParams } from './types';
 
 const Tab = createBottomTabNavigator<TabParams>();
 

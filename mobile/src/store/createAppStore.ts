@@ -2,10 +2,11 @@ import { combineSlices, configureStore, type Store } from '@reduxjs/toolkit';
 import { FLUSH, PERSIST, persistReducer, persistStore, REHYDRATE, type Persistor } from 'redux-persist';
 import autoMergeLevel2 from 'redux-persist/lib/stateReconciler/autoMergeLevel2';
 
+import type { KeyValueStorage } from '../services/device/storage/KeyValueStorage';
+
 import { authSlice } from './authSlice';
 import { settingsSlice } from './settingsSlice';
 import { tourSelectionSlice } from './tourSelectionSlice';
-import type { KeyValueStorage } from '../services/device/storage/KeyValueStorage';
 
 const rootReducer = combineSlices(authSlice, settingsSlice, tourSelectionSlice);
 

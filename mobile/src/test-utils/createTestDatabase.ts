@@ -1,4 +1,5 @@
 import { openAccountDatabase, type AccountDatabase } from '../db/accountDatabase';
+
 import { createTestDevice } from './createTestDevice';
 
 export async function createTestDatabase(): Promise<AccountDatabase> {

@@ -4,12 +4,13 @@ import { render, screen } from '@testing-library/react-native';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { createTestDevice } from './createTestDevice';
-import { buildUser } from './factories';
 import { AppProviders } from '../context/AppProviders';
 import { SessionProvider } from '../context/SessionContext';
 import { NavigationRoot } from '../navigation/NavigationRoot';
 import { Stack } from '../navigation/Stack';
+
+import { createTestDevice } from './createTestDevice';
+import { buildUser } from './factories';
 
 /** Renders `element` as the only screen of a signed-in, offline phone. */
 export async function renderWithProviders(element: ReactElement, options: { device?: FakeDevice; user?: User } = {}) {

@@ -4,12 +4,13 @@ import { createContext, useEffect, useMemo, type PropsWithChildren, type ReactEl
 import { useColorScheme, View } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
 
-import { createPaperTheme, getColorVariables } from './libraryThemes';
-import { DARK_COLORS, LIGHT_COLORS, type ThemeColors } from './tokens';
 import { useServices } from '../context/ServicesContext';
 import { useRequiredContext } from '../hooks/useRequiredContext';
 import { useLocale } from '../i18n/useLocale';
 import { useAppSelector } from '../store/hooks';
+
+import { createPaperTheme, getColorVariables } from './libraryThemes';
+import { DARK_COLORS, LIGHT_COLORS, type ThemeColors } from './tokens';
 
 interface Theme {
   colors: ThemeColors;

@@ -2,6 +2,7 @@ import { registerFixtureRoutes } from '@qafila/dev/testing/registerFixtureRoutes
 import { beforeAll, describe, expect, it } from 'vitest';
 
 import { setUpTestServer } from '../test-utils';
+
 import { createScenario } from './operations/createScenario';
 import { getTestCases, OPERATIONS } from './operations/operationTable';
 import { callOperation, prepareCall } from './operations/prepareCall';

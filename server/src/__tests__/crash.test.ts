@@ -12,6 +12,7 @@ import {
   registerPushToken,
   uploadFile,
 } from '../test-utils';
+
 import { startFakeGorush } from './support/startFakeGorush';
 import { setUpFixtureServer, startServerProcess, WAIT_OPTIONS } from './support/startServerProcess';
 

@@ -10,6 +10,7 @@ import {
   getMessageInput,
   registerPushToken,
 } from '../test-utils';
+
 import { lockTable } from './support/lockTable';
 import { startDatabaseProxy } from './support/startDatabaseProxy';
 import { startFakeGorush } from './support/startFakeGorush';

@@ -5,6 +5,7 @@ import { json } from 'node:stream/consumers';
 import { beforeAll, expect, it, onTestFinished } from 'vitest';
 
 import { connectSocket, getMessageInput, setUpTestServer } from '../test-utils';
+
 import { createScenario } from './operations/createScenario';
 import { OPERATIONS } from './operations/operationTable';
 import { prepareCall } from './operations/prepareCall';

@@ -1,6 +1,7 @@
 import { beforeAll, beforeEach, expect, it, onTestFinished, vi } from 'vitest';
 
 import { createContentItem, setUpTestServer } from '../test-utils';
+
 import { createScenario, PERSONAL_DATA } from './operations/createScenario';
 import { OPERATIONS } from './operations/operationTable';
 import { prepareCall } from './operations/prepareCall';

@@ -3,6 +3,7 @@ import { RateLimiterMemory } from 'rate-limiter-flexible';
 import { beforeAll, expect, it, vi } from 'vitest';
 
 import { connectSocket, getMessageInput, setUpTestServer } from '../test-utils';
+
 import { createScenario } from './operations/createScenario';
 import { getTestCases, OPERATIONS } from './operations/operationTable';
 import { prepareCall } from './operations/prepareCall';

@@ -1,6 +1,7 @@
 import { beforeAll, expect, it } from 'vitest';
 
 import { connectSocket, setUpTestServer } from '../test-utils';
+
 import { ALL_CALLERS, OUTSIDERS, SIGNED_IN, STAFF } from './operations/callers';
 import { createScenario, PERSONAL_DATA } from './operations/createScenario';
 import { OPERATIONS } from './operations/operationTable';

@@ -8,6 +8,7 @@ import {
   getMessageInput,
   registerPushToken,
 } from '../test-utils';
+
 import { lockTable } from './support/lockTable';
 import { startFakeGorush } from './support/startFakeGorush';
 import { setUpFixtureServer, startServerProcess } from './support/startServerProcess';

@@ -5,6 +5,7 @@ import { expect, it, onTestFinished } from 'vitest';
 
 import { assertDatabaseMigrated } from '../db/assertDatabaseMigrated';
 import { runMigrations } from '../db/runMigrations';
+
 import { startDatabaseProxy } from './support/startDatabaseProxy';
 import { startServerProcess } from './support/startServerProcess';
 

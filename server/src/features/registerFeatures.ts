@@ -1,5 +1,6 @@
 import type { ServerContext } from '../context';
 import type { ApiApp } from '../plugins/validation';
+
 import { registerAccountRoutes } from './account/routes';
 import { registerAgencyRoutes } from './agencies/routes';
 import { registerAnnouncementRoutes } from './announcements/routes';

@@ -1,9 +1,10 @@
 import { Logger, parseCronItems, run, type Runner, type RunnerOptions } from 'graphile-worker';
 
 import type { ServerContext } from '../context';
+import { isConnectionError } from '../db/isConnectionError';
+
 import { JOB_DEFINITIONS } from './jobDefinitions';
 import { unlockPushJobs } from './unlockPushJobs';
-import { isConnectionError } from '../db/isConnectionError';
 
 const CONCURRENT_JOB_COUNT = 3;
 /** Twice the timeout of a request to the push gateway. */

@@ -1,7 +1,8 @@
 import { formatPushRoute, LOCALES, type Locale, type NotificationKind, type PushTarget } from '@qafila/domain';
 
-import { insertPushJob, listRecipientSessions } from './queries';
 import type { DatabaseClient } from '../db/query';
+
+import { insertPushJob, listRecipientSessions } from './queries';
 
 /** Keeps the payload under the 4 KB limit of APNs and FCM. */
 const MAX_BODY_LENGTH = 240;

@@ -1,7 +1,8 @@
 import { DEFAULT_NOTIFICATION_PREFERENCES, type DeviceInput, type Locale, type NotificationKind } from '@qafila/domain';
 
-import type { PushToken } from './PushSender';
 import { executeStatement, queryRows, type DatabaseClient } from '../db/query';
+
+import type { PushToken } from './PushSender';
 
 /** With graphile-worker's exponential backoff, the last attempt runs after about 3.5 hours. */
 const MAX_PUSH_ATTEMPT_COUNT = 10;

@@ -1,4 +1,5 @@
 import type { ServerContext } from '../context';
+
 import { deletePushTokens, insertPushJob, listPushTokens, type PushJob } from './queries';
 
 /** Throws to make graphile-worker retry the job with exponential backoff. */

@@ -3,13 +3,14 @@ import type { FastifyInstance } from 'fastify';
 import type { Pool } from 'pg';
 import { Server, type DefaultEventsMap, type Socket } from 'socket.io';
 
-import { createEventRouter, type EventRouter } from './createEventRouter';
-import { registerSocketDrain } from './registerSocketDrain';
-import { getUserRoom, listAllowedRooms } from './rooms';
 import type { AccessTokens } from '../features/auth/accessTokens';
 import type { Actor } from '../features/auth/Actor';
 import { findActors } from '../features/auth/sessionQueries';
 import { convertToApiError, getErrorBody } from '../plugins/errorHandler';
+
+import { createEventRouter, type EventRouter } from './createEventRouter';
+import { registerSocketDrain } from './registerSocketDrain';
+import { getUserRoom, listAllowedRooms } from './rooms';
 
 interface SocketData {
   actor: Actor;

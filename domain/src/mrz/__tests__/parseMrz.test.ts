@@ -2,10 +2,11 @@ import { formatMrz } from '@qafila/dev/specimens/formatMrz';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 
-import mrzCases from './mrzCases.json';
 import { addCalendarDays } from '../../dates';
 import { computeCheckDigit } from '../checkDigit';
 import { parseMrz } from '../parseMrz';
+
+import mrzCases from './mrzCases.json';
 
 const REFERENCE_DATE = '2027-01-08';
 const PROPERTY_OPTIONS = { seed: 9303, numRuns: 1000 };

@@ -1,7 +1,8 @@
 import { TEST_PASSWORD } from '@qafila/dev/testing';
 
-import { ADMIN_EMAIL, pressControls, type Scenario } from './scenario';
 import type { BrowserPhone } from '../../support/openBrowserPhone';
+
+import { ADMIN_EMAIL, pressControls, type Scenario } from './scenario';
 
 const INVITATION_CODE_PATTERN = /^\W?[A-Z\d]{4}[- ][A-Z\d]{4}[- ][A-Z\d]{4}\W?$/;
 

@@ -1,7 +1,8 @@
 import { createSpecimenPdf } from '@qafila/dev/specimens/createSpecimenPdf';
 
-import { pressControls, submitForm, type Scenario } from './scenario';
 import type { BrowserPhone } from '../../support/openBrowserPhone';
+
+import { pressControls, submitForm, type Scenario } from './scenario';
 
 async function photographPassport(phone: BrowserPhone) {
   await pressControls(phone, 'Valid passport', 'Take photo');

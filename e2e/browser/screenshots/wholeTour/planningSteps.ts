@@ -1,5 +1,6 @@
-import { getTourDate, pressControls, submitForm, TOUR_DAY_COUNT, type Scenario } from './scenario';
 import { pickDate, pickTime } from '../../support/pickers';
+
+import { getTourDate, pressControls, submitForm, TOUR_DAY_COUNT, type Scenario } from './scenario';
 
 const FLIGHTS = [
   { dayNumber: 1, from: 'Istanbul', to: 'Jeddah' },

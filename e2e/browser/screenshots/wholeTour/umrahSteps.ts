@@ -1,5 +1,6 @@
-import { CHAT_TAB, expectAboveTabBar, MAP_TAB, pressControls, submitForm, type Scenario } from './scenario';
 import { expect } from '../../support/test';
+
+import { CHAT_TAB, expectAboveTabBar, MAP_TAB, pressControls, submitForm, type Scenario } from './scenario';
 
 const CIRCUIT_COUNT = 7;
 

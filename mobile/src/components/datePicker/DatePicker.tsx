@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { useFormatters } from '../../i18n/useFormatters';
 import { Chip } from '../Chip';
 import { IconButton } from '../IconButton';
+
 import { MonthCalendar, type MonthCalendarProps } from './MonthCalendar';
 import { OptionGrid } from './OptionGrid';
 

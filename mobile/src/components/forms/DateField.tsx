@@ -1,11 +1,12 @@
 import { getSaudiDate, type CalendarDate } from '@qafila/domain';
 import { useState, type ReactElement } from 'react';
 
-import { PickerField } from './PickerField';
 import type { FieldProps } from '../../hooks/useForm';
 import { useFormatters } from '../../i18n/useFormatters';
 import { DatePicker, type DatePickerProps } from '../datePicker/DatePicker';
 import { Sheet } from '../sheets/Sheet';
+
+import { PickerField } from './PickerField';
 
 interface DateFieldProps extends FieldProps<string>, Pick<DatePickerProps, 'minDate' | 'maxDate' | 'initialView'> {
   label: string;

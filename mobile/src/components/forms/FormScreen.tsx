@@ -3,11 +3,12 @@ import { useEffect, useEffectEvent, useState, type PropsWithChildren, type React
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { SubmitButton, type SubmitButtonProps } from './SubmitButton';
 import { useDiscardConfirmation } from '../../hooks/useDiscardConfirmation';
 import { SPACING } from '../../theme/tokens';
 import { Screen, type ScreenProps } from '../layout/Screen';
 import { ScreenFooter } from '../layout/ScreenFooter';
+
+import { SubmitButton, type SubmitButtonProps } from './SubmitButton';
 
 const CONTENT_STYLE = { gap: SPACING.gap, paddingHorizontal: SPACING.gutter, paddingBottom: SPACING.gutter };
 

@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { IconButton } from '../IconButton';
+
 import { TextField, type TextFieldProps } from './TextField';
 
 export function PasswordField(fieldProps: TextFieldProps): ReactElement {

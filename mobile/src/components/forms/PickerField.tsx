@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { AppText } from '../AppText';
 import { Icon, type IconName } from '../Icon';
 import { Touchable } from '../Touchable';
+
 import { FieldFrame } from './FieldFrame';
 
 interface PickerFieldProps {

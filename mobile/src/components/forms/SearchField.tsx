@@ -5,6 +5,7 @@ import { TextInput, View } from 'react-native';
 import { useTheme } from '../../theme/ThemeProvider';
 import { Icon } from '../Icon';
 import { IconButton } from '../IconButton';
+
 import { useInputStyle } from './useInputStyle';
 
 interface SearchFieldProps {

@@ -1,8 +1,9 @@
 import { useState, type ReactElement } from 'react';
 
-import { PickerField } from './PickerField';
 import type { FieldProps } from '../../hooks/useForm';
 import { OptionSheet, type Option } from '../sheets/OptionSheet';
+
+import { PickerField } from './PickerField';
 
 interface SelectFieldProps<Value> extends FieldProps<Value> {
   label: string;

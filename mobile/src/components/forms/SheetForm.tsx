@@ -1,8 +1,9 @@
 import { useEffect, type PropsWithChildren, type ReactElement } from 'react';
 
-import { SubmitButton, type SubmitButtonProps } from './SubmitButton';
 import { useRequiredContext } from '../../hooks/useRequiredContext';
 import { SheetContext } from '../sheets/SheetContext';
+
+import { SubmitButton, type SubmitButtonProps } from './SubmitButton';
 
 /** A form inside a Sheet. It asks before discarding changes, and closes the sheet once saved. */
 export function SheetForm({ children, ...submitProps }: PropsWithChildren<SubmitButtonProps>): ReactElement {

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import type { FieldProps } from '../../hooks/useForm';
 import { ListRow, type ListRowProps } from '../ListRow';
 import { Touchable } from '../Touchable';
+
 import { SwitchIndicator } from './SwitchIndicator';
 
 interface SwitchRowProps extends FieldProps<boolean>, Pick<ListRowProps, 'title' | 'subtitle' | 'icon'> {

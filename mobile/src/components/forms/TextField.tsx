@@ -5,6 +5,7 @@ import { KeyboardController } from 'react-native-keyboard-controller';
 
 import type { FieldProps } from '../../hooks/useForm';
 import { AppText } from '../AppText';
+
 import { FieldFrame } from './FieldFrame';
 import { useInputStyle } from './useInputStyle';
 

@@ -1,8 +1,9 @@
 import { useState, type ReactElement } from 'react';
 
-import { PickerField } from './PickerField';
 import { useServices } from '../../context/ServicesContext';
 import type { FieldProps } from '../../hooks/useForm';
+
+import { PickerField } from './PickerField';
 
 /** `value` is `HH:mm`, or empty. */
 export function TimeField({ label, value, error, onChange }: FieldProps<string> & { label: string }): ReactElement {

@@ -2,11 +2,12 @@ import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { MAX_TITLE_FONT_SCALE } from '../../theme/tokens';
 import { AppText } from '../AppText';
+
 import { BackButton } from './BackButton';
 import { ConnectionBanner } from './ConnectionBanner';
 import { ScreenFooter } from './ScreenFooter';
-import { MAX_TITLE_FONT_SCALE } from '../../theme/tokens';
 
 export interface ScreenProps {
   title: string;

@@ -2,10 +2,11 @@ import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flas
 import type { ReactElement, ReactNode, Ref } from 'react';
 import { View } from 'react-native';
 
+import { SPACING } from '../../theme/tokens';
+
 import { ListCell } from './ListCell';
 import { useBottomInset } from './useBottomInset';
 import { useRefreshControl } from './useRefreshControl';
-import { SPACING } from '../../theme/tokens';
 
 /** By default FlashList anchors the visible rows, which would hide a row inserted at the top. */
 const UNANCHORED_POSITION = { disabled: true };

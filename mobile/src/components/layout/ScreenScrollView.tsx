@@ -1,9 +1,10 @@
 import type { ReactElement, Ref } from 'react';
 import { ScrollView, type ScrollViewProps } from 'react-native';
 
+import { SPACING } from '../../theme/tokens';
+
 import { useBottomInset } from './useBottomInset';
 import { useRefreshControl } from './useRefreshControl';
-import { SPACING } from '../../theme/tokens';
 
 interface ScreenScrollViewProps extends ScrollViewProps {
   onRefresh?: () => Promise<unknown>;

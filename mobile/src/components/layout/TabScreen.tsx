@@ -8,6 +8,7 @@ import { useCurrentUser } from '../../context/SessionContext';
 import { AppText } from '../AppText';
 import { Avatar } from '../Avatar';
 import { Touchable } from '../Touchable';
+
 import { ConnectionBanner } from './ConnectionBanner';
 
 interface TabScreenProps {

@@ -8,6 +8,7 @@ import { SearchField } from '../forms/SearchField';
 import { Icon } from '../Icon';
 import { NoSearchResults } from '../states/NoSearchResults';
 import { Touchable } from '../Touchable';
+
 import { Sheet } from './Sheet';
 
 const MAX_OPTION_COUNT_WITHOUT_SEARCH = 20;

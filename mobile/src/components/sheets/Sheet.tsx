@@ -12,6 +12,7 @@ import { useScreenReaderMessage } from '../../hooks/useScreenReaderMessage';
 import { SPACING } from '../../theme/tokens';
 import { AppText } from '../AppText';
 import { IconButton } from '../IconButton';
+
 import { SheetBackground, SheetHandle } from './SheetChrome';
 import { SheetContext } from './SheetContext';
 import { useSheetRegistration } from './SheetHost';

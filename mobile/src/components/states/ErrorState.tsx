@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState } from './EmptyState';
 import { getErrorMessage } from '../../i18n/getErrorMessage';
 import { hasErrorCode } from '../../services/api/ApiError';
 import { ScreenScrollView } from '../layout/ScreenScrollView';
+
+import { EmptyState } from './EmptyState';
 
 export function ErrorState({ error, onRetry }: { error: unknown; onRetry: () => void }): ReactElement {
   const { t } = useTranslation();

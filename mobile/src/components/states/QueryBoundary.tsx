@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 
 import { isAccessError } from '../../services/api/ApiError';
 import { FadeIn } from '../FadeIn';
+
 import { ErrorState } from './ErrorState';
 import { ListSkeleton } from './Skeleton';
 

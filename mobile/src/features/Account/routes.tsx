@@ -1,3 +1,5 @@
+import { Stack } from '../../navigation/Stack';
+
 import { AccountScreen } from './screens/AccountScreen';
 import { ChangePasswordScreen } from './screens/ChangePasswordScreen';
 import { DeleteAccountScreen } from './screens/DeleteAccountScreen';
@@ -6,7 +8,6 @@ import { NotificationsScreen } from './screens/NotificationsScreen';
 import { PrivacyScreen } from './screens/PrivacyScreen';
 import { ProfileScreen } from './screens/ProfileScreen';
 import { SettingsScreen } from './screens/SettingsScreen';
-import { Stack } from '../../navigation/Stack';
 
 export const accountRoutes = (
   <>

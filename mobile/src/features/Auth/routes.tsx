@@ -1,7 +1,8 @@
+import { Stack } from '../../navigation/Stack';
+
 import { ResetPasswordScreen } from './screens/ResetPasswordScreen';
 import { SignInScreen } from './screens/SignInScreen';
 import { SignUpScreen } from './screens/SignUpScreen';
-import { Stack } from '../../navigation/Stack';
 
 export const authRoutes = (
   <>

@@ -1,7 +1,8 @@
+import { Stack } from '../../navigation/Stack';
+
 import { ChatImageScreen } from './screens/ChatImageScreen';
 import { NewChatScreen } from './screens/NewChatScreen';
 import { ThreadScreen } from './screens/ThreadScreen';
-import { Stack } from '../../navigation/Stack';
 
 export const chatRoutes = (
   <>

@@ -2,6 +2,7 @@ import { startOfDay } from 'date-fns/startOfDay';
 
 import type { ApiErrorCode } from '../../services/api/ApiError';
 import type { LocalMessage } from '../../services/local/messageStore';
+
 import { mergeUnsentMessages } from './mergeUnsentMessages';
 
 /** A stored message, or one that is still in the outbox. */

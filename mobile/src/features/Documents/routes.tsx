@@ -1,3 +1,5 @@
+import { Stack } from '../../navigation/Stack';
+
 import { DocumentDetailScreen } from './screens/DocumentDetailScreen';
 import { DocumentPhotoScreen } from './screens/DocumentPhotoScreen';
 import { DocumentQueueScreen } from './screens/DocumentQueueScreen';
@@ -7,7 +9,6 @@ import { ReadinessScreen } from './screens/ReadinessScreen';
 import { SharedFileFormScreen } from './screens/SharedFileFormScreen';
 import { SharedFilesScreen } from './screens/SharedFilesScreen';
 import { SharedFileViewerScreen } from './screens/SharedFileViewerScreen';
-import { Stack } from '../../navigation/Stack';
 
 export const documentsRoutes = (
   <>

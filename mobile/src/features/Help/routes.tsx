@@ -1,6 +1,7 @@
+import { Stack } from '../../navigation/Stack';
+
 import { HelpScreen } from './screens/HelpScreen';
 import { ShowDriverScreen } from './screens/ShowDriverScreen';
-import { Stack } from '../../navigation/Stack';
 
 export const helpRoutes = (
   <>

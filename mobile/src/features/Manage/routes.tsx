@@ -1,3 +1,5 @@
+import { Stack } from '../../navigation/Stack';
+
 import { AnnouncementFormScreen } from './screens/AnnouncementFormScreen';
 import { DuplicateTourScreen } from './screens/DuplicateTourScreen';
 import { HotelFormScreen } from './screens/HotelFormScreen';
@@ -7,7 +9,6 @@ import { LegListScreen } from './screens/LegListScreen';
 import { ProgrammeItemFormScreen } from './screens/ProgrammeItemFormScreen';
 import { TourFormScreen } from './screens/TourFormScreen';
 import { TourHubScreen } from './screens/TourHubScreen';
-import { Stack } from '../../navigation/Stack';
 
 export const manageRoutes = (
   <>

@@ -1,4 +1,5 @@
-import { SeenByScreen } from './screens/SeenByScreen';
 import { Stack } from '../../navigation/Stack';
+
+import { SeenByScreen } from './screens/SeenByScreen';
 
 export const receiptsRoutes = <Stack.Screen name="SeenBy" component={SeenByScreen} />;

@@ -1,6 +1,7 @@
+import { Stack } from '../../navigation/Stack';
+
 import { MyRequestsScreen } from './screens/MyRequestsScreen';
 import { RequestsReviewScreen } from './screens/RequestsReviewScreen';
-import { Stack } from '../../navigation/Stack';
 
 export const requestsRoutes = (
   <>

@@ -1,10 +1,11 @@
+import { Stack } from '../../navigation/Stack';
+
 import { CountHistoryScreen } from './screens/CountHistoryScreen';
 import { PrayerEditorScreen } from './screens/PrayerEditorScreen';
 import { PrayerFormScreen } from './screens/PrayerFormScreen';
 import { PrayerListScreen } from './screens/PrayerListScreen';
 import { PrayerReaderScreen } from './screens/PrayerReaderScreen';
 import { PrayerTimesScreen } from './screens/PrayerTimesScreen';
-import { Stack } from '../../navigation/Stack';
 
 export const ritualsRoutes = (
   <>

@@ -1,6 +1,7 @@
+import { Stack } from '../../navigation/Stack';
+
 import { RollCallScreen } from './screens/RollCallScreen';
 import { RollCallsScreen } from './screens/RollCallsScreen';
-import { Stack } from '../../navigation/Stack';
 
 export const rollCallRoutes = (
   <>

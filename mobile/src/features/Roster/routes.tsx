@@ -1,4 +1,5 @@
-import { RosterScreen } from './screens/RosterScreen';
 import { Stack } from '../../navigation/Stack';
+
+import { RosterScreen } from './screens/RosterScreen';
 
 export const rosterRoutes = <Stack.Screen name="Roster" component={RosterScreen} />;

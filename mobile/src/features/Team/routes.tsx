@@ -1,6 +1,7 @@
+import { Stack } from '../../navigation/Stack';
+
 import { TeamScreen } from './screens/TeamScreen';
 import { TourStaffScreen } from './screens/TourStaffScreen';
-import { Stack } from '../../navigation/Stack';
 
 export const teamRoutes = (
   <>

@@ -1,4 +1,5 @@
-import { TourDetailScreen } from './screens/TourDetailScreen';
 import { Stack } from '../../navigation/Stack';
+
+import { TourDetailScreen } from './screens/TourDetailScreen';
 
 export const toursRoutes = <Stack.Screen name="TourDetail" component={TourDetailScreen} />;

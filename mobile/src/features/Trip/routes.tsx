@@ -1,6 +1,7 @@
+import { Stack } from '../../navigation/Stack';
+
 import { AnnouncementsScreen } from './screens/AnnouncementsScreen';
 import { ProgrammeScreen } from './screens/ProgrammeScreen';
-import { Stack } from '../../navigation/Stack';
 
 export const tripRoutes = (
   <>

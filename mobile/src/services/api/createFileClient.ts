@@ -1,9 +1,10 @@
 import { FILE_SIZE_LIMIT_BYTES, type ErrorBody, type UploadedFile } from '@qafila/domain';
 
-import { ApiError } from './ApiError';
-import type { AccessTokenProvider, NetworkServices } from './httpClient';
 import type { DeviceServices } from '../device/DeviceServices';
 import type { ProgressListener, TransferRequest } from '../device/files/FileTransfer';
+
+import { ApiError } from './ApiError';
+import type { AccessTokenProvider, NetworkServices } from './httpClient';
 
 export type FileClientServices = NetworkServices & Pick<DeviceServices, 'fileSystem' | 'fileTransfer'>;
 

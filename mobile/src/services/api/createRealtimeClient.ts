@@ -1,9 +1,10 @@
 import type { Acknowledgement, ServerToClientEvents } from '@qafila/domain';
 import { io, type Socket } from 'socket.io-client';
 
-import type { AccessTokenProvider, NetworkServices } from './httpClient';
 import { createObservable, type Observable, type Unsubscribe } from '../../utils/createObservable';
 import { getBackoffDelayMs } from '../../utils/getBackoffDelayMs';
+
+import type { AccessTokenProvider, NetworkServices } from './httpClient';
 
 /** `connecting` lasts until the first attempt succeeds or fails. */
 export type ConnectionStatus = 'connecting' | 'connected' | 'offline' | 'unreachable';

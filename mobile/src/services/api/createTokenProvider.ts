@@ -1,10 +1,11 @@
 import type { AuthTokens } from '@qafila/domain';
 
+import type { DeviceServices } from '../device/DeviceServices';
+import { readTokens, writeTokens } from '../local/tokenStore';
+
 import { ApiError, hasErrorCode } from './ApiError';
 import { refreshTokens } from './auth';
 import { createPublicClient, type AccessTokenProvider, type NetworkServices } from './httpClient';
-import type { DeviceServices } from '../device/DeviceServices';
-import { readTokens, writeTokens } from '../local/tokenStore';
 
 /** Calls `onRejected` only when the login has ended: never for a timeout or a 5xx response. */
 export function createTokenProvider(

@@ -1,7 +1,8 @@
 import { create, isAxiosError, type AxiosInstance } from 'axios';
 
-import { ApiError, convertAxiosError } from './ApiError';
 import type { DeviceServices } from '../device/DeviceServices';
+
+import { ApiError, convertAxiosError } from './ApiError';
 
 const REQUEST_TIMEOUT_MS = 20_000;
 

@@ -1,11 +1,12 @@
 import type { Message } from '@qafila/domain';
 import type { QueryKey } from '@tanstack/react-query';
 
-import type { TextMessagePayload } from './textMessageKind';
 import { ApiError } from '../api/ApiError';
 import { assertSocketConnected, emitClientEvent } from '../api/emitClientEvent';
 import { storeServerMessages } from '../local/messageStore';
 import { OUTBOX_PRIORITIES, type OutboxContext, type OutboxKind } from '../outbox/OutboxKind';
+
+import type { TextMessagePayload } from './textMessageKind';
 
 /** The file's name in the `outbox` collection. A URI is not stored, because iOS changes it with an app update. */
 export function getQueuedImageName(messageId: string): string {

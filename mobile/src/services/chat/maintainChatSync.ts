@@ -1,12 +1,13 @@
 import type { Message } from '@qafila/domain';
 
-import type { ChatContext } from './ChatContext';
-import { deleteUnreferencedImages, refreshConversations, syncConversation } from './syncConversation';
 import type { Observable, Unsubscribe } from '../../utils/createObservable';
 import { createRetryingTask } from '../../utils/createRetryingTask';
 import { isTransientError } from '../api/isTransientError';
 import { CHAT_TOPIC, storeServerMessages } from '../local/messageStore';
 import { isConversationStored, listOutdatedCursors, recordLiveChange } from '../local/syncCursorStore';
+
+import type { ChatContext } from './ChatContext';
+import { deleteUnreferencedImages, refreshConversations, syncConversation } from './syncConversation';
 
 /** Keeps the conversations of `tourIds`, and the messages of every stored conversation, equal to the server's. */
 export function maintainChatSync(

@@ -1,6 +1,5 @@
 import type { Message, Page } from '@qafila/domain';
 
-import type { ChatContext } from './ChatContext';
 import { fetchConversations, fetchMessagePage, putReadMarker } from '../api/chat';
 import { storeConversations } from '../local/conversationStore';
 import { listImageKeys, storeServerMessages } from '../local/messageStore';
@@ -11,6 +10,8 @@ import {
   updateServerReadSequence,
   type SyncCursor,
 } from '../local/syncCursorStore';
+
+import type { ChatContext } from './ChatContext';
 
 export function deleteUnreferencedImages({ database, files }: ChatContext): void {
   files.deleteFilesExcept('chat', listImageKeys(database));

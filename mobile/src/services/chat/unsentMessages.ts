@@ -1,4 +1,5 @@
 import type { Session } from '../session/createSession';
+
 import { getQueuedImageName, IMAGE_MESSAGE_KIND } from './imageMessageKind';
 import { TEXT_MESSAGE_KIND, type TextMessagePayload } from './textMessageKind';
 

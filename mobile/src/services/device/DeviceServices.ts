@@ -1,6 +1,9 @@
 import type { DevicePlatform } from '@qafila/domain';
 import type { ComponentType } from 'react';
 
+import type { Appearance } from '../../store/settingsSlice';
+import type { Observable } from '../../utils/createObservable';
+
 import type { CreateAudioPlayer } from './audio/AudioPlayer';
 import type { Camera } from './camera/Camera';
 import type { CrashReporter } from './crashReporter/CrashReporter';
@@ -15,8 +18,6 @@ import type { Sqlite } from './sqlite/Sqlite';
 import type { KeyValueStorage } from './storage/KeyValueStorage';
 import type { TextRecognizer } from './textRecognition/TextRecognizer';
 import type { TimePickerProps } from './timePicker/TimePickerProps';
-import type { Appearance } from '../../store/settingsSlice';
-import type { Observable } from '../../utils/createObservable';
 
 export interface DeviceInfo {
   platform: DevicePlatform;

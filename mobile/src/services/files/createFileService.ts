@@ -1,7 +1,8 @@
-import type { FileCollection, FileService, SavedFileState } from './FileService';
 import { createObservable, type WritableObservable } from '../../utils/createObservable';
 import { createFileClient, type FileClientServices } from '../api/createFileClient';
 import type { AccessTokenProvider } from '../api/httpClient';
+
+import type { FileCollection, FileService, SavedFileState } from './FileService';
 
 export function createFileService(
   services: FileClientServices,

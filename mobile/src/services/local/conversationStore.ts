@@ -1,6 +1,7 @@
 import type { Conversation } from '@qafila/domain';
 
 import type { AccountDatabase } from '../../db/accountDatabase';
+
 import { CHAT_TOPIC, type LocalMessage } from './messageStore';
 
 export interface LocalConversation extends Omit<Conversation, 'lastSequence' | 'readSequence'> {

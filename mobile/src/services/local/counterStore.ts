@@ -1,7 +1,8 @@
 import { COUNTER_KINDS, TOTAL_LAP_COUNT, type CounterKind, type TawafSession } from '@qafila/domain';
 
-import { readStoredValue, writeStoredValue } from './keyValueStore';
 import type { AccountDatabase } from '../../db/accountDatabase';
+
+import { readStoredValue, writeStoredValue } from './keyValueStore';
 
 export const COUNTER_TOPIC = 'tawaf_sessions';
 

@@ -1,8 +1,9 @@
 import type { MemberTour } from '@qafila/domain';
 
-import { deleteStoredValue, readStoredValue, writeStoredValue } from './keyValueStore';
 import type { AccountDatabase } from '../../db/accountDatabase';
 import type { LocationNotification } from '../device/location/LocationProvider';
+
+import { deleteStoredValue, readStoredValue, writeStoredValue } from './keyValueStore';
 
 export const SHARING_TOPIC = 'locationSharing';
 

@@ -1,7 +1,8 @@
 import type { Message } from '@qafila/domain';
 
-import { CHAT_TOPIC } from './messageStore';
 import type { AccountDatabase } from '../../db/accountDatabase';
+
+import { CHAT_TOPIC } from './messageStore';
 
 /** How far one conversation is synchronised. Move it only after storing the messages that it covers. */
 export interface SyncCursor {

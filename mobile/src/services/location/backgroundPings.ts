@@ -1,10 +1,11 @@
 import { BACKGROUND_PING_INTERVAL_MS, type Position } from '@qafila/domain';
 
-import { enqueuePing, revalidateSharing, SHARING_USER_KEY, stopSharing } from './locationSharing';
-import { HTTP_PING_KIND } from './pingKind';
 import type { DeviceServices } from '../device/DeviceServices';
 import { readLastPingTimeMs } from '../local/sharingStore';
 import { createSession, type Session } from '../session/createSession';
+
+import { enqueuePing, revalidateSharing, SHARING_USER_KEY, stopSharing } from './locationSharing';
+import { HTTP_PING_KIND } from './pingKind';
 
 /** Updates arrive about once a minute, and one that is slightly early must not postpone the ping to the next. */
 const INTERVAL_TOLERANCE_MS = 10_000;

@@ -1,6 +1,5 @@
 import { getActiveTours, type Position } from '@qafila/domain';
 
-import { PING_KIND } from './pingKind';
 import type { DeviceServices } from '../device/DeviceServices';
 import {
   deleteSharingState,
@@ -10,6 +9,8 @@ import {
   type SharingState,
 } from '../local/sharingStore';
 import type { Session } from '../session/createSession';
+
+import { PING_KIND } from './pingKind';
 
 /** Tells a background task without a UI which account's database to open. */
 export const SHARING_USER_KEY = 'locationSharingUserId';

@@ -1,11 +1,12 @@
 import { FOREGROUND_PING_INTERVAL_MS } from '@qafila/domain';
 
-import { sendBackgroundPing } from './backgroundPings';
-import { enqueuePing, revalidateSharing, stopSharing } from './locationSharing';
 import type { Unsubscribe } from '../../utils/createObservable';
 import type { DeviceServices } from '../device/DeviceServices';
 import { readSharingState, SHARING_TOPIC } from '../local/sharingStore';
 import type { Session } from '../session/createSession';
+
+import { sendBackgroundPing } from './backgroundPings';
+import { enqueuePing, revalidateSharing, stopSharing } from './locationSharing';
 
 const POSITION_TIMEOUT_MS = 30_000;
 

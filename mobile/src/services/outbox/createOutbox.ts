@@ -1,3 +1,6 @@
+import type { Observable, Unsubscribe } from '../../utils/createObservable';
+import { createRetryingTask } from '../../utils/createRetryingTask';
+
 import type { AnyOutboxKind, OutboxContext, OutboxKind, OutboxRecord } from './OutboxKind';
 import {
   deleteOutboxRecords,
@@ -8,8 +11,6 @@ import {
   type NewOutboxRecord,
 } from './outboxStore';
 import { sendQueuedRecords } from './sendQueuedRecords';
-import type { Observable, Unsubscribe } from '../../utils/createObservable';
-import { createRetryingTask } from '../../utils/createRetryingTask';
 
 /** A queue in SQLite. A record is written before it is sent, and deleted after the server acknowledges it. */
 export interface Outbox {

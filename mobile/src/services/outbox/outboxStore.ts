@@ -1,6 +1,7 @@
-import type { AnyOutboxKind, OutboxKind, OutboxRecord } from './OutboxKind';
 import type { AccountDatabase } from '../../db/accountDatabase';
 import type { ApiErrorCode } from '../api/ApiError';
+
+import type { AnyOutboxKind, OutboxKind, OutboxRecord } from './OutboxKind';
 
 export type NewOutboxRecord<Payload> = Omit<OutboxRecord<Payload>, 'errorCode'>;
 

@@ -1,7 +1,8 @@
-import type { AnyOutboxKind, OutboxBatch, OutboxContext } from './OutboxKind';
-import { deleteOutboxRecords, readNextBatch, updateOutboxErrorCode } from './outboxStore';
 import { ApiError } from '../api/ApiError';
 import { isTransientError } from '../api/isTransientError';
+
+import type { AnyOutboxKind, OutboxBatch, OutboxContext } from './OutboxKind';
+import { deleteOutboxRecords, readNextBatch, updateOutboxErrorCode } from './outboxStore';
 
 interface PendingBatch {
   kind: AnyOutboxKind;

@@ -8,9 +8,10 @@ import {
   type RelayDevice,
 } from '@qafila/domain';
 
+import type { FragmentListener } from '../device/relay/RelayTransport';
+
 import { insertEnvelope, isEnvelopeKnown, lowerHopCount } from './envelopeStore';
 import type { RelayNodeOptions } from './RelayNodeOptions';
-import type { FragmentListener } from '../device/relay/RelayTransport';
 
 /** One verification blocks the JavaScript thread for tens of milliseconds on an old phone. */
 export const RECEIVER_LIMITS = { verificationsPerWindow: 5, windowMs: 500, queueLength: 200 };

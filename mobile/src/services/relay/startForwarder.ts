@@ -1,11 +1,12 @@
 import { encodeEnvelope, MINUTE_MS, splitIntoFragments } from '@qafila/domain';
 
-import { ENVELOPES_TOPIC, listForwardableEnvelopes, type StoredEnvelope } from './envelopeStore';
-import type { RelayNodeOptions } from './RelayNodeOptions';
-import { startWorker } from './startWorker';
 import type { Unsubscribe } from '../../utils/createObservable';
 import { getBackoffDelayMs } from '../../utils/getBackoffDelayMs';
 import { RelayConnectionError, type RelayConnection } from '../device/relay/RelayTransport';
+
+import { ENVELOPES_TOPIC, listForwardableEnvelopes, type StoredEnvelope } from './envelopeStore';
+import type { RelayNodeOptions } from './RelayNodeOptions';
+import { startWorker } from './startWorker';
 
 /** Keeps one peer's backlog from delaying a new alert. */
 const MAX_ENVELOPES_PER_CONNECTION = 10;

@@ -10,7 +10,6 @@ import {
   type TourRole,
 } from '@qafila/domain';
 
-import { deleteOwnEnvelope, insertEnvelope, listOwnEnvelopes } from './envelopeStore';
 import type { Unsubscribe } from '../../utils/createObservable';
 import { TEXT_MESSAGE_KIND } from '../chat/textMessageKind';
 import type { DeviceServices } from '../device/DeviceServices';
@@ -19,6 +18,8 @@ import { PING_KIND } from '../location/pingKind';
 import type { Outbox } from '../outbox/createOutbox';
 import type { AnyOutboxKind, OutboxKind } from '../outbox/OutboxKind';
 import type { Session } from '../session/createSession';
+
+import { deleteOwnEnvelope, insertEnvelope, listOwnEnvelopes } from './envelopeStore';
 
 const RELAYED_OUTBOX_KINDS: AnyOutboxKind[] = [HELP_EVENT_KIND, TEXT_MESSAGE_KIND, PING_KIND];
 

@@ -7,14 +7,15 @@ import {
   type RelayRecord,
 } from '@qafila/domain';
 
-import { startPublisher, type PublisherOptions } from './startPublisher';
-import { startRelayNode } from './startRelayNode';
 import type { Unsubscribe } from '../../utils/createObservable';
 import { uploadEnvelopes } from '../api/relay';
 import type { RelayTransport } from '../device/relay/RelayTransport';
 import { storeRelayedMessage } from '../local/messageStore';
 import { storeRelayedHelpEvent, storeRelayedPing } from '../location/relayedRecords';
 import type { Session } from '../session/createSession';
+
+import { startPublisher, type PublisherOptions } from './startPublisher';
+import { startRelayNode } from './startRelayNode';
 
 interface RelayOptions extends PublisherOptions {
   tourId: string;

@@ -1,10 +1,11 @@
 import { getRelayServiceUuid } from '@qafila/domain';
 
+import type { Unsubscribe } from '../../utils/createObservable';
+
 import { createReceiver } from './createReceiver';
 import type { RelayNodeOptions } from './RelayNodeOptions';
 import { startForwarder } from './startForwarder';
 import { startUploader } from './startUploader';
-import type { Unsubscribe } from '../../utils/createObservable';
 
 /**
  * Carries one tour's envelopes without decrypting them. The parts share only the envelope store:

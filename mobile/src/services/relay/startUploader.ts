@@ -1,7 +1,8 @@
+import type { Unsubscribe } from '../../utils/createObservable';
+
 import { ENVELOPES_TOPIC, listNextUploadBatch, setUploadTime } from './envelopeStore';
 import type { RelayNodeOptions } from './RelayNodeOptions';
 import { startWorker } from './startWorker';
-import type { Unsubscribe } from '../../utils/createObservable';
 
 const RETRY_DELAY_MS = 10_000;
 

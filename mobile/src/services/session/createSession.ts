@@ -1,8 +1,6 @@
 import type { AccountDeletionInput } from '@qafila/domain';
 import type { QueryClient } from '@tanstack/react-query';
 
-import { endLogin } from './loginRevocation';
-import { createPersistOptions, createQueryClient, type PersistOptions } from './queryCache';
 import { eraseAccountDatabase, openAccountDatabase, type AccountDatabase } from '../../db/accountDatabase';
 import type { SignOutReason } from '../../store/authSlice';
 import type { Unsubscribe } from '../../utils/createObservable';
@@ -17,6 +15,9 @@ import type { FileService } from '../files/FileService';
 import { deleteTokens } from '../local/tokenStore';
 import { createOutbox, type Outbox } from '../outbox/createOutbox';
 import { OUTBOX_KINDS } from '../outbox/outboxKinds';
+
+import { endLogin } from './loginRevocation';
+import { createPersistOptions, createQueryClient, type PersistOptions } from './queryCache';
 
 type SignOutListener = (reason: SignOutReason) => void | Promise<void>;
 

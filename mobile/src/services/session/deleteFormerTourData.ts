@@ -3,6 +3,7 @@ import { discardMessagesExcept } from '../chat/unsentMessages';
 import { deleteAnnouncementReceiptsExcept } from '../local/announcementReceiptStore';
 import { deleteConversationsExcept } from '../local/conversationStore';
 import { deleteRollCallsExcept } from '../local/rollCallStore';
+
 import type { Session } from './createSession';
 
 /** Positions, help events and relay envelopes are not listed: they are already limited to the active tours. */

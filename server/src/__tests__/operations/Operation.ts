@@ -1,6 +1,7 @@
+import type { TestUser } from '../../test-utils';
+
 import type { Access } from './callers';
 import type { Scenario } from './createScenario';
-import type { TestUser } from '../../test-utils';
 
 export interface OperationInput {
   params?: Record<string, unknown>;

@@ -1,8 +1,9 @@
 import { randomBytes, randomUUID } from 'node:crypto';
 
+import { createPilgrim, createStaff, readBody, TEST_PASSWORD } from '../../test-utils';
+
 import { allowOnly, OWN_ACCOUNT_ACCESS, PUBLIC_ACCESS, SIGNED_IN } from './callers';
 import type { Operation } from './Operation';
-import { createPilgrim, createStaff, readBody, TEST_PASSWORD } from '../../test-utils';
 
 async function createRefreshTokenInput({ server }) {
   return { body: { refreshToken: (await createPilgrim(server)).refreshToken } };

@@ -1,6 +1,7 @@
+import { createStaff, readBody } from '../../test-utils';
+
 import { allowOnly, OWN_ACCOUNT_ACCESS } from './callers';
 import type { Operation } from './Operation';
-import { createStaff, readBody } from '../../test-utils';
 
 /** These routes name no agency: each admin reaches their own. */
 const OWN_AGENCY_ACCESS = allowOnly('admin', 'otherAgencyAdmin');

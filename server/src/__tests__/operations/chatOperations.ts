@@ -1,7 +1,8 @@
+import { createMessage, createSamplePng, getMessageInput, uploadFile } from '../../test-utils';
+
 import { allowOnly, MEMBERS, STAFF, type Access } from './callers';
 import { PERSONAL_DATA } from './createScenario';
 import { getTourParams, type Operation } from './Operation';
-import { createMessage, createSamplePng, getMessageInput, uploadFile } from '../../test-utils';
 
 function listConversationOperations(
   variant: 'groupConversation' | 'directConversation',

@@ -1,6 +1,7 @@
+import { createContentItem, getContentInputs, type ContentCollection } from '../../test-utils';
+
 import { allowOnly, MEMBERS, STAFF } from './callers';
 import { getTourParams, type Operation } from './Operation';
-import { createContentItem, getContentInputs, type ContentCollection } from '../../test-utils';
 
 const COORDINATES = { lat: 21.4225, lng: 39.8262 };
 const STAFF_ACCESS = allowOnly(...STAFF);

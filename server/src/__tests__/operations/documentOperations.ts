@@ -2,10 +2,11 @@ import { getSpecimenFields } from '@qafila/dev/specimens/specimens';
 import { createDocument, createSharedFile, TRUNCATED_PDF } from '@qafila/dev/testing/documentFixtures';
 import { fetchTravellers } from '@qafila/dev/testing/travellerFixtures';
 
+import { createSamplePng, readBody, uploadFile } from '../../test-utils';
+
 import { allowOnly, MEMBERS } from './callers';
 import { PERSONAL_DATA } from './createScenario';
 import { getTourParams, type Operation } from './Operation';
-import { createSamplePng, readBody, uploadFile } from '../../test-utils';
 
 const REVIEWER_ACCESS = allowOnly('admin', 'reviewer');
 const OWNER_AND_REVIEWER_ACCESS = allowOnly('pilgrim', 'admin', 'reviewer');

@@ -1,8 +1,9 @@
 import { encodeMultipartFile, MULTIPART_CONTENT_TYPE } from '@qafila/dev/standIns/encodeMultipartFile';
 
+import { createContentItem, createSilentMp3, uploadFile } from '../../test-utils';
+
 import { allowOnly, MEMBERS, SIGNED_IN } from './callers';
 import type { Operation } from './Operation';
-import { createContentItem, createSilentMp3, uploadFile } from '../../test-utils';
 
 export const FILE_OPERATIONS: Operation[] = [
   {

@@ -1,7 +1,8 @@
+import { createContentItem } from '../../test-utils';
+
 import { allowOnly, MEMBERS, SIGNED_IN, STAFF } from './callers';
 import { PERSONAL_DATA } from './createScenario';
 import { getTourParams, type Operation } from './Operation';
-import { createContentItem } from '../../test-utils';
 
 export const GUIDE_OPERATIONS: Operation[] = [
   { route: 'GET /tours/:tourId/roster', access: allowOnly(...STAFF), createInput: getTourParams },

@@ -1,7 +1,8 @@
+import { buildHelpRaise, buildPing } from '../../test-utils';
+
 import { allowOnly, MEMBERS, STAFF } from './callers';
 import { PERSONAL_DATA } from './createScenario';
 import { getTourParams, type Operation } from './Operation';
-import { buildHelpRaise, buildPing } from '../../test-utils';
 
 const PILGRIM_POSITION = { lat: PERSONAL_DATA.latitude, lng: PERSONAL_DATA.longitude };
 

@@ -1,7 +1,8 @@
+import { connectSocket } from '../../test-utils';
+
 import { getCaller, type CallerName } from './callers';
 import type { Scenario } from './createScenario';
 import type { Operation, OperationInput } from './Operation';
-import { connectSocket } from '../../test-utils';
 
 export interface CallResult {
   /** `OK`, or the error's code. */

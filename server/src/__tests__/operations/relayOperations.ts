@@ -1,9 +1,10 @@
 import { encodeEnvelope } from '@qafila/domain';
 
-import { allowOnly, MEMBERS } from './callers';
-import { getTourParams, type Operation } from './Operation';
 import { buildMessageRecord, registerRelayDevice } from '../../features/relay/__tests__/relayFixtures';
 import { createApprovedPilgrim } from '../../test-utils';
+
+import { allowOnly, MEMBERS } from './callers';
+import { getTourParams, type Operation } from './Operation';
 
 export const RELAY_OPERATIONS: Operation[] = [
   { route: 'GET /tours/:tourId/relay-keys', access: allowOnly(...MEMBERS), createInput: getTourParams },

@@ -1,8 +1,9 @@
 import { fetchTravellers } from '@qafila/dev/testing/travellerFixtures';
 
+import { createApprovedPilgrim, createJoinRequest, createPilgrim, createPublishedTour } from '../../test-utils';
+
 import { allowOnly, MEMBERS, SIGNED_IN, STAFF } from './callers';
 import { getTourParams, type Operation } from './Operation';
-import { createApprovedPilgrim, createJoinRequest, createPilgrim, createPublishedTour } from '../../test-utils';
 
 function getDecisionInput(request) {
   return { params: { id: request.id }, body: { reason: 'As agreed by phone' } };

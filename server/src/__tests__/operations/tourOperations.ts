@@ -1,6 +1,7 @@
+import { createAssignedStaff, createDraftTour, getRelativeDate, getTourInput, readBody } from '../../test-utils';
+
 import { allowOnly, SIGNED_IN, STAFF } from './callers';
 import { getTourParams, type Operation } from './Operation';
-import { createAssignedStaff, createDraftTour, getRelativeDate, getTourInput, readBody } from '../../test-utils';
 
 /** A draft with the same staff as the scenario's tour. */
 async function createDraftParams({ admin, leader, reviewer, guide }) {

@@ -1,8 +1,5 @@
 import { getSeatCount, type CalendarDate } from '@qafila/domain';
 
-import { assertCurrentPassword } from './passwords';
-import { deleteUser, lockUser } from './queries';
-import { incrementUserTourRevisions, lockUserTours } from './userTourQueries';
 import type { ServerContext } from '../../context';
 import type { DatabaseClient } from '../../db/query';
 import { runInTransaction } from '../../db/runInTransaction';
@@ -16,6 +13,10 @@ import { anonymizeUserMessages } from '../messages/anonymizeUserMessages';
 import { listUserRequests } from '../requests/queries';
 import { incrementApprovedCount } from '../tours/queries';
 import { emitTourUpdated, getToday } from '../tours/service';
+
+import { assertCurrentPassword } from './passwords';
+import { deleteUser, lockUser } from './queries';
+import { incrementUserTourRevisions, lockUserTours } from './userTourQueries';
 
 async function releaseFutureSeats(client: DatabaseClient, userId: string, today: CalendarDate): Promise<void> {
   for (const request of await listUserRequests(client, userId)) {

@@ -1,6 +1,5 @@
 import type { PasswordChangeInput } from '@qafila/domain';
 
-import { findPasswordHash, lockUser, updatePasswordHash } from './queries';
 import type { ServerContext } from '../../context';
 import { runInTransaction } from '../../db/runInTransaction';
 import { ApiError } from '../../errors';
@@ -8,6 +7,8 @@ import type { Actor } from '../auth/Actor';
 import { hashPassword, verifyPassword } from '../auth/secrets';
 import { deleteOtherSessions } from '../auth/sessionQueries';
 import { deleteResetCode } from '../codes/resetCodeQueries';
+
+import { findPasswordHash, lockUser, updatePasswordHash } from './queries';
 
 /** The status is 403, because a client treats 401 as an expired token and repeats the request. */
 class IncorrectPasswordError extends ApiError {

@@ -1,12 +1,13 @@
 import { accountDeletionSchema, notificationPreferencesSchema, passwordChangeSchema } from '@qafila/domain';
 
+import type { ServerContext } from '../../context';
+import type { ApiApp } from '../../plugins/validation';
+
 import { deleteAccount } from './deleteAccount';
 import { changePassword } from './passwords';
 import { getNotificationPreferences, updateNotificationPreferences } from './preferenceQueries';
 import { getUser } from './queries';
 import { updateProfile } from './updateProfile';
-import type { ServerContext } from '../../context';
-import type { ApiApp } from '../../plugins/validation';
 
 export function registerAccountRoutes(app: ApiApp, context: ServerContext): void {
   app.get('/me', ({ actor }) => getUser(context.pool, actor.userId));

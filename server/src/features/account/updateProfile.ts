@@ -1,13 +1,14 @@
 import { createProfileSchema, isRecord, type ProfileInput, type User } from '@qafila/domain';
 
-import { assertCurrentPassword } from './passwords';
-import { getUser, lockUser, updateUserProfile } from './queries';
-import { incrementUserTourRevisions, lockUserTours } from './userTourQueries';
 import type { ServerContext } from '../../context';
 import { runInTransaction } from '../../db/runInTransaction';
 import { InvalidInputError } from '../../errors';
 import { parseInput } from '../../plugins/validation';
 import { emitTourUpdated } from '../tours/service';
+
+import { assertCurrentPassword } from './passwords';
+import { getUser, lockUser, updateUserProfile } from './queries';
+import { incrementUserTourRevisions, lockUserTours } from './userTourQueries';
 
 /** Validates `changedFields` together with the stored fields, because some rules span both. */
 function parseProfile(user: User, changedFields: unknown): ProfileInput {

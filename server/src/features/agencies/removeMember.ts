@@ -1,5 +1,3 @@
-import { lockAgency } from './queries';
-import { assertAgencyAdmin, assertNotLastAdmin, broadcastRoleChange } from './service';
 import type { ServerContext } from '../../context';
 import { runInTransaction } from '../../db/runInTransaction';
 import { NotFoundError } from '../../errors';
@@ -9,6 +7,9 @@ import type { Actor } from '../auth/Actor';
 import { deleteIssuedCodes } from '../codes/queries';
 import { deleteUserAssignments } from '../staff/queries';
 import { emitTourUpdated } from '../tours/service';
+
+import { lockAgency } from './queries';
+import { assertAgencyAdmin, assertNotLastAdmin, broadcastRoleChange } from './service';
 
 /** The member keeps their account, as a pilgrim. */
 export async function removeMember(context: ServerContext, actor: Actor, userId: string): Promise<void> {

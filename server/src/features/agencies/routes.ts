@@ -1,10 +1,11 @@
 import { createSinglePage } from '@qafila/domain';
 
+import type { ServerContext } from '../../context';
+import { idParams, type ApiApp } from '../../plugins/validation';
+
 import { getAgency, listAgencyMembers } from './queries';
 import { removeMember } from './removeMember';
 import { assertAgencyAdmin, updateAgency } from './service';
-import type { ServerContext } from '../../context';
-import { idParams, type ApiApp } from '../../plugins/validation';
 
 export function registerAgencyRoutes(app: ApiApp, context: ServerContext): void {
   app.get('/agency', ({ actor }) => getAgency(context.pool, assertAgencyAdmin(actor)));

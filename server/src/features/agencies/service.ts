@@ -1,7 +1,6 @@
 import { agencySchema, isRecord, type Agency, type NewAgencyInput, type User } from '@qafila/domain';
 import type { Pool } from 'pg';
 
-import { getAgency, insertAgency, listAgencyMembers, updateAgencyFields } from './queries';
 import type { ServerContext } from '../../context';
 import type { DatabaseClient } from '../../db/query';
 import { runInTransaction } from '../../db/runInTransaction';
@@ -11,6 +10,8 @@ import { getUserRoom } from '../../realtime/rooms';
 import { insertUser } from '../account/queries';
 import type { Actor } from '../auth/Actor';
 import { hashPassword } from '../auth/secrets';
+
+import { getAgency, insertAgency, listAgencyMembers, updateAgencyFields } from './queries';
 
 /** Creates an agency and returns its first admin. */
 export async function createAgency(pool: Pool, input: NewAgencyInput): Promise<User> {

@@ -1,9 +1,10 @@
 import { announcementSchema } from '@qafila/domain';
 
-import { addAnnouncement, editAnnouncement } from './service';
 import type { ServerContext } from '../../context';
 import { tourItemParams, tourParams, type ApiApp } from '../../plugins/validation';
 import { deleteContentItem } from '../content/service';
+
+import { addAnnouncement, editAnnouncement } from './service';
 
 export function registerAnnouncementRoutes(app: ApiApp, context: ServerContext): void {
   app.post(

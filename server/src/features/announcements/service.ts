@@ -1,6 +1,5 @@
 import type { Announcement, AnnouncementInput } from '@qafila/domain';
 
-import { insertAnnouncement, updateAnnouncement } from './queries';
 import type { ServerContext } from '../../context';
 import type { TourItemIds } from '../../plugins/validation';
 import { enqueuePush } from '../../push/enqueuePush';
@@ -9,6 +8,8 @@ import type { Actor } from '../auth/Actor';
 import { assertItemCapacity } from '../content/queries';
 import { changeTourContent } from '../content/service';
 import { listMemberIds } from '../membership/queries';
+
+import { insertAnnouncement, updateAnnouncement } from './queries';
 
 export async function addAnnouncement(
   context: ServerContext,

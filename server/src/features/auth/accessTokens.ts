@@ -1,10 +1,11 @@
 import type { JWT } from '@fastify/jwt';
 import type { Pool } from 'pg';
 
-import type { Actor } from './Actor';
-import { findActors } from './sessionQueries';
 import { createBatchLoader } from '../../db/batching';
 import { UnauthenticatedError } from '../../errors';
+
+import type { Actor } from './Actor';
+import { findActors } from './sessionQueries';
 
 const ACCESS_TOKEN_LIFETIME = '1h';
 

@@ -1,10 +1,11 @@
 import { loginSchema, passwordResetSchema, refreshTokenSchema, signupSchema } from '@qafila/domain';
 import type { FastifyRequest } from 'fastify';
 
-import { endSession, logInUser, refreshSession, revokeSession, signUpPilgrim } from './service';
 import type { ServerContext } from '../../context';
 import type { ApiApp } from '../../plugins/validation';
 import { resetPassword } from '../codes/passwordReset';
+
+import { endSession, logInUser, refreshSession, revokeSession, signUpPilgrim } from './service';
 
 /** A whole group shares one hotel's address, so this lets 500 people try four times each. */
 const PASSWORD_REQUESTS_PER_ADDRESS_PER_MINUTE = 2000;

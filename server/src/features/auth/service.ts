@@ -4,8 +4,11 @@ import {
   type AuthTokens,
   type LoginInput,
   type SignupInput,
-  type User,
 } from '@qafila/domain';
+
+import type { ServerContext } from '../../context';
+import { ApiError, UnauthenticatedError } from '../../errors';
+import { findCredentials, insertUser, type Credentials } from '../account/queries';
 
 import type { Actor } from './Actor';
 import { generateRefreshToken, hashPassword, hashToken, verifyPassword } from './secrets';
@@ -16,9 +19,6 @@ import {
   insertSession,
   renewSession,
 } from './sessionQueries';
-import type { ServerContext } from '../../context';
-import { ApiError, UnauthenticatedError } from '../../errors';
-import { findCredentials, insertUser, type Credentials } from '../account/queries';
 
 class InvalidCredentialsError extends ApiError {
   constructor() {

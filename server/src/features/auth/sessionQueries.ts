@@ -1,6 +1,7 @@
-import type { Actor } from './Actor';
 import { executeStatement, queryOptionalRow, queryRowPerKey, type DatabaseClient } from '../../db/query';
 import type { Credentials } from '../account/queries';
+
+import type { Actor } from './Actor';
 
 const SESSION_IDLE_TIMEOUT = `interval '180 days'`;
 

@@ -1,8 +1,5 @@
 import { INVITATION_LIFETIME_HOURS, type AgencyRole, type IssuedCode, type User } from '@qafila/domain';
 
-import { generateCode } from './generateCode';
-import { consumeInvitation, insertInvitation } from './invitationQueries';
-import { InvalidCodeError, lockIssuer } from './service';
 import type { ServerContext } from '../../context';
 import type { DatabaseClient } from '../../db/query';
 import { runInTransaction } from '../../db/runInTransaction';
@@ -11,6 +8,10 @@ import { getUser, lockUser, updateUserRole } from '../account/queries';
 import { broadcastRoleChange } from '../agencies/service';
 import type { Actor } from '../auth/Actor';
 import { hashToken } from '../auth/secrets';
+
+import { generateCode } from './generateCode';
+import { consumeInvitation, insertInvitation } from './invitationQueries';
+import { InvalidCodeError, lockIssuer } from './service';
 
 export function issueInvitation(context: ServerContext, actor: Actor, role: AgencyRole): Promise<IssuedCode> {
   return runInTransaction(context.pool, async (client) => {

@@ -5,15 +5,6 @@ import {
   type PasswordResetInput,
 } from '@qafila/domain';
 
-import { generateCode } from './generateCode';
-import {
-  consumeResetCode,
-  findAgencyRelation,
-  upsertResetCode,
-  type AgencyRelation,
-  type ResetCodeIssuer,
-} from './resetCodeQueries';
-import { InvalidCodeError, lockIssuer } from './service';
 import type { ServerContext } from '../../context';
 import type { DatabaseClient } from '../../db/query';
 import { runInTransaction } from '../../db/runInTransaction';
@@ -23,6 +14,16 @@ import type { Actor } from '../auth/Actor';
 import { hashPassword, hashToken } from '../auth/secrets';
 import { createSession } from '../auth/service';
 import { deleteUserSessions } from '../auth/sessionQueries';
+
+import { generateCode } from './generateCode';
+import {
+  consumeResetCode,
+  findAgencyRelation,
+  upsertResetCode,
+  type AgencyRelation,
+  type ResetCodeIssuer,
+} from './resetCodeQueries';
+import { InvalidCodeError, lockIssuer } from './service';
 
 /** Whoever issues a code can take over the account, so the account must hold nothing of another agency. */
 function canAgencyResetPassword(relation: AgencyRelation | undefined): boolean {

@@ -1,9 +1,10 @@
 import { invitationRedemptionSchema, invitationSchema, resetCodeRequestSchema } from '@qafila/domain';
 
-import { issueInvitation, redeemInvitation } from './invitations';
-import { issueAgencyResetCode } from './passwordReset';
 import type { ServerContext } from '../../context';
 import type { ApiApp } from '../../plugins/validation';
+
+import { issueInvitation, redeemInvitation } from './invitations';
+import { issueAgencyResetCode } from './passwordReset';
 
 export function registerCodeRoutes(app: ApiApp, context: ServerContext): void {
   app.post('/agency/invitations', { schema: { body: invitationSchema } }, async ({ actor, body }, reply) =>

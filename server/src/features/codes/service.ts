@@ -1,9 +1,10 @@
-import { deleteExpiredCodes } from './queries';
 import type { ServerContext } from '../../context';
 import type { DatabaseClient } from '../../db/query';
 import { ApiError } from '../../errors';
 import { lockUser } from '../account/queries';
 import { assertAgencyAdmin } from '../agencies/service';
+
+import { deleteExpiredCodes } from './queries';
 
 /** One answer for every cause, so that it reveals neither accounts nor codes. */
 export class InvalidCodeError extends ApiError {

@@ -1,9 +1,10 @@
-import { createContentCache } from './createContentCache';
 import type { ServerContext } from '../../context';
 import { createBatchLoader } from '../../db/batching';
 import { tourParams, type ApiApp } from '../../plugins/validation';
 import { findTourAccesses, type TourAccessKey } from '../membership/queries';
 import { assertAccessPermission } from '../membership/service';
+
+import { createContentCache } from './createContentCache';
 
 function formatEtag(revision: number): string {
   return `"${revision}"`;

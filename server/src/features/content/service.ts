@@ -1,6 +1,5 @@
 import type { Tour } from '@qafila/domain';
 
-import { deleteContentRow, type ContentTable } from './queries';
 import type { ServerContext } from '../../context';
 import type { DatabaseClient } from '../../db/query';
 import { runInTransaction } from '../../db/runInTransaction';
@@ -10,6 +9,8 @@ import { assertTourPermission } from '../membership/service';
 import { incrementRevision, lockTour } from '../tours/queries';
 import { emitTourUpdated } from '../tours/service';
 import type { Stored } from '../tours/storedTour';
+
+import { deleteContentRow, type ContentTable } from './queries';
 
 /** Authorises `applyChange`, runs it in the transaction that increments the revision, and notifies the members. */
 export async function changeTourContent<Result>(

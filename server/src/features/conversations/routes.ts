@@ -1,8 +1,9 @@
 import { conversationListSchema, createSinglePage, directConversationSchema, readMarkerSchema } from '@qafila/domain';
 
-import { getOrCreateDirectConversation, listChatContacts, listConversations, markConversationRead } from './service';
 import type { ServerContext } from '../../context';
 import { idParams, tourParams, type ApiApp } from '../../plugins/validation';
+
+import { getOrCreateDirectConversation, listChatContacts, listConversations, markConversationRead } from './service';
 
 export function registerConversationRoutes(app: ApiApp, context: ServerContext): void {
   app.get(

@@ -1,5 +1,11 @@
 import { canMessageDirectly, isConversationListed, type ChatContact, type Conversation } from '@qafila/domain';
 
+import type { ServerContext } from '../../context';
+import type { DatabaseClient } from '../../db/query';
+import { ForbiddenError, NotFoundError } from '../../errors';
+import type { Actor } from '../auth/Actor';
+import { assertTourPermission } from '../membership/service';
+
 import {
   findConversationAccess,
   insertDirectConversation,
@@ -8,11 +14,6 @@ import {
   upsertReadMarker,
   type ConversationAccess,
 } from './queries';
-import type { ServerContext } from '../../context';
-import type { DatabaseClient } from '../../db/query';
-import { ForbiddenError, NotFoundError } from '../../errors';
-import type { Actor } from '../auth/Actor';
-import { assertTourPermission } from '../membership/service';
 
 export async function assertConversationAccess(
   client: DatabaseClient,

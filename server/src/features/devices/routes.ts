@@ -1,8 +1,9 @@
 import { deviceSchema } from '@qafila/domain';
 
-import { registerDevice } from './service';
 import type { ServerContext } from '../../context';
 import type { ApiApp } from '../../plugins/validation';
+
+import { registerDevice } from './service';
 
 export function registerDeviceRoutes(app: ApiApp, context: ServerContext): void {
   // Each new key is broadcast to the user's tours.

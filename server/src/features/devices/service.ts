@@ -1,11 +1,12 @@
 import type { DeviceInput } from '@qafila/domain';
 
-import { deleteOldestDeviceKeys, listSessionDevices, upsertDeviceKey } from './queries';
 import type { ServerContext } from '../../context';
 import { runInTransaction } from '../../db/runInTransaction';
 import { deletePushTokens, lockPushToken, updatePushToken } from '../../push/queries';
 import { getTourRoom } from '../../realtime/rooms';
 import type { Actor } from '../auth/Actor';
+
+import { deleteOldestDeviceKeys, listSessionDevices, upsertDeviceKey } from './queries';
 
 /** Bounds the device list that every phone of a tour downloads. */
 const MAX_DEVICE_KEYS_PER_USER = 5;

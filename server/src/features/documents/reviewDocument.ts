@@ -1,8 +1,5 @@
 import { canReviewDocument, type IdentityDocument, type Locale, type ReviewedStatus } from '@qafila/domain';
 
-import { canReadAnyRecord } from './access';
-import { assertSufficientValidity } from './assertSufficientValidity';
-import { lockDocument, updateDocumentReview } from './queries';
 import type { ServerContext } from '../../context';
 import { runInTransaction } from '../../db/runInTransaction';
 import { ConflictError, NotFoundError } from '../../errors';
@@ -11,6 +8,10 @@ import type { Actor } from '../auth/Actor';
 import { assertTourPermission } from '../membership/service';
 import { getTour } from '../tours/queries';
 import { emitTravellerUpdated } from '../travellers/service';
+
+import { canReadAnyRecord } from './access';
+import { assertSufficientValidity } from './assertSufficientValidity';
+import { lockDocument, updateDocumentReview } from './queries';
 
 const REVIEW_PUSH_TEXT: Record<Locale, Record<ReviewedStatus, string>> = {
   en: { approved: 'Your document is approved.', rejected: 'Please send your document again. Tap to see why.' },

@@ -1,9 +1,10 @@
 import { createSinglePage, documentSchema, requiredReasonSchema } from '@qafila/domain';
 
-import { reviewDocument } from './reviewDocument';
-import { getDocuments, submitDocument } from './service';
 import type { ServerContext } from '../../context';
 import { idParams, tourParams, type ApiApp } from '../../plugins/validation';
+
+import { reviewDocument } from './reviewDocument';
+import { getDocuments, submitDocument } from './service';
 
 export function registerDocumentRoutes(app: ApiApp, context: ServerContext): void {
   app.get('/tours/:tourId/documents', { schema: { params: tourParams } }, async ({ actor, params }) =>

@@ -1,8 +1,5 @@
 import { IMAGE_MIME_TYPES, type DocumentInput, type IdentityDocument } from '@qafila/domain';
 
-import { getVisibleAccountHolderId } from './access';
-import { assertSufficientValidity } from './assertSufficientValidity';
-import { deleteRejectedDocument, insertDocument, listDocuments } from './queries';
 import type { ServerContext } from '../../context';
 import { runInTransaction } from '../../db/runInTransaction';
 import { ConflictError, InvalidInputError, NotFoundError } from '../../errors';
@@ -14,6 +11,10 @@ import { lockTour } from '../tours/queries';
 import { getToday } from '../tours/service';
 import { updateCompanionName } from '../travellers/queries';
 import { emitTravellerUpdated, getOwnTraveller } from '../travellers/service';
+
+import { getVisibleAccountHolderId } from './access';
+import { assertSufficientValidity } from './assertSufficientValidity';
+import { deleteRejectedDocument, insertDocument, listDocuments } from './queries';
 
 /** Converts the capitals of a machine-readable zone to title case, and leaves any other spelling as typed. */
 function formatFullName({ givenNames, surname }: DocumentInput): string {

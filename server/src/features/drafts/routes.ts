@@ -1,6 +1,7 @@
-import { deleteDraft, duplicateTour } from './service';
 import type { ServerContext } from '../../context';
 import { tourParams, type ApiApp } from '../../plugins/validation';
+
+import { deleteDraft, duplicateTour } from './service';
 
 export function registerDraftRoutes(app: ApiApp, context: ServerContext): void {
   const schema = { params: tourParams };

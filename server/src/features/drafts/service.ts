@@ -1,6 +1,5 @@
 import { countDaysBetween, createTourDuplicationSchema, shiftTourDates, type Tour } from '@qafila/domain';
 
-import { copyTourContent, deleteTour } from './queries';
 import type { ServerContext } from '../../context';
 import { runInTransaction } from '../../db/runInTransaction';
 import { ConflictError } from '../../errors';
@@ -10,6 +9,8 @@ import { listMemberIds } from '../membership/queries';
 import { assertTourPermission } from '../membership/service';
 import { insertTour, lockTour } from '../tours/queries';
 import { broadcastTour, emitTourUpdated, getToday } from '../tours/service';
+
+import { copyTourContent, deleteTour } from './queries';
 
 /** Returns a new draft with the tour's content on other dates, and without its people and announcements. */
 export async function duplicateTour(

@@ -1,10 +1,11 @@
 import type { FileMimeType } from '@qafila/domain';
 
-import { canReadFile } from './canReadFile';
-import { lockFile, markFileAttached } from './queries';
 import type { DatabaseClient } from '../../db/query';
 import { ApiError, NotFoundError } from '../../errors';
 import type { Actor } from '../auth/Actor';
+
+import { canReadFile } from './canReadFile';
+import { lockFile, markFileAttached } from './queries';
 
 /**
  * Call in the transaction that stores `key` in a record, unless the record already holds that key. It throws unless

@@ -1,7 +1,8 @@
-import { FILE_HOLDERS } from './fileHolders';
-import type { FileRecord } from './queries';
 import type { DatabaseClient } from '../../db/query';
 import type { Actor } from '../auth/Actor';
+
+import { FILE_HOLDERS } from './fileHolders';
+import type { FileRecord } from './queries';
 
 /** A file is its uploader's until it is first attached. From then on, only the records that hold it give access. */
 export async function canReadFile(

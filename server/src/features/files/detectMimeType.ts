@@ -1,8 +1,9 @@
 import { FILE_EXTENSIONS, isFileMimeType, type FileMimeType } from '@qafila/domain';
 import { fileTypeFromBuffer } from 'file-type';
 
-import type { Upload } from './readUpload';
 import { ApiError } from '../../errors';
+
+import type { Upload } from './readUpload';
 
 /** Android's voice recorders write M4A files with these generic signatures, which videos have too. */
 const GENERIC_MPEG4_MIME_TYPES = ['video/mp4', 'video/3gpp'];

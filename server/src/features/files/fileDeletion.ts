@@ -1,9 +1,10 @@
 import { MINUTE_MS } from '@qafila/domain';
 
-import { FILE_HOLDERS } from './fileHolders';
 import type { ServerContext } from '../../context';
 import { executeStatement, queryRows } from '../../db/query';
 import { runInTransaction } from '../../db/runInTransaction';
+
+import { FILE_HOLDERS } from './fileHolders';
 
 const UNREFERENCED_LIFETIME_MS = 24 * 60 * MINUTE_MS;
 

@@ -1,10 +1,11 @@
 import multipart from '@fastify/multipart';
 import { createObjectSchema, createTextField, FILE_SIZE_LIMIT_BYTES, LIMITS } from '@qafila/domain';
 
-import { readUpload } from './readUpload';
-import { openReadableFile, storeUpload } from './service';
 import type { ServerContext } from '../../context';
 import type { ApiApp } from '../../plugins/validation';
+
+import { readUpload } from './readUpload';
+import { openReadableFile, storeUpload } from './service';
 
 const UPLOAD_LIMIT = 200;
 const UPLOAD_WINDOW_SECONDS = 15 * 60;

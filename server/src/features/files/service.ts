@@ -3,16 +3,17 @@ import { buffer } from 'node:stream/consumers';
 
 import { FILE_EXTENSIONS, IMAGE_MIME_TYPES, isFileKey, type FileMimeType, type UploadedFile } from '@qafila/domain';
 
+import type { ServerContext } from '../../context';
+import { NotFoundError } from '../../errors';
+import type { FileContent } from '../../storage/FileStorage';
+import type { Actor } from '../auth/Actor';
+
 import { canReadFile } from './canReadFile';
 import { detectMimeType } from './detectMimeType';
 import { deleteUnreferencedFiles } from './fileDeletion';
 import { findFile, insertFile } from './queries';
 import type { Upload } from './readUpload';
 import { reencodeImage } from './reencodeImage';
-import type { ServerContext } from '../../context';
-import { NotFoundError } from '../../errors';
-import type { FileContent } from '../../storage/FileStorage';
-import type { Actor } from '../auth/Actor';
 
 export async function storeUpload(context: ServerContext, actor: Actor, upload: Upload): Promise<UploadedFile> {
   const mimeType = await detectMimeType(upload);

@@ -1,8 +1,9 @@
 import { createSinglePage, helpEventSchema } from '@qafila/domain';
 
-import { getVisibleHelpEvents, storeHelpEvent } from './service';
 import type { ServerContext } from '../../context';
 import { tourParams, type ApiApp } from '../../plugins/validation';
+
+import { getVisibleHelpEvents, storeHelpEvent } from './service';
 
 const HELP_EVENTS_PER_MINUTE = 30;
 

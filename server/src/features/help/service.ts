@@ -7,8 +7,6 @@ import {
   type HelpEventInput,
 } from '@qafila/domain';
 
-import { HELP_PUSH_TEXT } from './pushText';
-import { deleteHelpEventsBefore, insertHelpEvent, listAlertEvents, listHelpEvents, listSupervisorIds } from './queries';
 import type { ServerContext } from '../../context';
 import type { DatabaseClient } from '../../db/query';
 import { runInTransaction } from '../../db/runInTransaction';
@@ -21,6 +19,9 @@ import { OutsideActiveWindowError } from '../locations/service';
 import { listMemberIds } from '../membership/queries';
 import { assertTourPermission } from '../membership/service';
 import { getToday } from '../tours/service';
+
+import { HELP_PUSH_TEXT } from './pushText';
+import { deleteHelpEventsBefore, insertHelpEvent, listAlertEvents, listHelpEvents, listSupervisorIds } from './queries';
 
 async function assertHelpEventAllowed(context: ServerContext, senderId: string, input: HelpEventInput): Promise<void> {
   const { tourId, type, requesterId } = input;

@@ -1,9 +1,10 @@
 import { hotelSchema } from '@qafila/domain';
 
-import { addHotel, editHotel } from './service';
 import type { ServerContext } from '../../context';
 import { tourItemParams, tourParams, type ApiApp } from '../../plugins/validation';
 import { deleteContentItem } from '../content/service';
+
+import { addHotel, editHotel } from './service';
 
 export function registerHotelRoutes(app: ApiApp, context: ServerContext): void {
   app.post(

@@ -1,11 +1,12 @@
 import type { Hotel, HotelInput } from '@qafila/domain';
 
-import { insertHotel, updateHotel } from './queries';
 import type { ServerContext } from '../../context';
 import type { TourItemIds } from '../../plugins/validation';
 import type { Actor } from '../auth/Actor';
 import { assertItemCapacity } from '../content/queries';
 import { changeTourContent } from '../content/service';
+
+import { insertHotel, updateHotel } from './queries';
 
 export function addHotel(context: ServerContext, actor: Actor, tourId: string, input: HotelInput): Promise<Hotel> {
   return changeTourContent(context, actor, tourId, async (client) => {

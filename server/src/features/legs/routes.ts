@@ -1,9 +1,10 @@
 import { transportLegSchema } from '@qafila/domain';
 
-import { addLeg, editLeg } from './service';
 import type { ServerContext } from '../../context';
 import { tourItemParams, tourParams, type ApiApp } from '../../plugins/validation';
 import { deleteContentItem } from '../content/service';
+
+import { addLeg, editLeg } from './service';
 
 export function registerLegRoutes(app: ApiApp, context: ServerContext): void {
   app.post(

@@ -1,11 +1,12 @@
 import type { TransportLeg, TransportLegInput } from '@qafila/domain';
 
-import { insertLeg, updateLeg } from './queries';
 import type { ServerContext } from '../../context';
 import type { TourItemIds } from '../../plugins/validation';
 import type { Actor } from '../auth/Actor';
 import { assertItemCapacity } from '../content/queries';
 import { changeTourContent } from '../content/service';
+
+import { insertLeg, updateLeg } from './queries';
 
 export function addLeg(
   context: ServerContext,

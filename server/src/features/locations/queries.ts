@@ -6,7 +6,7 @@ import {
   type VisibleMember,
 } from '@qafila/domain';
 
-import { executeStatement, queryOptionalRow, queryRow, queryRows, type DatabaseClient } from '../../db/query';
+import { executeStatement, queryRow, queryRows, type DatabaseClient } from '../../db/query';
 
 /** isInActiveWindow as an SQL condition. Both parameters are SQL expressions. */
 function buildActiveWindowCondition(tourId: string, date: string): string {

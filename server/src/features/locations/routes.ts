@@ -1,8 +1,9 @@
 import { createSinglePage, pingBatchSchema, pingSchema } from '@qafila/domain';
 
-import { getVisibleLocations, getVisibleMembers, storePing, storePingBatch } from './service';
 import type { ServerContext } from '../../context';
 import { tourParams, type ApiApp } from '../../plugins/validation';
+
+import { getVisibleLocations, getVisibleMembers, storePing, storePingBatch } from './service';
 
 /** High enough for a phone that uploads the queue of two days at once. */
 const PINGS_PER_MINUTE = 3000;

@@ -9,13 +9,14 @@ import {
   type VisibleMember,
 } from '@qafila/domain';
 
-import { deletePingsBefore, listLastPings, listVisibleMembers, type TourDay } from './queries';
 import type { ServerContext } from '../../context';
 import { ConflictError } from '../../errors';
 import { getStaffRoom, getTourRoom } from '../../realtime/rooms';
 import type { Actor } from '../auth/Actor';
 import { assertTourPermission } from '../membership/service';
 import { getToday } from '../tours/service';
+
+import { deletePingsBefore, listLastPings, listVisibleMembers, type TourDay } from './queries';
 
 interface PingBatch {
   tourId: string;

@@ -1,9 +1,10 @@
 import { hasTourPermission, type Membership, type TourPermission } from '@qafila/domain';
 
-import { findTourAccess, type TourAccess, type TourAccessKey } from './queries';
 import type { DatabaseClient } from '../../db/query';
 import { ForbiddenError, NotFoundError } from '../../errors';
 import type { Actor } from '../auth/Actor';
+
+import { findTourAccess, type TourAccess, type TourAccessKey } from './queries';
 
 type MemberAccess = TourAccess & { membership: Membership };
 

@@ -1,8 +1,9 @@
 import type { Message } from '@qafila/domain';
 import type { Pool } from 'pg';
 
-import { ignoreDuplicateId, insertMessage, insertMessages, type NewMessage } from './queries';
 import { createBatchWriter } from '../../db/batching';
+
+import { ignoreDuplicateId, insertMessage, insertMessages, type NewMessage } from './queries';
 
 /** Behaves as insertMessage does. */
 export type MessageWriter = (message: NewMessage) => Promise<Message>;

@@ -1,9 +1,10 @@
 import { messagePageSchema, messageSchema } from '@qafila/domain';
 
-import { deleteMessage, getMessagePage } from './service';
-import { storeMessage } from './storeMessage';
 import type { ServerContext } from '../../context';
 import { idParams, type ApiApp } from '../../plugins/validation';
+
+import { deleteMessage, getMessagePage } from './service';
+import { storeMessage } from './storeMessage';
 
 /** High enough for a phone that flushes a day's queue at once. */
 export const MESSAGES_PER_MINUTE = 300;

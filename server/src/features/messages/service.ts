@@ -1,13 +1,14 @@
 import { hasTourPermission, type Message, type MessagePageInput, type Page } from '@qafila/domain';
 
-import { getConversationRooms } from './getConversationRooms';
-import { findMessage, listMessagesChangedAfter, listMessagesCreatedBefore, markMessageDeleted } from './queries';
 import type { ServerContext } from '../../context';
 import { ForbiddenError, NotFoundError } from '../../errors';
 import type { Actor } from '../auth/Actor';
 import { findConversationAccess } from '../conversations/queries';
 import { assertConversationAccess } from '../conversations/service';
 import { deleteUnreferencedFiles } from '../files/fileDeletion';
+
+import { getConversationRooms } from './getConversationRooms';
+import { findMessage, listMessagesChangedAfter, listMessagesCreatedBefore, markMessageDeleted } from './queries';
 
 const PAGE_SIZE = 100;
 

@@ -1,14 +1,15 @@
 import { canMessageDirectly, IMAGE_MIME_TYPES, type Message, type MessageInput } from '@qafila/domain';
 import type { Pool } from 'pg';
 
-import { enqueueMessagePush } from './enqueueMessagePush';
-import { findSendAccess, type SendAccess } from './findSendAccess';
-import { getConversationRooms } from './getConversationRooms';
-import { findMessage, ignoreDuplicateId, insertMessage, type NewMessage } from './queries';
 import type { ServerContext } from '../../context';
 import { runInTransaction } from '../../db/runInTransaction';
 import { ForbiddenError, NotFoundError } from '../../errors';
 import { attachFile } from '../files/attachFile';
+
+import { enqueueMessagePush } from './enqueueMessagePush';
+import { findSendAccess, type SendAccess } from './findSendAccess';
+import { getConversationRooms } from './getConversationRooms';
+import { findMessage, ignoreDuplicateId, insertMessage, type NewMessage } from './queries';
 
 function clampSentAt(sentAt: string | null, receivedAt: Date): string {
   return (sentAt && new Date(sentAt) < receivedAt ? new Date(sentAt) : receivedAt).toISOString();

@@ -1,9 +1,10 @@
 import { programmeItemSchema } from '@qafila/domain';
 
-import { addProgrammeItem, editProgrammeItem } from './service';
 import type { ServerContext } from '../../context';
 import { tourItemParams, tourParams, type ApiApp } from '../../plugins/validation';
 import { deleteContentItem } from '../content/service';
+
+import { addProgrammeItem, editProgrammeItem } from './service';
 
 export function registerProgrammeRoutes(app: ApiApp, context: ServerContext): void {
   app.post(

@@ -1,12 +1,13 @@
 import { getDayCount, type ProgrammeItem, type ProgrammeItemInput, type TourDates } from '@qafila/domain';
 
-import { insertProgrammeItem, updateProgrammeItem } from './queries';
 import type { ServerContext } from '../../context';
 import { InvalidInputError } from '../../errors';
 import type { TourItemIds } from '../../plugins/validation';
 import type { Actor } from '../auth/Actor';
 import { assertItemCapacity } from '../content/queries';
 import { changeTourContent } from '../content/service';
+
+import { insertProgrammeItem, updateProgrammeItem } from './queries';
 
 function assertDayInTour(tour: TourDates, day: number): void {
   const dayCount = getDayCount(tour);

@@ -1,8 +1,9 @@
 import { createEnumField, createObjectSchema, createSinglePage, LOCALES } from '@qafila/domain';
 
-import { getManifest, getReadiness } from './service';
 import type { ServerContext } from '../../context';
 import { tourParams, type ApiApp } from '../../plugins/validation';
+
+import { getManifest, getReadiness } from './service';
 
 const manifestQuery = createObjectSchema({ locale: createEnumField(LOCALES).default('en') });
 

@@ -1,12 +1,13 @@
 import type { Locale, TravellerReadiness } from '@qafila/domain';
 
-import { formatManifest } from './formatManifest';
-import { listReadiness } from './queries';
 import type { ServerContext } from '../../context';
 import type { Actor } from '../auth/Actor';
 import { getVisibleAccountHolderId } from '../documents/access';
 import { listDocuments } from '../documents/queries';
 import { assertTourPermission } from '../membership/service';
+
+import { formatManifest } from './formatManifest';
+import { listReadiness } from './queries';
 
 export async function getReadiness(
   { pool }: ServerContext,

@@ -1,8 +1,9 @@
 import { createSinglePage, receiptBatchSchema } from '@qafila/domain';
 
-import { getReceiptSummaries, storeReceipts } from './service';
 import type { ServerContext } from '../../context';
 import { tourParams, type ApiApp } from '../../plugins/validation';
+
+import { getReceiptSummaries, storeReceipts } from './service';
 
 export function registerReceiptRoutes(app: ApiApp, context: ServerContext): void {
   app.post('/me/announcement-receipts', { schema: { body: receiptBatchSchema } }, async ({ actor, body }, reply) => {

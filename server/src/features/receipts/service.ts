@@ -1,10 +1,11 @@
 import type { ReceiptSummary } from '@qafila/domain';
 
-import { insertReceipts, listReceiptSummaries } from './queries';
 import type { ServerContext } from '../../context';
 import { getStaffRoom } from '../../realtime/rooms';
 import type { Actor } from '../auth/Actor';
 import { assertTourPermission } from '../membership/service';
+
+import { insertReceipts, listReceiptSummaries } from './queries';
 
 export async function storeReceipts(
   { pool, realtime }: ServerContext,

@@ -12,8 +12,6 @@ import {
 } from '@qafila/domain';
 import { LRUCache } from 'lru-cache';
 
-import { deriveAudienceKey } from './deriveAudienceKey';
-import { findRelaySecret } from './queries';
 import type { ServerContext } from '../../context';
 import { convertToApiError } from '../../plugins/errorHandler';
 import type { Actor } from '../auth/Actor';
@@ -22,6 +20,9 @@ import { storeHelpEvent } from '../help/service';
 import { storePing } from '../locations/service';
 import { assertTourPermission } from '../membership/service';
 import { storeMessage } from '../messages/storeMessage';
+
+import { deriveAudienceKey } from './deriveAudienceKey';
+import { findRelaySecret } from './queries';
 
 /** Per sender and kind. */
 export const RELAYED_RECORDS_PER_MINUTE = 30;

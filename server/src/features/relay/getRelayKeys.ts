@@ -2,8 +2,6 @@ import { randomBytes } from 'node:crypto';
 
 import { listUserAudiences, RELAY_KEY_BYTES, type Membership, type RelayKeys } from '@qafila/domain';
 
-import { deriveAudienceKey } from './deriveAudienceKey';
-import { getCurrentKeyHolders, lockRelaySecret, updateKeyHolders, type RelaySecret } from './queries';
 import type { ServerContext } from '../../context';
 import type { DatabaseClient } from '../../db/query';
 import { runInTransaction } from '../../db/runInTransaction';
@@ -12,6 +10,9 @@ import type { Actor } from '../auth/Actor';
 import { listUserConversations } from '../conversations/queries';
 import { findSessionDeviceId, listTourDevices } from '../devices/queries';
 import { assertTourPermission } from '../membership/service';
+
+import { deriveAudienceKey } from './deriveAudienceKey';
+import { getCurrentKeyHolders, lockRelaySecret, updateKeyHolders, type RelaySecret } from './queries';
 
 interface KeyGrant extends RelaySecret {
   isRotated: boolean;

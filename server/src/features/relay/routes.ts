@@ -1,9 +1,10 @@
 import { envelopeUploadSchema } from '@qafila/domain';
 
-import { createEnvelopeProcessor } from './createEnvelopeProcessor';
-import { getRelayKeys } from './getRelayKeys';
 import type { ServerContext } from '../../context';
 import { tourParams, type ApiApp } from '../../plugins/validation';
+
+import { createEnvelopeProcessor } from './createEnvelopeProcessor';
+import { getRelayKeys } from './getRelayKeys';
 
 /** Enough for a phone to upload its whole store. */
 const UPLOADED_ENVELOPES_PER_MINUTE = 600;

@@ -10,9 +10,6 @@ import {
   type Tour,
 } from '@qafila/domain';
 
-import { DECISION_PUSH_TEXT, type DecisionStatus } from './pushText';
-import { findRequest, lockRequest, updateRequestStatus } from './queries';
-import { emitRequestUpdated } from './service';
 import type { ServerContext } from '../../context';
 import type { DatabaseClient } from '../../db/query';
 import { runInTransaction } from '../../db/runInTransaction';
@@ -25,6 +22,10 @@ import { incrementApprovedCount, lockTour } from '../tours/queries';
 import { getToday } from '../tours/service';
 import type { Stored } from '../tours/storedTour';
 import { insertTravellers } from '../travellers/queries';
+
+import { DECISION_PUSH_TEXT, type DecisionStatus } from './pushText';
+import { findRequest, lockRequest, updateRequestStatus } from './queries';
+import { emitRequestUpdated } from './service';
 
 export interface RequestDecision {
   status: DecisionStatus;

@@ -1,9 +1,10 @@
 import { createSinglePage, joinRequestSchema, optionalReasonSchema, requiredReasonSchema } from '@qafila/domain';
 
-import { decideJoinRequest } from './decideJoinRequest';
-import { createJoinRequest, getOwnRequests, getReceivedRequests } from './service';
 import type { ServerContext } from '../../context';
 import { idParams, tourParams, type ApiApp } from '../../plugins/validation';
+
+import { decideJoinRequest } from './decideJoinRequest';
+import { createJoinRequest, getOwnRequests, getReceivedRequests } from './service';
 
 export function registerRequestRoutes(app: ApiApp, context: ServerContext): void {
   const decisionSchema = { params: idParams, body: optionalReasonSchema };

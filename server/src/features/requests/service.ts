@@ -6,7 +6,6 @@ import {
   type ReceivedJoinRequest,
 } from '@qafila/domain';
 
-import { insertRequest, listTourRequests, listUserRequests } from './queries';
 import type { ServerContext } from '../../context';
 import { ConflictError, ForbiddenError } from '../../errors';
 import { getStaffRoom, getUserRoom } from '../../realtime/rooms';
@@ -15,6 +14,8 @@ import { assertTourPermission, assertTourVisible } from '../membership/service';
 import { getTour } from '../tours/queries';
 import { getToday } from '../tours/service';
 import { deriveTourFields } from '../tours/storedTour';
+
+import { insertRequest, listTourRequests, listUserRequests } from './queries';
 
 export function emitRequestUpdated({ realtime }: ServerContext, request: JoinRequest): void {
   realtime.io.to([getUserRoom(request.userId), getStaffRoom(request.tourId)]).emit('request:updated', request);

@@ -1,9 +1,10 @@
 import { createSinglePage, ritualPositionSchema, ritualSchema, starterRitualsSchema } from '@qafila/domain';
 
-import { addRitual, addStarterRituals, editRitual, moveRitual } from './service';
 import type { ServerContext } from '../../context';
 import { tourItemParams, tourParams, type ApiApp } from '../../plugins/validation';
 import { deleteContentItem } from '../content/service';
+
+import { addRitual, addStarterRituals, editRitual, moveRitual } from './service';
 
 export function registerRitualRoutes(app: ApiApp, context: ServerContext): void {
   app.post(

@@ -1,7 +1,5 @@
 import { AUDIO_MIME_TYPES, type Locale, type RitualContent, type RitualInput } from '@qafila/domain';
 
-import { insertRitual, isAudioKeyInTour, listRituals, updateRitual, updateRitualOrder } from './queries';
-import { getStarterRituals } from './starter/getStarterRituals';
 import type { ServerContext } from '../../context';
 import type { DatabaseClient } from '../../db/query';
 import { NotFoundError } from '../../errors';
@@ -10,6 +8,9 @@ import type { Actor } from '../auth/Actor';
 import { assertItemCapacity } from '../content/queries';
 import { changeTourContent } from '../content/service';
 import { attachFile } from '../files/attachFile';
+
+import { insertRitual, isAudioKeyInTour, listRituals, updateRitual, updateRitualOrder } from './queries';
+import { getStarterRituals } from './starter/getStarterRituals';
 
 /** A key that the tour already holds needs no check, so a guide can edit a prayer with a colleague's recording. */
 async function attachAudio(

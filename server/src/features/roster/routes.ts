@@ -1,8 +1,9 @@
 import { createObjectSchema, createSinglePage, createUuidField, roomSchema } from '@qafila/domain';
 
-import { getOwnRooms, getRoster, setRoom } from './service';
 import type { ServerContext } from '../../context';
 import { tourParams, type ApiApp } from '../../plugins/validation';
+
+import { getOwnRooms, getRoster, setRoom } from './service';
 
 const roomParams = createObjectSchema({
   tourId: createUuidField(),

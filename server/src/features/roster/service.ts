@@ -1,11 +1,12 @@
 import type { RoomAssignment, RoomInput, RosterParty } from '@qafila/domain';
 
-import { deleteRoom, listParties, listUserRooms, lockApprovedRequest, lockHotel, upsertRoom } from './queries';
 import type { ServerContext } from '../../context';
 import { runInTransaction } from '../../db/runInTransaction';
 import type { Actor } from '../auth/Actor';
 import { assertTourPermission } from '../membership/service';
 import { emitTravellerUpdated } from '../travellers/service';
+
+import { deleteRoom, listParties, listUserRooms, lockApprovedRequest, lockHotel, upsertRoom } from './queries';
 
 /** PostgreSQL's collation depends on the installation, and `C` sorts İbrahim after Zehra. */
 const NAME_COLLATOR = new Intl.Collator('en');

@@ -1,8 +1,9 @@
 import { createSinglePage, sharedFileSchema } from '@qafila/domain';
 
-import { createSharedFile, getSharedFiles, removeSharedFile } from './service';
 import type { ServerContext } from '../../context';
 import { tourItemParams, tourParams, type ApiApp } from '../../plugins/validation';
+
+import { createSharedFile, getSharedFiles, removeSharedFile } from './service';
 
 export function registerSharedFileRoutes(app: ApiApp, context: ServerContext): void {
   app.get('/tours/:tourId/shared-files', { schema: { params: tourParams } }, async ({ actor, params }) =>

@@ -1,7 +1,5 @@
 import { hasTourPermission, SHARED_FILE_MIME_TYPES, type SharedFile, type SharedFileInput } from '@qafila/domain';
 
-import { SHARED_FILE_PUSH_TEXT } from './pushText';
-import { deleteSharedFile, insertSharedFile, listSharedFiles } from './queries';
 import type { ServerContext } from '../../context';
 import type { DatabaseClient } from '../../db/query';
 import { runInTransaction } from '../../db/runInTransaction';
@@ -16,6 +14,9 @@ import { listMemberIds } from '../membership/queries';
 import { assertTourPermission } from '../membership/service';
 import { lockTour } from '../tours/queries';
 import { findTraveller } from '../travellers/queries';
+
+import { SHARED_FILE_PUSH_TEXT } from './pushText';
+import { deleteSharedFile, insertSharedFile, listSharedFiles } from './queries';
 
 async function listRecipientIds(client: DatabaseClient, tourId: string, travellerId: string | null): Promise<string[]> {
   if (travellerId === null) return listMemberIds(client, tourId);

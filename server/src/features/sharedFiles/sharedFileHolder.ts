@@ -1,6 +1,7 @@
-import { listSharedFileOwners } from './queries';
 import { canReadAnyRecord } from '../documents/access';
 import type { FileHolder } from '../files/FileHolder';
+
+import { listSharedFileOwners } from './queries';
 
 export const sharedFileHolder: FileHolder = {
   table: 'shared_files',

@@ -1,8 +1,9 @@
 import { createObjectSchema, createUuidField, staffAssignmentSchema } from '@qafila/domain';
 
-import { assignStaff, unassignStaff } from './service';
 import type { ServerContext } from '../../context';
 import type { ApiApp } from '../../plugins/validation';
+
+import { assignStaff, unassignStaff } from './service';
 
 const staffParams = createObjectSchema({ tourId: createUuidField(), userId: createUuidField() });
 

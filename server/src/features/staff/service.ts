@@ -1,6 +1,5 @@
 import { isBlockingRequest, type StaffAssignmentInput, type TourStaff, type User } from '@qafila/domain';
 
-import { deleteStaffAssignment, upsertStaffAssignment, type TourUserIds } from './queries';
 import type { ServerContext } from '../../context';
 import type { DatabaseClient } from '../../db/query';
 import { runInTransaction } from '../../db/runInTransaction';
@@ -12,6 +11,8 @@ import { assertTourPermission } from '../membership/service';
 import { listUserRequests } from '../requests/queries';
 import { incrementRevision, lockTour } from '../tours/queries';
 import { emitTourUpdated } from '../tours/service';
+
+import { deleteStaffAssignment, upsertStaffAssignment, type TourUserIds } from './queries';
 
 /** Locks the user and then the tour, so that a concurrent removal from the agency leaves no assignment. */
 async function lockAssignableUser(client: DatabaseClient, { tourId, userId }: TourUserIds): Promise<User> {

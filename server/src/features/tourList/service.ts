@@ -1,10 +1,11 @@
 import { isCalendarDate, isUuid, type Page, type TourFilter, type TourSummary } from '@qafila/domain';
 
-import { listPublishedTours, type TourCursor } from './queries';
 import type { ServerContext } from '../../context';
 import { InvalidInputError } from '../../errors';
 import { getToday } from '../tours/service';
 import { deriveTourFields } from '../tours/storedTour';
+
+import { listPublishedTours, type TourCursor } from './queries';
 
 const PAGE_SIZE = 20;
 const NIL_UUID = '00000000-0000-0000-0000-000000000000';

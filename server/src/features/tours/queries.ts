@@ -7,10 +7,11 @@ import {
   type TourInput,
 } from '@qafila/domain';
 
-import { TOUR_COLUMNS, type Stored } from './storedTour';
 import { executeStatement, queryOptionalRow, queryRow, queryRows, type DatabaseClient } from '../../db/query';
 import { NotFoundError } from '../../errors';
 import { LEG_TIMES_SUBQUERY } from '../legs/queries';
+
+import { TOUR_COLUMNS, type Stored } from './storedTour';
 
 const SELECT_TOUR = `SELECT ${TOUR_COLUMNS} FROM tours JOIN agencies ON agencies.id = tours.agency_id WHERE tours.id = $1`;
 

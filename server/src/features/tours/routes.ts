@@ -1,9 +1,10 @@
 import { createSinglePage } from '@qafila/domain';
 
-import { createTour, getMemberTours, getTourDetail, setTourStatus, updateTour } from './service';
 import type { ServerContext } from '../../context';
 import { sendWithEtag } from '../../plugins/sendWithEtag';
 import { tourParams, type ApiApp } from '../../plugins/validation';
+
+import { createTour, getMemberTours, getTourDetail, setTourStatus, updateTour } from './service';
 
 export function registerTourRoutes(app: ApiApp, context: ServerContext): void {
   const schema = { params: tourParams };

@@ -9,16 +9,6 @@ import {
   type TourInput,
 } from '@qafila/domain';
 
-import {
-  getTour,
-  getTourOutline,
-  insertTour,
-  listMemberTours,
-  lockTour,
-  updateTourFields,
-  updateTourStatus,
-} from './queries';
-import { deriveTourFields, type Stored } from './storedTour';
 import type { ServerContext } from '../../context';
 import type { DatabaseClient } from '../../db/query';
 import { runInTransaction } from '../../db/runInTransaction';
@@ -30,6 +20,17 @@ import type { Actor } from '../auth/Actor';
 import { listMemberIds } from '../membership/queries';
 import { assertTourPermission, assertTourVisible } from '../membership/service';
 import { getLastProgrammeDay } from '../programme/queries';
+
+import {
+  getTour,
+  getTourOutline,
+  insertTour,
+  listMemberTours,
+  lockTour,
+  updateTourFields,
+  updateTourStatus,
+} from './queries';
+import { deriveTourFields, type Stored } from './storedTour';
 
 /** The server's date is the one in Saudi Arabia. */
 export function getToday(context: ServerContext): string {

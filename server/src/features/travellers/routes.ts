@@ -1,8 +1,9 @@
 import { companionSchema, createSinglePage } from '@qafila/domain';
 
-import { getTravellers, renameCompanion } from './service';
 import type { ServerContext } from '../../context';
 import { idParams, tourParams, type ApiApp } from '../../plugins/validation';
+
+import { getTravellers, renameCompanion } from './service';
 
 export function registerTravellerRoutes(app: ApiApp, context: ServerContext): void {
   app.get('/tours/:tourId/travellers', { schema: { params: tourParams } }, async ({ actor, params }) =>

@@ -1,12 +1,13 @@
 import { hasTourPermission, type CompanionInput, type Traveller } from '@qafila/domain';
 
-import { findTraveller, listTravellers, updateCompanionName } from './queries';
 import type { ServerContext } from '../../context';
 import type { DatabaseClient } from '../../db/query';
 import { ForbiddenError, NotFoundError } from '../../errors';
 import { getStaffRoom, getUserRoom } from '../../realtime/rooms';
 import type { Actor } from '../auth/Actor';
 import { assertTourPermission } from '../membership/service';
+
+import { findTraveller, listTravellers, updateCompanionName } from './queries';
 
 /** Tells the traveller's account holder and the tour's staff to refetch. The event holds no personal data. */
 export function emitTravellerUpdated(

@@ -1,9 +1,10 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { LANGUAGE_NAMES, LanguageSheet } from './LanguageSheet';
 import { ListRow } from '../../../components';
 import { useLocale } from '../../../i18n/useLocale';
+
+import { LANGUAGE_NAMES, LanguageSheet } from './LanguageSheet';
 
 export function LanguageRow(): ReactElement {
   const { t } = useTranslation();

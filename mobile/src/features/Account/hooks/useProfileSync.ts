@@ -2,13 +2,14 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useDispatch } from 'react-redux';
 
-import { accountKeys, useCurrentUserQuery } from './accountQueries';
 import { useSession } from '../../../context/SessionContext';
 import { useServerEvent } from '../../../hooks/useServerEvent';
 import { useLocale } from '../../../i18n/useLocale';
 import { updateProfile } from '../../../services/api/account';
 import { updateUser } from '../../../store/authSlice';
 import { teamKeys } from '../../Team/hooks/teamQueries';
+
+import { accountKeys, useCurrentUserQuery } from './accountQueries';
 
 /** Takes the user's name and role from the server, and gives the server this phone's language for push text. */
 export function useProfileSync(): void {

@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { ZoomableImage } from './ZoomableImage';
 import { AppText, IconButton } from '../../../components';
 import { useServices } from '../../../context/ServicesContext';
 import { useAppMutation } from '../../../hooks/useAppMutation';
@@ -13,6 +12,8 @@ import type { LocalMessage } from '../../../services/local/messageStore';
 import { joinDetails } from '../../../utils/joinDetails';
 import { getSenderLabel } from '../chatLabels';
 import { useDayLabel } from '../hooks/useDayLabel';
+
+import { ZoomableImage } from './ZoomableImage';
 
 interface ImageViewerProps {
   message: LocalMessage;

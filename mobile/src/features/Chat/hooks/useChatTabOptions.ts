@@ -1,8 +1,9 @@
 import type { BottomTabNavigationOptions } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
 
-import { useChatTours } from './useChatTours';
 import { createTabOptions } from '../../../navigation/FloatingTabBar';
+
+import { useChatTours } from './useChatTours';
 
 /** The badge holds two digits. */
 const MAX_BADGE_COUNT = 99;

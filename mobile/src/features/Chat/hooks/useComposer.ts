@@ -1,13 +1,14 @@
 import { countCodePoints, LIMITS } from '@qafila/domain';
 import { useEffect, useState } from 'react';
 
-import { useDraftText } from './useDraftText';
 import { useServices } from '../../../context/ServicesContext';
 import { useSession } from '../../../context/SessionContext';
 import { useAppMutation } from '../../../hooks/useAppMutation';
 import type { TextMessagePayload } from '../../../services/chat/textMessageKind';
 import { enqueueImageMessage, enqueueTextMessage } from '../../../services/chat/unsentMessages';
 import { pickImage } from '../../../services/files/pickFiles';
+
+import { useDraftText } from './useDraftText';
 
 /** Sharp on a phone's screen, at a few hundred kilobytes of roaming data. */
 const MAX_IMAGE_DIMENSION = 1600;

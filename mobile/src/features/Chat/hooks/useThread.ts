@@ -1,13 +1,14 @@
 import { useMutation } from '@tanstack/react-query';
 import { useCallback, useMemo, useState } from 'react';
 
-import { useUnsentMessages } from './useUnsentMessages';
 import { useSession } from '../../../context/SessionContext';
 import { useLocalQuery } from '../../../db/useLocalQuery';
 import { downloadOlderPage } from '../../../services/chat/syncConversation';
 import type { LocalConversation } from '../../../services/local/conversationStore';
 import { CHAT_TOPIC, findFirstUnreadId, findPageStart, readMessages } from '../../../services/local/messageStore';
 import { buildThreadRows, convertStoredMessage, type ThreadRow } from '../threadRows';
+
+import { useUnsentMessages } from './useUnsentMessages';
 
 export interface Thread {
   rows: ThreadRow[];

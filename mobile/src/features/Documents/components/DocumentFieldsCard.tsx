@@ -3,10 +3,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { DocumentStateBadge } from './DocumentStateBadge';
 import { AppText, Card } from '../../../components';
 import { useFormatters } from '../../../i18n/useFormatters';
 import { useNationalityOptions } from '../hooks/useNationalityOptions';
+
+import { DocumentStateBadge } from './DocumentStateBadge';
 
 function FieldValue({ label, value }: { label: string; value: string | undefined }): ReactElement {
   return (

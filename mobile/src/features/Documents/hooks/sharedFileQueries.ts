@@ -2,12 +2,13 @@ import type { SharedFile, SharedFileInput } from '@qafila/domain';
 import { useQuery, type UseQueryOptions, type UseQueryResult } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
-import { documentKeys } from './documentQueries';
 import { useSession } from '../../../context/SessionContext';
 import { useAppMutation, type AppMutation } from '../../../hooks/useAppMutation';
 import type { HttpClient } from '../../../services/api/httpClient';
 import { createSharedFile, fetchSharedFiles, removeSharedFile } from '../../../services/api/sharedFiles';
 import { PERSISTED_QUERY } from '../../../services/session/queryCache';
+
+import { documentKeys } from './documentQueries';
 
 export function getSharedFilesQueryOptions(http: HttpClient, tourId: string): UseQueryOptions<SharedFile[]> {
   return {

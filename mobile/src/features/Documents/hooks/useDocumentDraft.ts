@@ -12,11 +12,12 @@ import {
 } from '@qafila/domain';
 import { useState } from 'react';
 
-import { useSubmitDocumentMutation } from './documentQueries';
-import { useTemporaryFile } from './useTemporaryFile';
 import { useServices } from '../../../context/ServicesContext';
 import { useFileUpload } from '../../../hooks/useFileUpload';
 import { useForm, type Form } from '../../../hooks/useForm';
+
+import { useSubmitDocumentMutation } from './documentQueries';
+import { useTemporaryFile } from './useTemporaryFile';
 
 type DocumentValues = Omit<DocumentFields, 'sex'> & { sex: Sex | '' };
 

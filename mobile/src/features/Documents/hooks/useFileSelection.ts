@@ -5,6 +5,7 @@ import { useServices } from '../../../context/ServicesContext';
 import { useAppMutation, type AppMutation } from '../../../hooks/useAppMutation';
 import type { PickedFile } from '../../../services/device/files/FilePicker';
 import { pickDocument, pickImage } from '../../../services/files/pickFiles';
+
 import { useTemporaryFile } from './useTemporaryFile';
 
 export interface FileSelection {

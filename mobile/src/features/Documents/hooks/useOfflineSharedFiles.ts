@@ -6,6 +6,7 @@ import { useCurrentTime } from '../../../hooks/useCurrentTime';
 import { useMemberToursQuery } from '../../Trip/hooks/tripQueries';
 import { useOfflineTours } from '../../Trip/hooks/useOfflineTours';
 import { isSavedOffline } from '../isSavedOffline';
+
 import { getReadinessQueryOptions } from './documentQueries';
 import { getSharedFilesQueryOptions } from './sharedFileQueries';
 

@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 
+import { useHelpAlerts } from '../hooks/useHelpAlerts';
+
 import { OwnAlertBanner } from './OwnAlertBanner';
 import { ReceivedAlertBanner } from './ReceivedAlertBanner';
-import { useHelpAlerts } from '../hooks/useHelpAlerts';
 
 /** Covers every active tour, so that a guide of two groups misses no alert. */
 export function HelpAlertBanners({ now }: { now: Date }): ReactElement {

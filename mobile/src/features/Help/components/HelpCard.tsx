@@ -3,7 +3,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { BilingualCard } from './BilingualCard';
 import { AppText } from '../../../components';
 import { common } from '../../../i18n/locales/common';
 import { help } from '../../../i18n/locales/help';
@@ -12,6 +11,8 @@ import { useLocale } from '../../../i18n/useLocale';
 import { joinDetails } from '../../../utils/joinDetails';
 import { formatHotelAddress } from '../../Trip/formatHotelAddress';
 import type { HelpContact } from '../getHelpContact';
+
+import { BilingualCard } from './BilingualCard';
 
 function BilingualLabel({ text, arabicText }: { text: string; arabicText: string }): ReactElement {
   const locale = useLocale();

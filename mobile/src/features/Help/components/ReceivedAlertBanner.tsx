@@ -7,6 +7,7 @@ import { useFormatters } from '../../../i18n/useFormatters';
 import { useTabNavigation } from '../../../navigation/useTabNavigation';
 import { joinDetails } from '../../../utils/joinDetails';
 import type { TrackedHelpAlert } from '../trackHelpAlerts';
+
 import { AlertResponse } from './AlertResponse';
 
 export function ReceivedAlertBanner({ alert, now }: { alert: TrackedHelpAlert; now: Date }): ReactElement {

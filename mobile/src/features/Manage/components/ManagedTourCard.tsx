@@ -4,9 +4,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { TourStatusBadge } from './TourStatusBadge';
 import { AppText, Badge, Card, ProgressBar } from '../../../components';
 import { TourHeading } from '../../Tours/components/TourHeading';
+
+import { TourStatusBadge } from './TourStatusBadge';
 
 export function ManagedTourCard({ tour }: { tour: MemberTour }): ReactElement {
   const { t } = useTranslation();

@@ -14,6 +14,7 @@ import {
   SectionHeader,
   SkeletonBlock,
 } from '../../../components';
+import { useIsStackedLayout } from '../../../hooks/useIsStackedLayout';
 import { useFormatters } from '../../../i18n/useFormatters';
 import type { RouteProps } from '../../../navigation/types';
 import { joinDetails } from '../../../utils/joinDetails';
@@ -27,7 +28,6 @@ import { JoinRequestsRow } from '../components/hub/JoinRequestsRow';
 import { MissingStaffBanner } from '../components/hub/MissingStaffBanner';
 import { TourStatusButton } from '../components/hub/TourStatusButton';
 import { TourStatusBadge } from '../components/TourStatusBadge';
-import { useIsStackedLayout } from '../../../hooks/useIsStackedLayout';
 
 const skeleton = (
   <ListSkeleton>

@@ -2,10 +2,11 @@ import type { Coordinates } from '@qafila/domain';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { PinDropSheet } from './PinDropSheet';
 import { Button, ButtonRow } from '../../../components';
 import { useServices } from '../../../context/ServicesContext';
 import { usePositionRequest } from '../hooks/usePositionRequest';
+
+import { PinDropSheet } from './PinDropSheet';
 
 interface CoordinatePickerProps {
   value: Coordinates | null;

@@ -2,11 +2,12 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { SharingCard } from './SharingCard';
 import { ConnectionBanner } from '../../../components';
 import { useBottomInset } from '../../../components/layout/useBottomInset';
 import type { MapViewProps } from '../../../services/device/map/MapViewProps';
 import { SHADOWS } from '../../../theme/tokens';
+
+import { SharingCard } from './SharingCard';
 
 const OVERLAY_GAP = 10;
 const CONTROL_HEIGHT = 48;

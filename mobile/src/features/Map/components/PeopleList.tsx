@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { EmptyState, NoSearchResults, ScreenList, SearchField, SectionHeader } from '../../../components';
 import { PERSON_STATUSES, type MapPerson, type PersonStatus } from '../mapPeople';
+
 import type { PeopleViewProps } from './PeopleViewProps';
 import { PersonCard } from './PersonCard';
 import { PersonRow } from './PersonRow';

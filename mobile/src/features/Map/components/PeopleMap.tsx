@@ -3,18 +3,19 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState, type ComponentType, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { HotelPinCard } from './HotelPinCard';
-import { MapOverlays } from './MapOverlays';
-import { PeopleSheet } from './PeopleSheet';
-import { PeopleSummaryCard } from './PeopleSummaryCard';
-import type { PeopleViewProps } from './PeopleViewProps';
-import { PersonCard } from './PersonCard';
 import { IconButton } from '../../../components';
 import type { MapViewProps } from '../../../services/device/map/MapViewProps';
 import { useMapPins } from '../hooks/useMapPins';
 import { useMapRegion } from '../hooks/useMapRegion';
 import { usePositionRequest } from '../hooks/usePositionRequest';
 import { getBoundingRegion, getGroupRegion } from '../mapRegions';
+
+import { HotelPinCard } from './HotelPinCard';
+import { MapOverlays } from './MapOverlays';
+import { PeopleSheet } from './PeopleSheet';
+import { PeopleSummaryCard } from './PeopleSummaryCard';
+import type { PeopleViewProps } from './PeopleViewProps';
+import { PersonCard } from './PersonCard';
 
 interface PeopleMapProps extends PeopleViewProps {
   MapView: ComponentType<MapViewProps>;

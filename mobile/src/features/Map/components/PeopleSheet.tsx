@@ -4,12 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { PeopleList } from './PeopleList';
-import type { PeopleViewProps } from './PeopleViewProps';
 import { AppText, IconButton } from '../../../components';
 import { SheetBackground, SheetHandle } from '../../../components/sheets/SheetChrome';
 import { useHardwareBack } from '../../../hooks/useHardwareBack';
 import { SPACING } from '../../../theme/tokens';
+
+import { PeopleList } from './PeopleList';
+import type { PeopleViewProps } from './PeopleViewProps';
 
 const SNAP_POINTS = ['100%'];
 

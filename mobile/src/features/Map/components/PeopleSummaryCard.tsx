@@ -2,12 +2,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
-import type { PeopleViewProps } from './PeopleViewProps';
-import { PersonRow } from './PersonRow';
 import { AppText, Badge, Card, ListRow, TextLink, type BadgeAppearance } from '../../../components';
 import { joinDetails } from '../../../utils/joinDetails';
 import { useMemberTourQuery } from '../../Trip/hooks/tripQueries';
 import { PERSON_STATUSES, type MapPerson, type PersonStatus } from '../mapPeople';
+
+import type { PeopleViewProps } from './PeopleViewProps';
+import { PersonRow } from './PersonRow';
 
 /** In points divided by the text scale. A shorter screen keeps the second row's space for the map. */
 const MIN_TWO_ROW_SCREEN_HEIGHT = 720;

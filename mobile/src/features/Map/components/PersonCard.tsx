@@ -2,13 +2,14 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { PersonHeading } from './PersonHeading';
-import type { PersonProps } from './PersonRow';
 import { AppText, Button, CallButton, Card, IconButton, IconText } from '../../../components';
 import { useExternalLinks } from '../../../hooks/useExternalLinks';
 import { ChatButton } from '../../Chat/components/ChatButton';
 import { AlertResponse } from '../../Help/components/AlertResponse';
 import { formatDistance } from '../formatDistance';
+
+import { PersonHeading } from './PersonHeading';
+import type { PersonProps } from './PersonRow';
 
 export function PersonCard({ person, viewpoint, onSelect }: PersonProps): ReactElement {
   const { t } = useTranslation();

@@ -2,11 +2,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import type { Viewpoint } from './PeopleViewProps';
 import { AppText, Avatar } from '../../../components';
 import type { Tone } from '../../../theme/tones';
 import { usePersonText } from '../hooks/usePersonText';
 import type { MapPerson, PersonStatus } from '../mapPeople';
+
+import type { Viewpoint } from './PeopleViewProps';
 
 const STATUS_TONES: Record<PersonStatus, Tone> = {
   needsHelp: 'error',

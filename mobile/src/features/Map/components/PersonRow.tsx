@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 
-import type { PeopleViewProps } from './PeopleViewProps';
-import { PersonHeading } from './PersonHeading';
 import { Touchable } from '../../../components';
 import type { MapPerson } from '../mapPeople';
+
+import type { PeopleViewProps } from './PeopleViewProps';
+import { PersonHeading } from './PersonHeading';
 
 export interface PersonProps extends Omit<PeopleViewProps, 'people'> {
   person: MapPerson;

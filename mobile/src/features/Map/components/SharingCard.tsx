@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Banner, Card, type IconName } from '../../../components';
 import { useSystemSettingsAction } from '../../../hooks/useSystemSettingsAction';
 import { useSharingBlockReason } from '../hooks/useSharingBlockReason';
+
 import { SharingSwitch } from './SharingSwitch';
 
 /** The sharing switch, above a banner when the phone gives the app no location. */

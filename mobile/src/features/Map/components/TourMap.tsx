@@ -2,10 +2,6 @@ import { getCurrentHotel, getTourClock, type MemberTour } from '@qafila/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { PeopleList } from './PeopleList';
-import { PeopleMap } from './PeopleMap';
-import type { PeopleViewProps } from './PeopleViewProps';
-import { SharingCard } from './SharingCard';
 import { ListSkeleton, QueryBoundary, SkeletonBlock, TabScreen } from '../../../components';
 import { useServices } from '../../../context/ServicesContext';
 import { useSession } from '../../../context/SessionContext';
@@ -15,6 +11,11 @@ import { useTourContentQuery } from '../../Trip/hooks/tripQueries';
 import { useLastPings, useVisibleMembersQuery } from '../hooks/locationQueries';
 import { useOwnPosition } from '../hooks/useOwnPosition';
 import { getMapPeople } from '../mapPeople';
+
+import { PeopleList } from './PeopleList';
+import { PeopleMap } from './PeopleMap';
+import type { PeopleViewProps } from './PeopleViewProps';
+import { SharingCard } from './SharingCard';
 
 const skeleton = (
   <ListSkeleton rowCount={1}>

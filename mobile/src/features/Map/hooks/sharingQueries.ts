@@ -4,6 +4,7 @@ import { useLocalQuery } from '../../../db/useLocalQuery';
 import { useAppMutation, type AppMutation } from '../../../hooks/useAppMutation';
 import { readSharingState, SHARING_TOPIC, type SharingState } from '../../../services/local/sharingStore';
 import { startSharing, stopSharing } from '../../../services/location/locationSharing';
+
 import { locationKeys } from './locationQueries';
 
 /** Returns null while sharing is off. */

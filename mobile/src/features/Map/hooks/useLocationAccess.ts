@@ -3,6 +3,7 @@ import { useQuery } from '@tanstack/react-query';
 import { useServices } from '../../../context/ServicesContext';
 import { useIsScreenVisible } from '../../../hooks/useIsScreenVisible';
 import type { LocationAccess } from '../../../services/device/location/LocationProvider';
+
 import { locationKeys } from './locationQueries';
 
 /** The system sends no event when location is switched off in its quick settings. */

@@ -6,6 +6,7 @@ import { useServerEvent } from '../../../hooks/useServerEvent';
 import { deleteExpiredLocations, storeLastPings } from '../../../services/local/locationStore';
 import { useActiveTourIds } from '../../Trip/hooks/useActiveTourIds';
 import { useOfflineTours } from '../../Trip/hooks/useOfflineTours';
+
 import { getVisibleMembersQueryOptions } from './locationQueries';
 
 /** Keeps the positions of the active tours on the phone, and no others. */

@@ -1,10 +1,11 @@
 import { getCoordinates, type Hotel } from '@qafila/domain';
 import { useTranslation } from 'react-i18next';
 
-import { usePersonText } from './usePersonText';
 import type { MapPin, PinKind } from '../../../services/device/map/MapViewProps';
 import { joinDetails } from '../../../utils/joinDetails';
 import type { MapPerson } from '../mapPeople';
+
+import { usePersonText } from './usePersonText';
 
 function getPinKind({ role, status }: MapPerson): PinKind {
   if (status === 'needsHelp') return 'alert';

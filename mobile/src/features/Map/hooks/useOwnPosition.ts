@@ -3,6 +3,7 @@ import { useQuery } from '@tanstack/react-query';
 
 import { useServices } from '../../../context/ServicesContext';
 import { useIsScreenVisible } from '../../../hooks/useIsScreenVisible';
+
 import { locationKeys } from './locationQueries';
 import { useLocationAccess } from './useLocationAccess';
 

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useServices } from '../../../context/ServicesContext';
 import { useToast } from '../../../context/ToastContext';
 import { useAppMutation } from '../../../hooks/useAppMutation';
+
 import { locationKeys } from './locationQueries';
 
 const POSITION_TIMEOUT_MS = 10_000;

@@ -3,6 +3,7 @@ import { useEffect } from 'react';
 import { useServices } from '../../../context/ServicesContext';
 import { useSession } from '../../../context/SessionContext';
 import { revalidateSharing } from '../../../services/location/locationSharing';
+
 import { useLocationAccess } from './useLocationAccess';
 
 /** Returns why the phone gives the app no location, or null when it may. */

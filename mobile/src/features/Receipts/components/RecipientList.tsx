@@ -2,9 +2,10 @@ import type { ReceiptSummary, RosterParty } from '@qafila/domain';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { RecipientRow } from './RecipientRow';
 import { AppText, Card, Chip, ChipRow, EmptyState, ProgressBar, ScreenList } from '../../../components';
 import { formatSeenBy, getSeenCount } from '../receiptSummary';
+
+import { RecipientRow } from './RecipientRow';
 
 interface RecipientListProps {
   tourId: string;

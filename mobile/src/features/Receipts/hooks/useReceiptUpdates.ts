@@ -3,6 +3,7 @@ import { useQueryClient } from '@tanstack/react-query';
 
 import { useServerEvent } from '../../../hooks/useServerEvent';
 import { applyReceipt } from '../receiptSummary';
+
 import { receiptKeys } from './receiptQueries';
 
 /** Applies each receipt to the cache, because a refetch would cost one request per pilgrim and announcement. */

@@ -4,6 +4,7 @@ import { useEffect } from 'react';
 import { useServices } from '../../../context/ServicesContext';
 import { useSession } from '../../../context/SessionContext';
 import { startRelay } from '../../../services/relay/startRelay';
+
 import { relayQueryKeys, useSigningKey } from './relayQueries';
 import { useRelayCleanup } from './useRelayCleanup';
 import { useRelayKeyUpdates } from './useRelayKeyUpdates';

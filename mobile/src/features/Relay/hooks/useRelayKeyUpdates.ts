@@ -2,6 +2,7 @@ import type { RelayKeys } from '@qafila/domain';
 import { useQueryClient } from '@tanstack/react-query';
 
 import { useServerEvent } from '../../../hooks/useServerEvent';
+
 import { relayQueryKeys } from './relayQueries';
 
 export function useRelayKeyUpdates(): void {

@@ -1,7 +1,8 @@
-import { useRelayTour, type RelayStopReason } from './useRelayTour';
 import { useServices } from '../../../context/ServicesContext';
 import { useObservable } from '../../../hooks/useObservable';
 import type { RelayTransportStatus } from '../../../services/device/relay/RelayTransport';
+
+import { useRelayTour, type RelayStopReason } from './useRelayTour';
 
 export type RelayStatus = RelayStopReason | RelayTransportStatus;
 

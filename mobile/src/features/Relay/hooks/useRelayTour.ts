@@ -1,9 +1,10 @@
 import { getActiveTours } from '@qafila/domain';
 
-import { useHasRelayKeys } from './relayQueries';
 import { useCurrentTime } from '../../../hooks/useCurrentTime';
 import { useAppSelector } from '../../../store/hooks';
 import { useTourSelection } from '../../Trip/hooks/useTourSelection';
+
+import { useHasRelayKeys } from './relayQueries';
 
 export type RelayStopReason = 'disabled' | 'noActiveTour' | 'missingKeys';
 

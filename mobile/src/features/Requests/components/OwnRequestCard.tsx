@@ -3,12 +3,13 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ApprovedRequestDetails } from './ApprovedRequestDetails';
 import { AppText, Badge, Button, Card, Quote, Touchable, type BadgeAppearance } from '../../../components';
 import { useConfirm } from '../../../context/ConfirmContext';
 import { useFormatters } from '../../../i18n/useFormatters';
 import { TourHeading } from '../../Tours/components/TourHeading';
 import { useDecideRequestMutation } from '../hooks/requestQueries';
+
+import { ApprovedRequestDetails } from './ApprovedRequestDetails';
 
 const STATUS_BADGES: Record<RequestStatus, BadgeAppearance> = {
   pending: { tone: 'warning', icon: 'time' },

@@ -3,13 +3,14 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import type { ReasonPrompt } from './ReasonSheet';
-import { RequestActions } from './RequestActions';
 import { AppText, Avatar, ButtonRow, CallButton, Card, IconButton, Quote } from '../../../components';
 import { useExternalLinks } from '../../../hooks/useExternalLinks';
 import { useFormatters } from '../../../i18n/useFormatters';
 import { joinDetails } from '../../../utils/joinDetails';
 import { ResetCodeButton } from '../../Team/components/ResetCodeButton';
+
+import type { ReasonPrompt } from './ReasonSheet';
+import { RequestActions } from './RequestActions';
 
 interface ReceivedRequestCardProps {
   request: ReceivedJoinRequest;

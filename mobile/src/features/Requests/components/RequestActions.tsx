@@ -10,9 +10,10 @@ import {
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { ReasonPrompt } from './ReasonSheet';
 import { Banner, Button, ButtonRow } from '../../../components';
 import { useDecideRequestMutation } from '../hooks/requestQueries';
+
+import type { ReasonPrompt } from './ReasonSheet';
 
 interface RequestActionsProps {
   request: ReceivedJoinRequest;

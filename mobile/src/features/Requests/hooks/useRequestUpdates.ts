@@ -1,7 +1,8 @@
 import { useQueryClient } from '@tanstack/react-query';
 
-import { getRequestDependentKeys } from './requestQueries';
 import { useServerEvent } from '../../../hooks/useServerEvent';
+
+import { getRequestDependentKeys } from './requestQueries';
 
 export function useRequestUpdates(): void {
   const queryClient = useQueryClient();

@@ -3,10 +3,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { PrayerPreview } from './prayers/PrayerPreview';
-import { PrayerTimesLink } from './times/PrayerTimesLink';
 import { AppText, SectionHeader } from '../../../components';
 import { useTripQuery } from '../../Trip/hooks/tripQueries';
+
+import { PrayerPreview } from './prayers/PrayerPreview';
+import { PrayerTimesLink } from './times/PrayerTimesLink';
 
 /** The prayers and prayer times below the counter, for a member of a tour. */
 export function TourSections({ tourId }: { tourId: string }): ReactElement {

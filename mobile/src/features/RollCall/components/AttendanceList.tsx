@@ -4,14 +4,15 @@ import { useMemo, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { AttendanceTotal } from './AttendanceTotal';
-import { TravellerGroupCard } from './TravellerGroupCard';
 import { ScreenList, SearchField } from '../../../components';
 import type { RollCall } from '../../../services/local/rollCallStore';
 import { NoMatchingTravellers } from '../../Roster/components/NoMatchingTravellers';
 import { usePingAgeText } from '../../Roster/hooks/usePingAgeText';
 import { groupMissingFirst, type TravellerGroup } from '../groupMissingFirst';
 import { useAttendance } from '../hooks/useAttendance';
+
+import { AttendanceTotal } from './AttendanceTotal';
+import { TravellerGroupCard } from './TravellerGroupCard';
 
 export function AttendanceList({ rollCall, parties }: { rollCall: RollCall; parties: RosterParty[] }): ReactElement {
   const { t } = useTranslation();

@@ -1,10 +1,11 @@
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AttendanceRow } from './AttendanceRow';
 import { AppText, Icon, ListGroup, Touchable } from '../../../components';
 import type { TravellerGroup } from '../groupMissingFirst';
 import type { Attendance } from '../hooks/useAttendance';
+
+import { AttendanceRow } from './AttendanceRow';
 
 interface TravellerGroupCardProps {
   group: TravellerGroup;

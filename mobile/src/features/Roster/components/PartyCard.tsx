@@ -8,6 +8,7 @@ import { useTabNavigation } from '../../../navigation/useTabNavigation';
 import { ChatButton } from '../../Chat/components/ChatButton';
 import { getTravellerName } from '../../Documents/travellerText';
 import { formatContactStatus } from '../rosterText';
+
 import { RoomButton } from './RoomButton';
 import type { RoomPrompt } from './RoomSheet';
 

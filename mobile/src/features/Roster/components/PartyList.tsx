@@ -2,13 +2,14 @@ import { getCurrentHotel, getTourClock, searchParties, type RosterParty } from '
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { NoMatchingTravellers } from './NoMatchingTravellers';
-import { PartyCard } from './PartyCard';
-import { RoomSheet, type RoomPrompt } from './RoomSheet';
 import { Chip, ChipRow, ScreenList, SearchField } from '../../../components';
 import { useCurrentTime } from '../../../hooks/useCurrentTime';
 import type { Trip } from '../../Trip/hooks/tripQueries';
 import { usePingAgeText } from '../hooks/usePingAgeText';
+
+import { NoMatchingTravellers } from './NoMatchingTravellers';
+import { PartyCard } from './PartyCard';
+import { RoomSheet, type RoomPrompt } from './RoomSheet';
 
 interface PartyListProps extends Trip {
   parties: RosterParty[];

@@ -2,9 +2,10 @@ import { getRoomNumber } from '@qafila/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { RoomPrompt } from './RoomSheet';
 import { Button } from '../../../components';
 import { useFormatters } from '../../../i18n/useFormatters';
+
+import type { RoomPrompt } from './RoomSheet';
 
 export function RoomButton({ party, hotel, onPress }: RoomPrompt & { onPress: () => void }): ReactElement {
   const { t } = useTranslation();

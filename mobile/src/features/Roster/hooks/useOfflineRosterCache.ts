@@ -3,6 +3,7 @@ import { useQueries } from '@tanstack/react-query';
 
 import { useSession } from '../../../context/SessionContext';
 import { useOfflineTours } from '../../Trip/hooks/useOfflineTours';
+
 import { getOwnRoomsQueryOptions, getRosterQueryOptions } from './rosterQueries';
 
 /** Downloads the roster for staff, and the party's rooms for a pilgrim, before a screen asks for them. */

@@ -2,11 +2,12 @@ import { STAFF_ROLES, staffAssignmentSchema, type TourStaff } from '@qafila/doma
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { RoleField } from './RoleField';
 import { DestructiveButton, ListGroup, Sheet, SheetForm, SwitchRow } from '../../../components';
 import { useForm } from '../../../hooks/useForm';
 import { useAssignStaffMutation, useUnassignStaffMutation } from '../hooks/staffMutations';
 import { useAgencyMembersQuery } from '../hooks/teamQueries';
+
+import { RoleField } from './RoleField';
 
 export interface AssignmentPrompt {
   /** The current assignment, or the defaults of a new one. */

@@ -2,11 +2,12 @@ import { AGENCY_ROLES, INVITATION_LIFETIME_HOURS, invitationSchema, type AgencyR
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { IssuedCodeView } from './IssuedCodeView';
-import { RoleField } from './RoleField';
 import { Button, Sheet, SubmitButton } from '../../../components';
 import { useForm } from '../../../hooks/useForm';
 import { useInvitationMutation } from '../hooks/teamQueries';
+
+import { IssuedCodeView } from './IssuedCodeView';
+import { RoleField } from './RoleField';
 
 const INITIAL_VALUES: { role: AgencyRole } = { role: 'staff' };
 

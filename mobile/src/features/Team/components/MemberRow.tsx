@@ -1,18 +1,17 @@
 import type { AgencyMember } from '@qafila/domain';
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Avatar, ListRow } from '../../../components';
+import { Avatar, ListRow, type ListRowProps } from '../../../components';
 import { useFormatters } from '../../../i18n/useFormatters';
 import { joinDetails } from '../../../utils/joinDetails';
 
-interface MemberRowProps {
+interface MemberRowProps extends Pick<ListRowProps, 'badge' | 'trailing'> {
   member: AgencyMember;
-  trailing?: ReactNode;
   onPress: () => void;
 }
 
-export function MemberRow({ member, trailing, onPress }: MemberRowProps): ReactElement {
+export function MemberRow({ member, badge, trailing, onPress }: MemberRowProps): ReactElement {
   const { t } = useTranslation();
   const { formatPhone } = useFormatters();
   return (
@@ -23,6 +22,7 @@ export function MemberRow({ member, trailing, onPress }: MemberRowProps): ReactE
         t(`common.role.${member.role}`),
         member.phone ? formatPhone(member.phone) : t('team.noPhone'),
       )}
+      badge={badge}
       trailing={trailing}
       onPress={onPress}
     />

@@ -2,11 +2,12 @@ import type { AgencyMember } from '@qafila/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ResetCodeButton } from './ResetCodeButton';
 import { DestructiveButton, ListGroup, ListRow, Sheet } from '../../../components';
 import { useExternalLinks } from '../../../hooks/useExternalLinks';
 import { useFormatters } from '../../../i18n/useFormatters';
 import { useRemoveMemberMutation } from '../hooks/teamQueries';
+
+import { ResetCodeButton } from './ResetCodeButton';
 
 export function MemberSheet({ member, onClose }: { member: AgencyMember; onClose: () => void }): ReactElement {
   const { t } = useTranslation();

@@ -2,10 +2,11 @@ import { RESET_CODE_LIFETIME_MINUTES, resetCodeRequestSchema } from '@qafila/dom
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { IssuedCodeView } from './IssuedCodeView';
 import { AppText, Banner, Button, Sheet, SubmitButton } from '../../../components';
 import { useForm } from '../../../hooks/useForm';
 import { useResetCodeMutation } from '../hooks/teamQueries';
+
+import { IssuedCodeView } from './IssuedCodeView';
 
 function ResetCodeForm({ userId }: { userId: string }): ReactElement {
   const { t } = useTranslation();

@@ -2,10 +2,11 @@ import type { TourStaff } from '@qafila/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { MemberRow } from './MemberRow';
 import { Banner, Icon, ListGroup, SectionHeader, SkeletonBlock } from '../../../components';
 import { getErrorMessage } from '../../../i18n/getErrorMessage';
 import { useAgencyMembersQuery } from '../hooks/teamQueries';
+
+import { MemberRow } from './MemberRow';
 
 interface UnassignedMembersProps {
   assignedStaff: TourStaff[];

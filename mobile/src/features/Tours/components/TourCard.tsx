@@ -4,8 +4,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { TourFacts } from './TourFacts';
 import { AppText, Badge, Card, Cover, getTourCover } from '../../../components';
+
+import { TourFacts } from './TourFacts';
 
 const LOW_SEAT_COUNT = 5;
 

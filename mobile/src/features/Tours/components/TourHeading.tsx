@@ -3,9 +3,9 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { AppText, Cover, getTourCover } from '../../../components';
+import { useIsStackedLayout } from '../../../hooks/useIsStackedLayout';
 import { useFormatters } from '../../../i18n/useFormatters';
 import { joinDetails } from '../../../utils/joinDetails';
-import { useIsStackedLayout } from '../../../hooks/useIsStackedLayout';
 
 interface TourHeadingProps {
   tour: TourSummary;

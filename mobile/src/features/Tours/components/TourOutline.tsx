@@ -2,10 +2,11 @@ import { getNightCount, type TourDetail } from '@qafila/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AgencyContact } from './AgencyContact';
 import { ListGroup, ListRow, SectionHeader } from '../../../components';
 import { useFormatters } from '../../../i18n/useFormatters';
 import { joinDetails } from '../../../utils/joinDetails';
+
+import { AgencyContact } from './AgencyContact';
 
 /** The hotels, itinerary summary and agency of a tour. */
 export function TourOutline({ tour }: { tour: TourDetail }): ReactElement {

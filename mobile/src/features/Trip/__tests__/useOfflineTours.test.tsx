@@ -10,7 +10,10 @@ import { useOfflineTours } from '../hooks/useOfflineTours';
 
 function OfflineTourTitles({ memberTours }) {
   const queryClient = useQueryClient();
-  useEffect(() => void queryClient.setQueryData(tripKeys.memberTours, memberTours), [memberTours, queryClient]);
+  useEffect(
+    () => void queryClient.setQueryData(tripKeys.memberTours, { tours: memberTours }),
+    [memberTours, queryClient],
+  );
   return useOfflineTours().map(({ id, title }) => <AppText key={id}>{title}</AppText>);
 }
 

@@ -8,6 +8,7 @@ import { useAppSelector } from '../../../store/hooks';
 import { Viewport } from '../../Receipts/components/Viewport';
 import { useTripQuery } from '../hooks/tripQueries';
 import type { TripSection } from '../routeParams';
+
 import { CompactHero } from './hero/CompactHero';
 import { FullHero } from './hero/FullHero';
 import { HotelSection } from './hotel/HotelSection';

@@ -2,10 +2,11 @@ import type { MemberTour } from '@qafila/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { InactiveTourCard } from './InactiveTourCard';
 import { Button, EmptyState, ListGroup, ListRow, ScreenScrollView } from '../../../components';
 import { useCurrentUser } from '../../../context/SessionContext';
 import { useTabNavigation } from '../../../navigation/useTabNavigation';
+
+import { InactiveTourCard } from './InactiveTourCard';
 
 interface NoActiveTourProps {
   /** The user's next tour, or else the last one. */

@@ -3,10 +3,11 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { SectionProps } from './SectionProps';
 import { Button } from '../../../components';
 import { NoPrayers } from '../../Rituals/components/prayers/NoPrayers';
 import { PrayerGroup } from '../../Rituals/components/prayers/PrayerGroup';
+
+import type { SectionProps } from './SectionProps';
 
 /** This section is not virtualised, so a longer list continues on its own screen. */
 const MAX_ROW_COUNT = 30;

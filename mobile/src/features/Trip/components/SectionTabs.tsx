@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
 import { AppText, Icon, Touchable, type IconName } from '../../../components';
-import { TRIP_SECTIONS, type TripSection } from '../routeParams';
 import { useIsStackedLayout } from '../../../hooks/useIsStackedLayout';
+import { TRIP_SECTIONS, type TripSection } from '../routeParams';
 
 const SECTION_ICONS: Record<TripSection, IconName> = {
   today: 'sunny',
@@ -42,7 +42,10 @@ export function SectionTabs({ selectedSection, onSelect }: SectionTabsProps): Re
               aria-label={t(`trip.section.${section}`)}
               aria-selected={isSelected}
               onPress={() => onSelect(section)}
-              className={clsx('min-h-12 min-w-12 items-center justify-center pb-1.5 pt-1', isStacked ? 'px-2.5' : 'px-[5px]')}
+              className={clsx(
+                'min-h-12 min-w-12 items-center justify-center pb-1.5 pt-1',
+                isStacked ? 'px-2.5' : 'px-[5px]',
+              )}
             >
               <Icon name={SECTION_ICONS[section]} size={20} color={color} />
               <AppText variant="secondary" align="center" color={color} weight={isSelected ? 'semibold' : 'regular'}>

@@ -3,13 +3,14 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import type { SectionProps } from './SectionProps';
 import { AppText, Avatar, CallButton, Card, ListGroup, ListRow } from '../../../components';
 import { useSession } from '../../../context/SessionContext';
+import { useIsStackedLayout } from '../../../hooks/useIsStackedLayout';
 import { useFormatters } from '../../../i18n/useFormatters';
 import { ChatButton } from '../../Chat/components/ChatButton';
 import { AgencyContact } from '../../Tours/components/AgencyContact';
-import { useIsStackedLayout } from '../../../hooks/useIsStackedLayout';
+
+import type { SectionProps } from './SectionProps';
 
 export function StaffSection({ tour, content: { staff } }: SectionProps): ReactElement {
   const { t } = useTranslation();

@@ -6,10 +6,10 @@ import { AppText } from '../../../components';
 import { useCurrentUser } from '../../../context/SessionContext';
 import { useCurrentTime } from '../../../hooks/useCurrentTime';
 import { useFormatters } from '../../../i18n/useFormatters';
+import { MAX_TITLE_FONT_SCALE } from '../../../theme/tokens';
 import { joinDetails } from '../../../utils/joinDetails';
 import { getFirstName } from '../../../utils/names';
 import { formatHijriDate } from '../../Rituals/formatHijriDate';
-import { MAX_TITLE_FONT_SCALE } from '../../../theme/tokens';
 
 export function TripGreeting({ tour }: { tour: MemberTour }): ReactElement {
   const { t } = useTranslation();

@@ -2,6 +2,7 @@ import { getActiveTours } from '@qafila/domain';
 import { useMemo } from 'react';
 
 import { useCurrentTime } from '../../../hooks/useCurrentTime';
+
 import { useMemberToursQuery } from './tripQueries';
 
 /** Returns undefined until the tours are loaded, and then a new array every minute. */

@@ -3,6 +3,7 @@ import { useEffect } from 'react';
 
 import { useSession } from '../../../context/SessionContext';
 import { deleteFormerTourData } from '../../../services/session/deleteFormerTourData';
+
 import { tripKeys, useMemberToursQuery } from './tripQueries';
 
 /** Deletes the cached queries and local records of each tour that the user is no longer a member of. */

@@ -1,6 +1,7 @@
 import { useQueries } from '@tanstack/react-query';
 
 import { useSession } from '../../../context/SessionContext';
+
 import { getTourContentQueryOptions } from './tripQueries';
 import { useOfflineTours } from './useOfflineTours';
 

@@ -3,6 +3,7 @@ import { useMemo } from 'react';
 import { useCurrentTime } from '../../../hooks/useCurrentTime';
 import { useAppSelector } from '../../../store/hooks';
 import { resolveTourSelection, type ResolvedTourSelection } from '../resolveTourSelection';
+
 import { useMemberToursQuery } from './tripQueries';
 
 export function useTourSelection(): ResolvedTourSelection {

@@ -1,7 +1,8 @@
 import { useQueryClient } from '@tanstack/react-query';
 
-import { getTourDependentKeys } from './tripQueries';
 import { useServerEvent } from '../../../hooks/useServerEvent';
+
+import { getTourDependentKeys } from './tripQueries';
 
 /** Covers announcements too: the server sends `tour:updated` with every content change. */
 export function useTourUpdates(): void {

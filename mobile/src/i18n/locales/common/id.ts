@@ -1,5 +1,6 @@
-import type { en } from './en';
 import type { Translation } from '../../Translation';
+
+import type { en } from './en';
 
 export const id: Translation<typeof en> = {
   appName: 'Qafila',

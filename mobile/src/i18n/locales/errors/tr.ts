@@ -1,5 +1,6 @@
-import type { en } from './en';
 import type { Translation } from '../../Translation';
+
+import type { en } from './en';
 
 export const tr: Translation<typeof en> = {
   OFFLINE: 'İnternet yok, hiçbir şey gönderilmedi. Bağlantı gelince tekrar deneyin.',

@@ -1,4 +1,5 @@
 import type { Translation } from '../../Translation';
+
 import type { en } from './en';
 
 export const id: Translation<typeof en> = {

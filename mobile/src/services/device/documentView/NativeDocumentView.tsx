@@ -2,9 +2,10 @@ import { useAssets } from 'expo-asset';
 import { useEffect, useEffectEvent, useRef, type ReactElement } from 'react';
 import { WebView, type WebViewMessageEvent } from 'react-native-webview';
 
+import viewerAssetId from '../../../../assets/generated/viewer.html';
+
 import type { DocumentViewProps } from './DocumentViewProps';
 import type { ViewerEvent } from './viewerProtocol';
-import viewerAssetId from '../../../../assets/generated/viewer.html';
 
 const TRANSPARENT_STYLE = { backgroundColor: 'transparent' };
 

@@ -2,8 +2,9 @@ import { MAX_ACCURACY_M, MINUTE_MS, sortNewestFirst, type Position } from '@qafi
 import * as Location from 'expo-location';
 import { defineTask } from 'expo-task-manager';
 
-import type { LocationAccess, LocationProvider, PositionListener } from './LocationProvider';
 import { LIGHT_COLORS } from '../../../theme/tokens';
+
+import type { LocationAccess, LocationProvider, PositionListener } from './LocationProvider';
 
 const TASK_NAME = 'location-sharing';
 const MAX_FALLBACK_AGE_MS = 5 * MINUTE_MS;

@@ -2,7 +2,6 @@ import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import MapView, { Marker, type LatLng, type Region } from 'react-native-maps';
 
-import type { MapRegion, MapViewProps, PinKind } from './MapViewProps';
 import alertImage from '../../../../assets/images/markers/alert.png';
 import droppedImage from '../../../../assets/images/markers/dropped.png';
 import hotelImage from '../../../../assets/images/markers/hotel.png';
@@ -11,6 +10,8 @@ import staffImage from '../../../../assets/images/markers/staff.png';
 import stalePilgrimImage from '../../../../assets/images/markers/stalePilgrim.png';
 import staleStaffImage from '../../../../assets/images/markers/staleStaff.png';
 import { useTheme } from '../../../theme/ThemeProvider';
+
+import type { MapRegion, MapViewProps, PinKind } from './MapViewProps';
 
 /** Images, because marker child views are clipped on the New Architecture and `pinColor` cannot be grey. */
 const MARKERS: Record<PinKind, { image: number; zIndex: number }> = {

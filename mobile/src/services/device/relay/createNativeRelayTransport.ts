@@ -1,12 +1,13 @@
 import { AppState } from 'react-native';
 import { BleError, BleErrorCode, BleManager, State } from 'react-native-ble-plx';
 
+import { loadBlePeripheral } from '../../../../modules/ble-peripheral';
+import { createObservable } from '../../../utils/createObservable';
+
 import { hasBluetoothPermissions, requestBluetoothPermissions } from './bluetoothPermissions';
 import { createPeerScanner } from './createPeerScanner';
 import { RelayConnectionError, type RelayTransport, type RelayTransportStatus } from './RelayTransport';
 import { FRAGMENT_CHARACTERISTIC_UUID, runWithBleConnection } from './runWithBleConnection';
-import { loadBlePeripheral } from '../../../../modules/ble-peripheral';
-import { createObservable } from '../../../utils/createObservable';
 
 const STATUS_BY_ADAPTER_STATE: Record<Exclude<State, State.PoweredOn>, RelayTransportStatus> = {
   [State.Unknown]: 'starting',

@@ -5,10 +5,11 @@ import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, View } from 'react-native';
 
-import type { TimePickerProps } from './TimePickerProps';
 import { Button } from '../../../components/Button';
 import { Sheet } from '../../../components/sheets/Sheet';
 import { useTheme } from '../../../theme/ThemeProvider';
+
+import type { TimePickerProps } from './TimePickerProps';
 
 function parseTime(time: string): Date {
   return parseISO(`${format(new Date(), 'yyyy-MM-dd')}T${time}`);

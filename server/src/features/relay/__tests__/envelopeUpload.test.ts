@@ -3,7 +3,6 @@ import { randomBytes } from 'node:crypto';
 import { DAY_MS, MINUTE_MS, NONCE_BYTES, sealRecord } from '@qafila/domain';
 import { expect, it } from 'vitest';
 
-import { buildMessageRecord, fetchRelayKeys, registerRelayDevice, uploadEnvelopes } from './relayFixtures';
 import {
   buildHelpRaise,
   buildPing,
@@ -17,6 +16,8 @@ import {
   setUpTestServer,
 } from '../../../test-utils';
 import { RELAYED_RECORDS_PER_MINUTE } from '../createEnvelopeProcessor';
+
+import { buildMessageRecord, fetchRelayKeys, registerRelayDevice, uploadEnvelopes } from './relayFixtures';
 
 const server = setUpTestServer();
 

@@ -1,7 +1,6 @@
 import { decryptEnvelope } from '@qafila/domain';
 import { beforeAll, describe, expect, it } from 'vitest';
 
-import { buildMessageRecord, fetchRelayKeys, registerRelayDevice } from './relayFixtures';
 import {
   buildHelpRaise,
   buildPing,
@@ -15,6 +14,8 @@ import {
   setUpTestServer,
   TEST_PASSWORD,
 } from '../../../test-utils';
+
+import { buildMessageRecord, fetchRelayKeys, registerRelayDevice } from './relayFixtures';
 
 const server = setUpTestServer();
 

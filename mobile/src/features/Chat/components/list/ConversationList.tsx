@@ -3,13 +3,14 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ConversationRow, type ConversationListItem } from './ConversationRow';
 import { AppText, Button, ListSkeleton, QueryBoundary, ScreenList } from '../../../../components';
 import { useSession } from '../../../../context/SessionContext';
 import type { LocalConversation } from '../../../../services/local/conversationStore';
 import { useConversationsQuery } from '../../hooks/chatQueries';
 import { useUnsentMessages } from '../../hooks/useUnsentMessages';
 import { convertStoredMessage } from '../../threadRows';
+
+import { ConversationRow, type ConversationListItem } from './ConversationRow';
 
 /** The group comes first, then the most recent chat. */
 function getSortRank({ conversation, lastMessage }: ConversationListItem): number {

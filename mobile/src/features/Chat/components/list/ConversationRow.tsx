@@ -4,13 +4,14 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { MessagePreview } from './MessagePreview';
 import { AppText, Avatar, Card, Cover, getTourCover } from '../../../../components';
 import { useFormatters } from '../../../../i18n/useFormatters';
 import type { LocalConversation } from '../../../../services/local/conversationStore';
 import { getConversationSubtitle, getConversationTitle } from '../../chatLabels';
 import { useDayLabel } from '../../hooks/useDayLabel';
 import type { ThreadMessage } from '../../threadRows';
+
+import { MessagePreview } from './MessagePreview';
 
 /** A new phone downloads 100 messages of a conversation, so a higher count could be too low. */
 const MAX_EXACT_UNREAD_COUNT = 99;

@@ -4,12 +4,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { MessageImage } from './MessageImage';
-import { MessageStatusLine } from './MessageStatusLine';
 import { AppText, IconText, Touchable } from '../../../../components';
 import type { ColorName } from '../../../../theme/tokens';
 import { getSenderLabel } from '../../chatLabels';
 import type { ThreadRow } from '../../threadRows';
+
+import { MessageImage } from './MessageImage';
+import { MessageStatusLine } from './MessageStatusLine';
 
 const OWN_APPEARANCE = {
   className: 'border-primary bg-primary',

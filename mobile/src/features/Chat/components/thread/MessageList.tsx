@@ -3,14 +3,15 @@ import { useCallback, useState, type ReactElement, type RefObject } from 'react'
 import { useTranslation } from 'react-i18next';
 import { View, type NativeScrollEvent, type NativeSyntheticEvent } from 'react-native';
 
-import { MessageRow } from './MessageRow';
-import { OlderMessagesHeader } from './OlderMessagesHeader';
 import { Button, IconButton } from '../../../../components';
 import type { LocalConversation } from '../../../../services/local/conversationStore';
 import { SHADOWS, SPACING } from '../../../../theme/tokens';
 import { useReadMarker } from '../../hooks/useReadMarker';
 import type { Thread } from '../../hooks/useThread';
 import type { ThreadRow } from '../../threadRows';
+
+import { MessageRow } from './MessageRow';
+import { OlderMessagesHeader } from './OlderMessagesHeader';
 
 /** Within this fraction of the list's height from the end, a new message scrolls into view. */
 const END_THRESHOLD = 0.25;

@@ -2,12 +2,13 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { FailedMessageActions } from './FailedMessageActions';
-import { MessageBubble } from './MessageBubble';
 import { AppText, Badge } from '../../../../components';
 import { InternetOnlyNote } from '../../../Relay/components/InternetOnlyNote';
 import { useDayLabel } from '../../hooks/useDayLabel';
 import type { ThreadRow } from '../../threadRows';
+
+import { FailedMessageActions } from './FailedMessageActions';
+import { MessageBubble } from './MessageBubble';
 
 interface MessageRowProps extends ThreadRow {
   isGroup: boolean;

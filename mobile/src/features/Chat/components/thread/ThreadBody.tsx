@@ -3,10 +3,6 @@ import type { FlashListRef } from '@shopify/flash-list';
 import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { MessageComposer } from './MessageComposer';
-import { MessageList } from './MessageList';
-import { MessageSheet } from './MessageSheet';
-import { ThreadSkeleton } from './ThreadSkeleton';
 import {
   Banner,
   EmptyState,
@@ -18,6 +14,11 @@ import {
 import type { LocalConversation } from '../../../../services/local/conversationStore';
 import { useThread } from '../../hooks/useThread';
 import type { ThreadRow } from '../../threadRows';
+
+import { MessageComposer } from './MessageComposer';
+import { MessageList } from './MessageList';
+import { MessageSheet } from './MessageSheet';
+import { ThreadSkeleton } from './ThreadSkeleton';
 
 interface ThreadBodyProps {
   conversation: LocalConversation;

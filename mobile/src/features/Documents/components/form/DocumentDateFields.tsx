@@ -2,10 +2,11 @@ import { addCalendarDays, getSaudiDate } from '@qafila/domain';
 import { Fragment, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { CheckedField } from './CheckedField';
 import { DateField, FieldRow } from '../../../../components';
 import { useCurrentTime } from '../../../../hooks/useCurrentTime';
 import type { DocumentDraft } from '../../hooks/useDocumentDraft';
+
+import { CheckedField } from './CheckedField';
 
 const MIN_BIRTH_DATE = '1920-01-01';
 /** Some states issue ID cards for 30 years or more to their older citizens. */

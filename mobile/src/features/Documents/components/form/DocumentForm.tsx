@@ -10,15 +10,16 @@ import {
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { CheckedField } from './CheckedField';
-import { DocumentDateFields } from './DocumentDateFields';
-import { PhotoCard } from './PhotoCard';
 import { Banner, FieldRow, FormScreen, SelectField, TextField } from '../../../../components';
 import { useFormatters } from '../../../../i18n/useFormatters';
 import { joinDetails } from '../../../../utils/joinDetails';
 import type { DocumentDraft } from '../../hooks/useDocumentDraft';
 import { useNationalityOptions } from '../../hooks/useNationalityOptions';
 import { getTravellerName } from '../../travellerText';
+
+import { CheckedField } from './CheckedField';
+import { DocumentDateFields } from './DocumentDateFields';
+import { PhotoCard } from './PhotoCard';
 
 /** Keeps document data out of the keyboard's dictionary and the system's autofill. */
 const PRIVATE_INPUT_PROPS = { autoCapitalize: 'characters', autoCorrect: false, autoComplete: 'off' } as const;

@@ -2,9 +2,10 @@ import type { Tour } from '@qafila/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { SavedFileSection } from './SavedFileSection';
 import { Banner, QueryBoundary, Screen, ScreenScrollView } from '../../../../components';
 import { useSharedFilesQuery } from '../../hooks/sharedFileQueries';
+
+import { SavedFileSection } from './SavedFileSection';
 
 /** Documents, for staff who may not review them. */
 export function GroupFiles({ tour }: { tour: Tour }): ReactElement {

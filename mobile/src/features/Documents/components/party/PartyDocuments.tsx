@@ -2,14 +2,15 @@ import type { Tour, Traveller } from '@qafila/domain';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { CompanionNameSheet } from './CompanionNameSheet';
-import { SavedFileSection } from './SavedFileSection';
-import { ScanButton } from './ScanButton';
-import { TravellerCard } from './TravellerCard';
 import { QueryBoundary, Screen, ScreenScrollView, SectionHeader } from '../../../../components';
 import { combineQueries } from '../../../../utils/combineQueries';
 import { useDocumentsQuery, useReadinessQuery } from '../../hooks/documentQueries';
 import { useSharedFilesQuery } from '../../hooks/sharedFileQueries';
+
+import { CompanionNameSheet } from './CompanionNameSheet';
+import { SavedFileSection } from './SavedFileSection';
+import { ScanButton } from './ScanButton';
+import { TravellerCard } from './TravellerCard';
 
 /** Renders from the persisted states and files. The documents add their number and reason when they have loaded. */
 export function PartyDocuments({ tour }: { tour: Tour }): ReactElement {

@@ -3,10 +3,11 @@ import type { PropsWithChildren, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { NextPassportAction } from './NextPassportAction';
 import { AppText, IconText, ProgressBar } from '../../../../components';
 import { joinDetails } from '../../../../utils/joinDetails';
 import { getTravellerName } from '../../travellerText';
+
+import { NextPassportAction } from './NextPassportAction';
 
 /** How many of a party's passports are sent, and whose are missing. `children` shares the line of the count. */
 export function PassportProgress({

@@ -2,9 +2,10 @@ import { SHARED_FILE_KINDS, type SharedFile, type Traveller } from '@qafila/doma
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { SavedFileRow } from './SavedFileRow';
 import { ListGroup, ListRow, SectionHeader } from '../../../../components';
 import { getRecipientName } from '../../travellerText';
+
+import { SavedFileRow } from './SavedFileRow';
 
 interface SavedFileSectionProps {
   sharedFiles: SharedFile[];

@@ -2,8 +2,9 @@ import { getPassportState, type DocumentType, type IdentityDocument, type Travel
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { DocumentRow } from './DocumentRow';
 import { Button, ListGroup } from '../../../../components';
+
+import { DocumentRow } from './DocumentRow';
 
 interface TravellerCardProps {
   traveller: TravellerReadiness;

@@ -5,11 +5,12 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { GuideFrame } from './GuideFrame';
 import { AppText, IconButton, Touchable } from '../../../../components';
 import { useServices } from '../../../../context/ServicesContext';
 import type { CameraHandle } from '../../../../services/device/camera/Camera';
 import { useTheme } from '../../../../theme/ThemeProvider';
+
+import { GuideFrame } from './GuideFrame';
 
 interface CameraCaptureProps {
   title: string;

@@ -1,9 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { CameraAccessNotice } from './CameraAccessNotice';
-import { CameraCapture } from './CameraCapture';
-import { UnreadablePhotoNotice } from './UnreadablePhotoNotice';
 import { Button, ButtonRow, Screen } from '../../../../components';
 import { useServices } from '../../../../context/ServicesContext';
 import { useAppMutation } from '../../../../hooks/useAppMutation';
@@ -11,6 +8,10 @@ import { prepareImage } from '../../../../services/files/pickFiles';
 import { joinDetails } from '../../../../utils/joinDetails';
 import { useCameraPermission } from '../../hooks/useCameraPermission';
 import type { DocumentDraft } from '../../hooks/useDocumentDraft';
+
+import { CameraAccessNotice } from './CameraAccessNotice';
+import { CameraCapture } from './CameraCapture';
+import { UnreadablePhotoNotice } from './UnreadablePhotoNotice';
 
 interface ScannerProps {
   draft: DocumentDraft;

@@ -3,8 +3,6 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { RequirementStat } from './RequirementStat';
-import { ReviewSummaryRow } from './ReviewSummaryRow';
 import {
   AppText,
   Button,
@@ -21,6 +19,9 @@ import {
 } from '../../../../components';
 import { useReadinessQuery } from '../../hooks/documentQueries';
 import { useManifestExport } from '../../hooks/useManifestExport';
+
+import { RequirementStat } from './RequirementStat';
+import { ReviewSummaryRow } from './ReviewSummaryRow';
 
 const skeleton = (
   <ListSkeleton rowCount={3}>

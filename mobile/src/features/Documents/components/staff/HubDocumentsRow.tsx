@@ -3,8 +3,9 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ReviewSummaryRow } from './ReviewSummaryRow';
 import { useTourReadiness } from '../../hooks/documentQueries';
+
+import { ReviewSummaryRow } from './ReviewSummaryRow';
 
 export function HubDocumentsRow({ tour }: { tour: MemberTour }): ReactElement {
   const { t } = useTranslation();

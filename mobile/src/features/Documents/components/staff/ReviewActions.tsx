@@ -2,9 +2,10 @@ import { canReviewDocument, type IdentityDocument } from '@qafila/domain';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { RejectionForm } from './RejectionForm';
 import { Button, ButtonRow, Sheet } from '../../../../components';
 import { useReviewDocumentMutation } from '../../hooks/documentQueries';
+
+import { RejectionForm } from './RejectionForm';
 
 interface ReviewActionsProps {
   document: IdentityDocument;

@@ -3,9 +3,10 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Banner, ListGroup, ListRow, SectionHeader } from '../../../../components';
+
 import { DeleteDraftButton } from './DeleteDraftButton';
 import { TourStatusButton } from './TourStatusButton';
-import { Banner, ListGroup, ListRow, SectionHeader } from '../../../../components';
 
 export function HubAdminSection({ tour }: { tour: MemberTour }): ReactElement {
   const { t } = useTranslation();

@@ -2,11 +2,12 @@ import { getDayCount, getTourClock, type MemberTour } from '@qafila/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { HubStat } from './HubStat';
 import { HeroCard } from '../../../../components';
 import { useCurrentTime } from '../../../../hooks/useCurrentTime';
 import { RequirementStat } from '../../../Documents/components/staff/RequirementStat';
 import { useTourReadiness } from '../../../Documents/hooks/documentQueries';
+
+import { HubStat } from './HubStat';
 
 export function HubStats({ tour }: { tour: MemberTour }): ReactElement {
   const { t } = useTranslation();

@@ -3,9 +3,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { CounterRing, RING_SIZE } from './CounterRing';
 import { AppText, HeroCard, Icon, Touchable } from '../../../../components';
 import { describeCount } from '../../describeCount';
+
+import { CounterRing, RING_SIZE } from './CounterRing';
 
 const COUNT_STYLE = { fontSize: 96, lineHeight: 112 };
 const TOTAL_STYLE = { fontSize: 40, lineHeight: COUNT_STYLE.lineHeight };

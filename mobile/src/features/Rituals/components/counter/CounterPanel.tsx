@@ -2,9 +2,10 @@ import type { CounterKind } from '@qafila/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { CounterButton } from './CounterButton';
 import { Button, ButtonRow } from '../../../../components';
 import { useCounter } from '../../hooks/useCounter';
+
+import { CounterButton } from './CounterButton';
 
 export function CounterPanel({ kind }: { kind: CounterKind }): ReactElement {
   const { t } = useTranslation();

@@ -2,9 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { FinishedSessionRow } from './FinishedSessionRow';
 import { ListGroup, SectionHeader } from '../../../../components';
 import { useFinishedSessions } from '../../hooks/counterQueries';
+
+import { FinishedSessionRow } from './FinishedSessionRow';
 
 const MAX_ROW_COUNT = 3;
 

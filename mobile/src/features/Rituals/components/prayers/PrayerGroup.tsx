@@ -1,8 +1,9 @@
 import type { RitualContent } from '@qafila/domain';
 import type { ReactElement } from 'react';
 
-import { PrayerRow } from './PrayerRow';
 import { ListGroup } from '../../../../components';
+
+import { PrayerRow } from './PrayerRow';
 
 export function PrayerGroup({ rituals }: { rituals: RitualContent[] }): ReactElement {
   return (

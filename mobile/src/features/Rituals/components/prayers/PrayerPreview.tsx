@@ -2,10 +2,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { PrayerGroup } from './PrayerGroup';
 import { Banner, ListGroup, ListRow, ListSkeleton, type QueryState } from '../../../../components';
 import { hasErrorCode } from '../../../../services/api/ApiError';
 import type { Trip } from '../../../Trip/hooks/tripQueries';
+
+import { PrayerGroup } from './PrayerGroup';
 
 const MAX_ROW_COUNT = 3;
 

@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { PlaybackControls } from './PlaybackControls';
-import { PrayerPager, type PagerActions } from './PrayerPager';
 import { Banner, Button, IconText, ProgressBar } from '../../../../components';
 import { useSavedFile } from '../../../../hooks/useSavedFile';
 import { hasErrorCode } from '../../../../services/api/ApiError';
+
+import { PlaybackControls } from './PlaybackControls';
+import { PrayerPager, type PagerActions } from './PrayerPager';
 
 interface AudioFooterProps extends PagerActions {
   audioKey: string;

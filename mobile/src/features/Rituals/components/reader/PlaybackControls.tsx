@@ -2,10 +2,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { PrayerPager, type PagerActions } from './PrayerPager';
 import { AppText, Icon, ProgressBar, Touchable } from '../../../../components';
 import type { AudioTrack } from '../../../../services/device/audio/AudioPlayer';
 import { useAudioPlayback } from '../../hooks/useAudioPlayback';
+
+import { PrayerPager, type PagerActions } from './PrayerPager';
 
 /** 1:05 */
 function formatSeconds(secondCount: number): string {

@@ -2,9 +2,10 @@ import type { RitualContent } from '@qafila/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { AppText } from '../../../../components';
+
 import { AudioFooter } from './AudioFooter';
 import { PrayerPager, type PagerActions } from './PrayerPager';
-import { AppText } from '../../../../components';
 
 interface ReaderFooterProps {
   ritual: RitualContent;

@@ -3,11 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText, HeroCard } from '../../../../components';
+import { useIsStackedLayout } from '../../../../hooks/useIsStackedLayout';
 import { canRequestHelp, HelpButton } from '../../../Help/components/HelpButton';
 import type { SectionProps } from '../SectionProps';
+
 import { getDayHeadline } from './getDayHeadline';
 import { TourSwitcher } from './TourSwitcher';
-import { useIsStackedLayout } from '../../../../hooks/useIsStackedLayout';
 
 export function CompactHero({ tour, clock }: SectionProps): ReactElement {
   const { t } = useTranslation();

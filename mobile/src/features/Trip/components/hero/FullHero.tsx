@@ -7,6 +7,7 @@ import { DocumentsButton } from '../../../Documents/components/DocumentsButton';
 import { canRequestHelp, HelpButton } from '../../../Help/components/HelpButton';
 import { NextPrayerButton } from '../../../Rituals/components/times/NextPrayerButton';
 import type { SectionProps } from '../SectionProps';
+
 import { getDayHeadline } from './getDayHeadline';
 import { HeroOrnament } from './HeroOrnament';
 import { TourSwitcher } from './TourSwitcher';

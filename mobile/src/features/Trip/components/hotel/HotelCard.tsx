@@ -3,12 +3,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { HotelButtons } from './HotelButtons';
 import { AppText, Badge, Card, Cover, type CoverName } from '../../../../components';
 import { useFormatters } from '../../../../i18n/useFormatters';
 import { joinDetails } from '../../../../utils/joinDetails';
 import { OwnRoomTile } from '../../../Roster/components/OwnRoomTile';
 import { formatHotelAddress } from '../../formatHotelAddress';
+
+import { HotelButtons } from './HotelButtons';
 
 export function getHotelCover(hotel: Hotel): CoverName {
   return getHolyCity(hotel) === 'madinah' ? 'madinahDawn' : 'makkahDay';

@@ -1,10 +1,11 @@
 import type { Hotel } from '@qafila/domain';
 import type { ReactElement, ReactNode } from 'react';
 
-import { getHotelCover } from './HotelCard';
 import { Cover, ListGroup, ListRow } from '../../../../components';
 import { useFormatters } from '../../../../i18n/useFormatters';
 import { joinDetails } from '../../../../utils/joinDetails';
+
+import { getHotelCover } from './HotelCard';
 
 interface HotelRowProps {
   hotel: Hotel;

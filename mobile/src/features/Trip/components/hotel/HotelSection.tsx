@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { EmptyState, Icon, SectionHeader } from '../../../../components';
 import type { SectionProps } from '../SectionProps';
+
 import { HotelCard } from './HotelCard';
 import { HotelRow } from './HotelRow';
 

@@ -4,11 +4,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
-import { TimelineMarker, type TimelineState } from './TimelineMarker';
 import { AppText, IconButton } from '../../../../components';
 import { useExternalLinks } from '../../../../hooks/useExternalLinks';
 import type { ColorName } from '../../../../theme/tokens';
 import { useCountdownText } from '../../hooks/useCountdownText';
+
+import { TimelineMarker, type TimelineState } from './TimelineMarker';
 
 const TIME_COLUMN_WIDTH = 50;
 const TIME_COLORS: Record<TimelineState, ColorName> = { past: 'textMuted', next: 'primary', later: 'text' };

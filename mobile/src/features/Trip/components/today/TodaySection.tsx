@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { HelpAlertBanners } from '../../../Help/components/HelpAlertBanners';
 import type { SectionProps } from '../SectionProps';
+
 import { LatestAnnouncements } from './LatestAnnouncements';
 import { StaffShortcuts } from './StaffShortcuts';
 import { TodayProgramme } from './TodayProgramme';

@@ -4,10 +4,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { TRANSPORT_ICONS } from './transportIcons';
 import { AppText, DashedLine, Icon } from '../../../../components';
 import { useFormatters } from '../../../../i18n/useFormatters';
 import { useCountdownText } from '../../hooks/useCountdownText';
+
+import { TRANSPORT_ICONS } from './transportIcons';
 
 const NEXT_PALETTE = {
   card: 'border-navy bg-navy',

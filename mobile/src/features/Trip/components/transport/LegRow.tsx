@@ -2,10 +2,11 @@ import { parseOffsetDateTime, type TransportLeg } from '@qafila/domain';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { TRANSPORT_ICONS } from './transportIcons';
 import { ListRow } from '../../../../components';
 import { useFormatters } from '../../../../i18n/useFormatters';
 import { joinDetails } from '../../../../utils/joinDetails';
+
+import { TRANSPORT_ICONS } from './transportIcons';
 
 interface LegRowProps {
   leg: TransportLeg;

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { EmptyState, Icon, ListGroup, SectionHeader } from '../../../../components';
 import type { SectionProps } from '../SectionProps';
+
 import { BoardingPass } from './BoardingPass';
 import { LegRow } from './LegRow';
 
