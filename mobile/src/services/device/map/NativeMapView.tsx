@@ -1,6 +1,6 @@
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import MapView, { Marker, type LatLng, type Region } from 'react-native-maps';
+import MapView, { Marker, type LatLng, type MapMarker, type Region } from 'react-native-maps';
 
 import alertImage from '../../../../assets/images/markers/alert.png';
 import droppedImage from '../../../../assets/images/markers/dropped.png';
@@ -24,6 +24,8 @@ const MARKERS: Record<PinKind, { image: number; zIndex: number }> = {
   alert: { image: alertImage, zIndex: 7 },
 };
 
+const SELECTED_Z_INDEX = 8;
+
 /** Apple Maps centres an image on its coordinate; this moves the tip of the 52-point marker there. */
 const MARKER_CENTER_OFFSET = { x: 0, y: -26 };
 
@@ -31,15 +33,28 @@ function convertRegion({ lat, lng, latSpan, lngSpan }: MapRegion): Region {
   return { latitude: lat, longitude: lng, latitudeDelta: latSpan, longitudeDelta: lngSpan };
 }
 
-function ThemedMapView({ pins, ownPosition, region, padding, onPressPin, onPressMap }: MapViewProps): ReactElement {
+function ThemedMapView({
+  pins,
+  selectedPinId,
+  ownPosition,
+  region,
+  padding,
+  onPressPin,
+  onPressMap,
+}: MapViewProps): ReactElement {
   const { isDark } = useTheme();
   const mapRef = useRef<MapView>(null);
+  const selectedMarkerRef = useRef<MapMarker>(null);
   // Google Maps accepts neither padding nor camera moves before it is ready.
   const [isReady, setIsReady] = useState(false);
 
   useEffect(() => {
     if (isReady) mapRef.current?.animateToRegion(convertRegion(region));
   }, [isReady, region]);
+
+  useEffect(() => {
+    if (isReady) selectedMarkerRef.current?.showCallout();
+  }, [isReady, selectedPinId]);
 
   function reportMapPress({ latitude, longitude }: LatLng): void {
     onPressMap({ lat: latitude, lng: longitude });
@@ -67,7 +82,9 @@ function ThemedMapView({ pins, ownPosition, region, padding, onPressPin, onPress
       {pins.map(({ id, kind, lat, lng, title, description }) => (
         <Marker
           key={id}
-          {...MARKERS[kind]}
+          ref={id === selectedPinId ? selectedMarkerRef : undefined}
+          image={MARKERS[kind].image}
+          zIndex={id === selectedPinId ? SELECTED_Z_INDEX : MARKERS[kind].zIndex}
           coordinate={{ latitude: lat, longitude: lng }}
           centerOffset={MARKER_CENTER_OFFSET}
           title={title}

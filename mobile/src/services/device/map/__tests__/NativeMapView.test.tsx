@@ -1,22 +1,36 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
+import { Marker } from 'react-native-maps';
 
 import { renderWithProviders } from '../../../../test-utils/renderWithProviders';
 import { getNativeMapView } from '../getNativeMapView';
 import { NativeMapView } from '../NativeMapView';
 
-jest.mock('react-native-maps', () => ({ __esModule: true, default: 'MapView', Marker: 'Marker' }));
+jest.mock('react-native-maps', () => {
+  class Marker extends require('react').Component {
+    showCallout = jest.fn();
+    render = () => null;
+  }
+  return { __esModule: true, default: 'MapView', Marker };
+});
 
 const pin = { id: 'leader', kind: 'staff', lat: 21.42, lng: 39.82, title: 'Yusuf Kaya', description: 'Leader' };
 const coordinate = { latitude: 21.42, longitude: 39.82 };
 
-async function renderMap() {
+async function renderMap(props = {}) {
   const listeners = { onPressPin: jest.fn(), onPressMap: jest.fn() };
   const region = { lat: 21.42, lng: 39.82, latSpan: 0.01, lngSpan: 0.01 };
   await renderWithProviders(
-    <NativeMapView pins={[pin]} ownPosition={null} region={region} padding={{ top: 1, bottom: 2 }} {...listeners} />,
+    <NativeMapView
+      pins={[pin]}
+      ownPosition={null}
+      region={region}
+      padding={{ top: 1, bottom: 2 }}
+      {...listeners}
+      {...props}
+    />,
   );
-  return { ...listeners, map: screen.UNSAFE_getByType('MapView'), marker: screen.UNSAFE_getByType('Marker') };
+  return { ...listeners, map: screen.UNSAFE_getByType('MapView'), marker: screen.UNSAFE_getByType(Marker) };
 }
 
 it('draws a pin as an image marker with its text in the callout', async () => {
@@ -28,6 +42,14 @@ it('draws a pin as an image marker with its text in the callout', async () => {
     description: 'Leader',
     image: expect.anything(),
   });
+});
+
+it('opens the callout of the selected pin', async () => {
+  const { map, marker } = await renderMap({ selectedPinId: 'leader' });
+
+  fireEvent(map, 'mapReady');
+
+  expect(marker.instance.showCallout).toHaveBeenCalled();
 });
 
 it('reports a marker press as a pin press only', async () => {
