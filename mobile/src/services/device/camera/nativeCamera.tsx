@@ -2,6 +2,8 @@ import { Camera as ExpoCamera, CameraView } from 'expo-camera';
 import { useImperativeHandle, useRef, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { enqueuePermissionRequest } from '../system/enqueuePermissionRequest';
+
 import type { Camera, CameraPreviewProps } from './Camera';
 
 function NativeCameraPreview({ ref, isTorchOn, onReady, onError }: CameraPreviewProps): ReactElement {
@@ -33,6 +35,6 @@ export const nativeCamera: Camera = {
     if (granted) return 'granted';
     return canAskAgain ? 'undetermined' : 'denied';
   },
-  requestPermission: async () => (await ExpoCamera.requestCameraPermissionsAsync()).granted,
+  requestPermission: async () => (await enqueuePermissionRequest(ExpoCamera.requestCameraPermissionsAsync)).granted,
   Preview: NativeCameraPreview,
 };

@@ -3,6 +3,7 @@ import * as Location from 'expo-location';
 import { defineTask } from 'expo-task-manager';
 
 import { LIGHT_COLORS } from '../../../theme/tokens';
+import { enqueuePermissionRequest } from '../system/enqueuePermissionRequest';
 
 import type { LocationAccess, LocationProvider, PositionListener } from './LocationProvider';
 
@@ -52,7 +53,8 @@ export function createNativeLocationProvider(): LocationProvider {
 
   return {
     getAccess,
-    requestAccess: async () => convertPermission(await Location.requestForegroundPermissionsAsync()),
+    requestAccess: async () =>
+      convertPermission(await enqueuePermissionRequest(Location.requestForegroundPermissionsAsync)),
     async getPosition(timeoutMs) {
       if ((await getAccess()) !== 'granted') return null;
       const location =

@@ -2,6 +2,8 @@ import Constants from 'expo-constants';
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 
+import { enqueuePermissionRequest } from '../system/enqueuePermissionRequest';
+
 import type { PushGateway } from './PushGateway';
 
 async function requestPermission(): Promise<boolean> {
@@ -14,7 +16,7 @@ async function requestPermission(): Promise<boolean> {
   }
   const permission = await Notifications.getPermissionsAsync();
   if (permission.granted || !permission.canAskAgain) return permission.granted;
-  return (await Notifications.requestPermissionsAsync()).granted;
+  return (await enqueuePermissionRequest(Notifications.requestPermissionsAsync)).granted;
 }
 
 async function hasPermission(): Promise<boolean> {

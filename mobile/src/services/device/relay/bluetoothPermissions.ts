@@ -1,5 +1,7 @@
 import { PermissionsAndroid, Platform, type Permission } from 'react-native';
 
+import { enqueuePermissionRequest } from '../system/enqueuePermissionRequest';
+
 const ANDROID_12_API_LEVEL = 31;
 
 /** Empty on iOS, which prompts by itself and reports a refusal as the adapter's state. */
@@ -19,5 +21,6 @@ export async function hasBluetoothPermissions(): Promise<boolean> {
 }
 
 export async function requestBluetoothPermissions(): Promise<void> {
-  if (!(await hasBluetoothPermissions())) await PermissionsAndroid.requestMultiple(listRequiredPermissions());
+  if (await hasBluetoothPermissions()) return;
+  await enqueuePermissionRequest(() => PermissionsAndroid.requestMultiple(listRequiredPermissions()));
 }
