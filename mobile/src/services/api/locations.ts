@@ -1,4 +1,4 @@
-import type { HelpEvent, LocationPing, Page, PingInput, VisibleMember } from '@qafila/domain';
+import type { HelpEvent, HelpEventInput, LocationPing, Page, PingInput, VisibleMember } from '@qafila/domain';
 
 import type { HttpClient } from './httpClient';
 
@@ -12,6 +12,10 @@ export async function fetchLastPings(http: HttpClient, tourId: string): Promise<
 
 export async function fetchHelpEvents(http: HttpClient, tourId: string): Promise<HelpEvent[]> {
   return (await http.get<Page<HelpEvent>>(`/tours/${tourId}/help-events`)).data.items;
+}
+
+export async function postHelpEvent(http: HttpClient, input: HelpEventInput): Promise<HelpEvent> {
+  return (await http.post<HelpEvent>('/help-events', input)).data;
 }
 
 export async function uploadPings(http: HttpClient, tourId: string, pings: PingInput[]): Promise<void> {

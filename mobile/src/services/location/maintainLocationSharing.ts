@@ -5,7 +5,7 @@ import type { DeviceServices } from '../device/DeviceServices';
 import { readSharingState, SHARING_TOPIC } from '../local/sharingStore';
 import type { Session } from '../session/createSession';
 
-import { sendBackgroundPing } from './backgroundPings';
+import { handleBackgroundUpdate } from './backgroundPings';
 import { enqueuePing, revalidateSharing, stopSharing } from './locationSharing';
 
 const POSITION_TIMEOUT_MS = 30_000;
@@ -42,7 +42,7 @@ export function maintainLocationSharing(services: DeviceServices, session: Sessi
     services.isInForeground.subscribe(schedulePings),
     session.database.observeChanges(SHARING_TOPIC).subscribe(schedulePings),
     services.location.onBackgroundUpdate((position) =>
-      sendBackgroundPing(services, session, position).catch(session.reportUnexpectedError),
+      handleBackgroundUpdate(services, session, position).catch(session.reportUnexpectedError),
     ),
     session.onSignOut(() => stopSharing(services, session)),
   ];

@@ -1,13 +1,22 @@
 import { MAX_PING_BATCH_SIZE, type PingInput } from '@qafila/domain';
 
+import { isAccessError } from '../api/ApiError';
 import { emitClientEvent } from '../api/emitClientEvent';
 import { uploadPings } from '../api/locations';
+import { deleteSharingState, readSharingState } from '../local/sharingStore';
 import { OUTBOX_PRIORITIES, type OutboxBatch, type OutboxContext, type OutboxKind } from '../outbox/OutboxKind';
 
 /** Queued pings always belong to one tour, because stopping the sharing discards them. */
-function uploadBatch({ http }: OutboxContext, batch: OutboxBatch<PingInput>): Promise<void> {
+async function uploadBatch({ http, database }: OutboxContext, batch: OutboxBatch<PingInput>): Promise<void> {
+  const [{ tourId }] = batch;
   const pings = batch.map(({ payload }) => payload);
-  return uploadPings(http, batch[0].tourId, pings);
+  try {
+    await uploadPings(http, tourId, pings);
+  } catch (error) {
+    // The membership has ended. Without the state, revalidateSharing stops the location updates.
+    if (isAccessError(error) && readSharingState(database)?.tour.id === tourId) deleteSharingState(database);
+    throw error;
+  }
 }
 
 /** A backlog goes in one request, so that the pin moves to the newest position without replaying the route. */

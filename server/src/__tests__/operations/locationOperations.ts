@@ -41,5 +41,10 @@ export const LOCATION_OPERATIONS: Operation[] = [
     access: allowOnly(...STAFF),
     createInput: ({ tour, pilgrim }) => ({ body: buildHelpRaise(tour, pilgrim, { type: 'answer' }) }),
   },
+  {
+    route: 'POST /help-events',
+    access: allowOnly('pilgrim'),
+    createInput: ({ tour, pilgrim }) => ({ body: buildHelpRaise(tour, pilgrim) }),
+  },
   { route: 'GET /tours/:tourId/help-events', access: allowOnly(...MEMBERS), createInput: getTourParams },
 ];

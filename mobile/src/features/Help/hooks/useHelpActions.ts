@@ -6,6 +6,7 @@ import { HELP_EVENT_KIND } from '../../../services/location/helpEventKind';
 
 /** An alert without a position is better than a late one. */
 const POSITION_TIMEOUT_MS = 4000;
+const PERMISSION_PROMPT_TIMEOUT_MS = 10_000;
 
 interface HelpActions {
   raiseAlert: (tourId: string) => Promise<void>;
@@ -29,7 +30,10 @@ export function useHelpActions(): HelpActions {
 
   async function findPosition(): Promise<Position | null> {
     try {
-      if ((await location.getAccess()) === 'undetermined') await location.requestAccess();
+      if ((await location.getAccess()) === 'undetermined') {
+        const timeout = new Promise((resolve) => setTimeout(resolve, PERMISSION_PROMPT_TIMEOUT_MS));
+        await Promise.race([location.requestAccess(), timeout]);
+      }
       return await location.getPosition(POSITION_TIMEOUT_MS);
     } catch (error) {
       reportUnexpectedError(error);

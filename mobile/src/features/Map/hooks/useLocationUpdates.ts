@@ -5,17 +5,15 @@ import { useSession } from '../../../context/SessionContext';
 import { useServerEvent } from '../../../hooks/useServerEvent';
 import { deleteExpiredLocations, storeLastPings } from '../../../services/local/locationStore';
 import { useActiveTourIds } from '../../Trip/hooks/useActiveTourIds';
-import { useOfflineTours } from '../../Trip/hooks/useOfflineTours';
 
 import { getVisibleMembersQueryOptions } from './locationQueries';
 
-/** Keeps the positions of the active tours on the phone, and no others. */
+/** Keeps the positions and help alerts of the active tours on the phone, and no others. */
 export function useLocationUpdates(): void {
   const session = useSession();
   const activeTourIds = useActiveTourIds();
-  const syncedTours = useOfflineTours().filter(({ id }) => activeTourIds?.includes(id));
 
-  useQueries({ queries: syncedTours.map(({ id }) => getVisibleMembersQueryOptions(session, id)) });
+  useQueries({ queries: (activeTourIds ?? []).map((id) => getVisibleMembersQueryOptions(session, id)) });
 
   useServerEvent('ping:new', (ping) => {
     if (activeTourIds?.includes(ping.tourId)) storeLastPings(session.database, [ping]);
