@@ -1,6 +1,7 @@
 import { createAssignedStaff } from '@qafila/dev/testing';
 import { createDocument, createSharedFile, TRUNCATED_PDF } from '@qafila/dev/testing/documentFixtures';
 import { createTourWithParty } from '@qafila/dev/testing/travellerFixtures';
+import { addCalendarDays } from '@qafila/domain';
 import { waitFor } from '@testing-library/react-native';
 
 import { openDocuments, startPhoneOnDocuments } from './support/documents';
@@ -34,6 +35,16 @@ describe('review', () => {
 
     expect(await pilgrimPhone.findByText('Passport ···· 4321')).toBeOnTheScreen();
     expect(await adminPhone.findByText('In review 1')).toBeOnTheScreen();
+  });
+
+  it('asks for the renewed passport when a later end date has made it too short', async () => {
+    const { admin, tour, pilgrim } = await createTourWithParty(server);
+    await createDocument(pilgrim, tour, { expiryDate: addCalendarDays(tour.endDate, 180) });
+    await admin.patch(`/tours/${tour.id}`, { endDate: addCalendarDays(tour.endDate, 1) });
+
+    const phone = await startPhoneOnDocuments(server, pilgrim);
+
+    expect(await phone.findByRole('button', { name: 'Send the renewed document' })).toBeOnTheScreen();
   });
 
   it('opens the next document after an approval', async () => {

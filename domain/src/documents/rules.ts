@@ -20,11 +20,6 @@ export function isExpiringTooSoon(expiryDate: CalendarDate, tour: Pick<TourDates
   return expiryDate < getRequiredExpiryDate(tour);
 }
 
-/** `currentStatus` is that of the traveller's document of the same type, or null when there is none. */
-export function canSubmitDocument(currentStatus: DocumentStatus | null): boolean {
-  return currentStatus === null || currentStatus === 'rejected';
-}
-
 /** An approved document can still be rejected, which is how a mistake is corrected or a renewed passport sent. */
 export function canReviewDocument(currentStatus: DocumentStatus, nextStatus: ReviewedStatus): boolean {
   return currentStatus === 'submitted' || (currentStatus === 'approved' && nextStatus === 'rejected');

@@ -37,7 +37,7 @@ export { ScreenList } from './layout/ScreenList';
 export { ScreenScrollView } from './layout/ScreenScrollView';
 export { TabScreen } from './layout/TabScreen';
 export { ListGroup } from './ListGroup';
-export { ListRow } from './ListRow';
+export { ListRow, type ListRowProps } from './ListRow';
 export { ProgressBar } from './ProgressBar';
 export { Quote } from './Quote';
 export { SectionHeader } from './SectionHeader';

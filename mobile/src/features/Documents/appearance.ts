@@ -1,4 +1,4 @@
-import type { DocumentType, PassportState, SharedFileKind } from '@qafila/domain';
+import type { DocumentType, DocumentState, SharedFileKind } from '@qafila/domain';
 
 import type { BadgeAppearance, IconName } from '../../components';
 
@@ -10,7 +10,7 @@ export const SHARED_FILE_ICONS: Record<SharedFileKind, IconName> = {
   other: 'document',
 };
 
-export const STATE_BADGES: Record<PassportState, BadgeAppearance> = {
+export const STATE_BADGES: Record<DocumentState, BadgeAppearance> = {
   missing: { tone: 'warning', icon: 'alert-circle' },
   submitted: { tone: 'primary', icon: 'time' },
   approved: { tone: 'success', icon: 'checkmark-circle' },

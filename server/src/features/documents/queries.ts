@@ -1,4 +1,4 @@
-import type { DocumentInput, IdentityDocument } from '@qafila/domain';
+import type { CalendarDate, DocumentInput, IdentityDocument } from '@qafila/domain';
 
 import { executeStatement, queryOptionalRow, queryRows, type DatabaseClient } from '../../db/query';
 
@@ -30,16 +30,17 @@ export function listDocuments(
   );
 }
 
-/** Returns the image keys that the deletion released. */
-export async function deleteRejectedDocument(
+/** Deletes a document that was rejected or expires too soon. Returns the image keys that this released. */
+export async function deleteReplaceableDocument(
   client: DatabaseClient,
   { travellerId, type }: Pick<DocumentInput, 'travellerId' | 'type'>,
+  requiredExpiryDate: CalendarDate,
 ): Promise<string[]> {
   const rows = await queryRows<{ key: string }>(
     client,
-    `DELETE FROM identity_documents WHERE traveller_id = $1 AND type = $2 AND status = 'rejected'
+    `DELETE FROM identity_documents WHERE traveller_id = $1 AND type = $2 AND (status = 'rejected' OR expiry_date < $3)
      RETURNING image_key AS key`,
-    [travellerId, type],
+    [travellerId, type, requiredExpiryDate],
   );
   return rows.map(({ key }) => key);
 }

@@ -1,4 +1,4 @@
-import { IMAGE_MIME_TYPES, type DocumentInput, type IdentityDocument } from '@qafila/domain';
+import { getRequiredExpiryDate, IMAGE_MIME_TYPES, type DocumentInput, type IdentityDocument } from '@qafila/domain';
 
 import type { ServerContext } from '../../context';
 import { runInTransaction } from '../../db/runInTransaction';
@@ -14,7 +14,7 @@ import { emitTravellerUpdated, getOwnTraveller } from '../travellers/service';
 
 import { getVisibleAccountHolderId } from './access';
 import { assertSufficientValidity } from './assertSufficientValidity';
-import { deleteRejectedDocument, insertDocument, listDocuments } from './queries';
+import { deleteReplaceableDocument, insertDocument, listDocuments } from './queries';
 
 /** Converts the capitals of a machine-readable zone to title case, and leaves any other spelling as typed. */
 function formatFullName({ givenNames, surname }: DocumentInput): string {
@@ -43,7 +43,7 @@ export async function submitDocument(
     assertSufficientValidity(input.expiryDate, tour);
     await attachFile(client, actor, input.imageKey, IMAGE_MIME_TYPES);
 
-    const releasedKeys = await deleteRejectedDocument(client, input);
+    const releasedKeys = await deleteReplaceableDocument(client, input, getRequiredExpiryDate(tour));
     const insertedRow = await insertDocument(client, input, context.getCurrentTime());
     if (!insertedRow) {
       throw new ConflictError(

@@ -1,11 +1,11 @@
-import type { Locale, PassportState } from '@qafila/domain';
+import type { Locale, DocumentState } from '@qafila/domain';
 
 interface ManifestText {
   /** Excel splits on semicolons in the regions that write a decimal comma. */
   delimiter: string;
   /** In the order of getManifestRow. */
   headers: string[];
-  passportStates: Record<PassportState, string>;
+  passportStates: Record<DocumentState, string>;
   yes: string;
   no: string;
 }

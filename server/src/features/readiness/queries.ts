@@ -13,7 +13,10 @@ export function listReadiness(
     client,
     `SELECT ${TRAVELLER_COLUMNS},
        json_build_object('passport', passport.status, 'id_card', id_card.status) AS "documentStatuses",
-       (passport.expiry_date < tours.end_date + $3::integer) IS TRUE AS "isPassportExpiring",
+       json_build_object(
+         'passport', (passport.expiry_date < tours.end_date + $3::integer) IS TRUE,
+         'id_card', (id_card.expiry_date < tours.end_date + $3::integer) IS TRUE
+       ) AS "isDocumentExpiring",
        ('visa' = ANY(shared.kinds)) IS TRUE AS "hasVisa",
        ('ticket' = ANY(shared.kinds)) IS TRUE AS "hasTicket"
      FROM tour_travellers

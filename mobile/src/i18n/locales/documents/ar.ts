@@ -9,6 +9,7 @@ export const ar: Translation<typeof en> = {
   scan: 'مسح الجواز أو الهوية',
   step: 'الخطوة {{number}} من 2',
   sendAgain: 'إعادة الإرسال',
+  sendRenewed: 'أرسل الوثيقة المجدَّدة',
   chooseTraveller: 'لمن هذه الوثيقة؟',
   choosePhoto: 'اختيار صورة',
   uploading: 'جارٍ الإرسال',

@@ -5,6 +5,7 @@ export const en = {
   scan: 'Scan passport/ID',
   step: 'Step {{number}} of 2',
   sendAgain: 'Send again',
+  sendRenewed: 'Send the renewed document',
   chooseTraveller: 'Whose document is it?',
   choosePhoto: 'Choose a photo',
   uploading: 'Sending',

@@ -9,6 +9,7 @@ export const id: Translation<typeof en> = {
   scan: 'Pindai paspor/identitas',
   step: 'Langkah {{number}} dari 2',
   sendAgain: 'Kirim ulang',
+  sendRenewed: 'Kirim dokumen yang baru',
   chooseTraveller: 'Dokumen milik siapa?',
   choosePhoto: 'Pilih foto',
   uploading: 'Mengirim',

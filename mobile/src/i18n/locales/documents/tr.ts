@@ -9,6 +9,7 @@ export const tr: Translation<typeof en> = {
   scan: 'Pasaport/kimlik tara',
   step: 'Adım {{number}}/2',
   sendAgain: 'Yeniden gönder',
+  sendRenewed: 'Yenilenen belgeyi gönder',
   chooseTraveller: 'Belge kimin?',
   choosePhoto: 'Fotoğraf seç',
   uploading: 'Gönderiliyor',

@@ -25,6 +25,16 @@ describe('submission', () => {
     expect(response.statusCode).toBe(expectedStatus);
   });
 
+  it('replaces a passport that a later end date has made too short', async () => {
+    const { admin, pilgrim, tour } = await createTourWithParty(server);
+    await createDocument(pilgrim, tour, { expiryDate: addCalendarDays(tour.endDate, 180) });
+    await admin.patch(`/tours/${tour.id}`, { endDate: addCalendarDays(tour.endDate, 1) });
+
+    await createDocument(pilgrim, tour, { number: 'U87654321' });
+
+    expect((await pilgrim.get(`/tours/${tour.id}/documents`)).json().items).toMatchObject([{ number: 'U87654321' }]);
+  });
+
   it('normalises a number as typed', async () => {
     const { pilgrim, tour } = await createTourWithParty(server);
 

@@ -41,7 +41,7 @@ export function DocumentForm({ tour, traveller, draft, onRetake }: DocumentFormP
 
   function getDisabledReason(): string | null {
     if (form.isSubmitting || form.isSaved) return null;
-    if (!canSubmitDocument(traveller.documentStatuses[type])) return t('errors.DOCUMENT_ALREADY_EXISTS');
+    if (!canSubmitDocument(traveller, type)) return t('errors.DOCUMENT_ALREADY_EXISTS');
     if (unconfirmedFields.length > 0) return t('documents.form.needsCheck', { count: unconfirmedFields.length });
     if (isExpiring) return t('errors.DOCUMENT_EXPIRES_TOO_SOON');
     return draft.photoUri || draft.previousImageKey ? null : t('documents.form.needsPhoto');

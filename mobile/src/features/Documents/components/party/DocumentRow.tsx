@@ -1,4 +1,4 @@
-import type { DocumentType, IdentityDocument, PassportState, Traveller } from '@qafila/domain';
+import { getDocumentState, type DocumentType, type IdentityDocument, type TravellerReadiness } from '@qafila/domain';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,18 +11,18 @@ import { getTravellerName } from '../../travellerText';
 import { DocumentStateBadge } from '../DocumentStateBadge';
 
 interface DocumentRowProps {
-  traveller: Traveller;
+  traveller: TravellerReadiness;
   type: DocumentType;
-  state: PassportState;
   /** Undefined for a missing document, and while offline. */
   document: IdentityDocument | undefined;
 }
 
-export function DocumentRow({ traveller, type, state, document }: DocumentRowProps): ReactElement {
+export function DocumentRow({ traveller, type, document }: DocumentRowProps): ReactElement {
   const { t } = useTranslation();
   const { formatLeftToRight } = useFormatters();
   const navigation = useNavigation();
   const params = { tourId: traveller.tourId, travellerId: traveller.id };
+  const state = getDocumentState(traveller, type);
   const typeName = t(`documents.type.${type}`);
 
   function handlePress(): void {
@@ -53,6 +53,16 @@ export function DocumentRow({ traveller, type, state, document }: DocumentRowPro
             size="compact"
             label={t('documents.sendAgain')}
             onPress={() => navigation.navigate('DocumentSubmission', { ...params, rejectedType: type })}
+          />
+        </View>
+      )}
+      {state === 'expiring' && (
+        <View className="px-4 pb-3.5">
+          <Button
+            variant="tonal"
+            size="compact"
+            label={t('documents.sendRenewed')}
+            onPress={() => navigation.navigate('DocumentSubmission', params)}
           />
         </View>
       )}

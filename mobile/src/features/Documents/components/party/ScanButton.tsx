@@ -1,4 +1,4 @@
-import { canSubmitDocument, getPassportState, type TravellerReadiness } from '@qafila/domain';
+import { canSubmitDocument, DOCUMENT_TYPES, getPassportState, type TravellerReadiness } from '@qafila/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -12,8 +12,8 @@ export function ScanButton({ tourId, travellers }: { tourId: string; travellers:
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [isChoosing, setIsChoosing] = useState(false);
-  const candidates = travellers.filter(({ documentStatuses }) =>
-    Object.values(documentStatuses).some(canSubmitDocument),
+  const candidates = travellers.filter((traveller) =>
+    DOCUMENT_TYPES.some((type) => canSubmitDocument(traveller, type)),
   );
   const onlyCandidate = candidates.length === 1 ? candidates[0] : undefined;
 

@@ -1,4 +1,4 @@
-import { getPassportState, type DocumentType, type IdentityDocument, type TravellerReadiness } from '@qafila/domain';
+import type { DocumentType, IdentityDocument, TravellerReadiness } from '@qafila/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -15,7 +15,6 @@ interface TravellerCardProps {
 /** The passport always has a row, so that a missing one shows; the optional ID card has one once it is sent. */
 export function TravellerCard({ traveller, documents, onRename }: TravellerCardProps): ReactElement {
   const { t } = useTranslation();
-  const idCardStatus = traveller.documentStatuses.id_card;
 
   function findDocument(type: DocumentType): IdentityDocument | undefined {
     return documents.find((document) => document.type === type);
@@ -23,14 +22,9 @@ export function TravellerCard({ traveller, documents, onRename }: TravellerCardP
 
   return (
     <ListGroup>
-      <DocumentRow
-        traveller={traveller}
-        type="passport"
-        state={getPassportState(traveller)}
-        document={findDocument('passport')}
-      />
-      {idCardStatus && (
-        <DocumentRow traveller={traveller} type="id_card" state={idCardStatus} document={findDocument('id_card')} />
+      <DocumentRow traveller={traveller} type="passport" document={findDocument('passport')} />
+      {traveller.documentStatuses.id_card && (
+        <DocumentRow traveller={traveller} type="id_card" document={findDocument('id_card')} />
       )}
       {traveller.seatIndex > 0 && (
         <Button

@@ -1,9 +1,10 @@
-import type { MemberTour } from '@qafila/domain';
+import { hasTourPermission, type MemberTour } from '@qafila/domain';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ListGroup, ListRow, SectionHeader } from '../../../../components';
+import { HubReadinessRow } from '../../../Documents/components/staff/HubReadinessRow';
 import { useRollCalls } from '../../../RollCall/hooks/useRollCalls';
 
 export function HubTravellerSection({ tour }: { tour: MemberTour }): ReactElement {
@@ -28,6 +29,7 @@ export function HubTravellerSection({ tour }: { tour: MemberTour }): ReactElemen
           subtitle={latestResult?.rollCall.title ?? t('rollCall.empty')}
           onPress={() => navigation.navigate('RollCalls', params)}
         />
+        {hasTourPermission(tour.membership, 'reviewDocuments') && <HubReadinessRow tour={tour} />}
       </ListGroup>
     </>
   );
