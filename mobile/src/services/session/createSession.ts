@@ -79,6 +79,8 @@ export function createSession(
     if (reason === 'chosen') {
       eraseAccountDatabase(database);
       files.deleteAllFiles();
+    } else {
+      files.deleteFilesExcept('temporary', []);
     }
   }
 

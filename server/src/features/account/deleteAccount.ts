@@ -8,6 +8,7 @@ import { assertNotLastAdmin } from '../agencies/service';
 import type { Actor } from '../auth/Actor';
 import { deleteAccountDocuments } from '../documents/documentDeletion';
 import { deleteUnreferencedFiles } from '../files/fileDeletion';
+import { listUnattachedKeys } from '../files/queries';
 import { deleteAlertsClosedByUser } from '../help/queries';
 import { anonymizeUserMessages } from '../messages/anonymizeUserMessages';
 import { listUserRequests } from '../requests/queries';
@@ -40,11 +41,12 @@ export async function deleteAccount(context: ServerContext, actor: Actor, passwo
     await incrementUserTourRevisions(client, userId);
     const messages = await anonymizeUserMessages(client, userId);
     const documentKeys = await deleteAccountDocuments(client, userId);
+    const unattachedKeys = await listUnattachedKeys(client, userId);
     await deleteAlertsClosedByUser(client, userId);
     await deleteUser(client, userId);
     return {
       tourIds: new Set([...affectedTourIds, ...messages.tourIds]),
-      fileKeys: [...messages.imageKeys, ...documentKeys],
+      fileKeys: [...messages.imageKeys, ...documentKeys, ...unattachedKeys],
     };
   });
 

@@ -1,6 +1,6 @@
 import type { UploadedFile } from '@qafila/domain';
 
-import { executeStatement, queryOptionalRow, type DatabaseClient } from '../../db/query';
+import { executeStatement, queryOptionalRow, queryRows, type DatabaseClient } from '../../db/query';
 
 export interface FileRecord extends UploadedFile {
   uploaderId: string | null;
@@ -28,6 +28,11 @@ export function findFile(client: DatabaseClient, key: string): Promise<FileRecor
 /** The lock prevents the file's deletion until the transaction ends. */
 export function lockFile(client: DatabaseClient, key: string): Promise<FileRecord | undefined> {
   return queryOptionalRow(client, `${SELECT_FILE} FOR NO KEY UPDATE`, [key]);
+}
+
+export async function listUnattachedKeys(client: DatabaseClient, uploaderId: string): Promise<string[]> {
+  const sql = 'SELECT key FROM files WHERE uploader_id = $1 AND NOT was_attached';
+  return (await queryRows<{ key: string }>(client, sql, [uploaderId])).map(({ key }) => key);
 }
 
 export async function markFileAttached(client: DatabaseClient, key: string): Promise<void> {

@@ -143,6 +143,15 @@ describe('account deletion', () => {
     expect(await countStoredFiles(keys)).toBe(0);
   });
 
+  it('deletes the bytes of a photo that was uploaded but never submitted', async () => {
+    const { pilgrim } = await createTourWithParty(server);
+    const key = await uploadFile(pilgrim, createSamplePng());
+
+    await pilgrim.delete('/me', { password: TEST_PASSWORD });
+
+    expect(await countStoredFiles([key])).toBe(0);
+  });
+
   it('keeps the files that a reviewer uploaded for others', async () => {
     const { admin, tour, pilgrim, travellers } = await createTourWithParty(server);
     const reviewer = await createAssignedStaff(admin, tour, { canReviewDocs: true });
