@@ -3,10 +3,13 @@ import type { QueryKey } from '@tanstack/react-query';
 
 import { ApiError } from '../api/ApiError';
 import { assertSocketConnected, emitClientEvent } from '../api/emitClientEvent';
+import { createCachingUploader } from '../files/createCachingUploader';
 import { storeServerMessages } from '../local/messageStore';
 import { OUTBOX_PRIORITIES, type OutboxContext, type OutboxKind } from '../outbox/OutboxKind';
 
 import type { TextMessagePayload } from './textMessageKind';
+
+const uploadWithCache = createCachingUploader();
 
 /** The file's name in the `outbox` collection. A URI is not stored, because iOS changes it with an app update. */
 export function getQueuedImageName(messageId: string): string {
@@ -26,10 +29,9 @@ async function uploadQueuedImage({ files, queryClient }: OutboxContext, messageI
     queryClient.setQueryData(getUploadProgressKey(messageId), progress);
   }
 
-  reportProgress(0);
-  const imageKey = await files.uploadFile(uri, reportProgress).finally(() => reportProgress(null));
+  const imageKey = await uploadWithCache(files, uri, reportProgress).finally(() => reportProgress(null));
   // Saved under its key, so that the sender does not download its own image.
-  await files.importFile('chat', imageKey, uri);
+  if (!files.findFile('chat', imageKey)) await files.importFile('chat', imageKey, uri);
   return imageKey;
 }
 

@@ -3,7 +3,7 @@ import type { Message } from '@qafila/domain';
 import type { Observable, Unsubscribe } from '../../utils/createObservable';
 import { createRetryingTask } from '../../utils/createRetryingTask';
 import { isTransientError } from '../api/isTransientError';
-import { CHAT_TOPIC, storeServerMessages } from '../local/messageStore';
+import { CHAT_TOPIC, deleteExpiredRelayedMessages, storeServerMessages } from '../local/messageStore';
 import { isConversationStored, listOutdatedCursors, recordLiveChange } from '../local/syncCursorStore';
 
 import type { ChatContext } from './ChatContext';
@@ -46,7 +46,9 @@ export function maintainChatSync(
     const conversationResults = await Promise.all(
       listOutdatedCursors(database).map((cursor) => settleStep(syncConversation(context, cursor, signal))),
     );
-    return [...tourResults, ...conversationResults].every(Boolean);
+    const isComplete = [...tourResults, ...conversationResults].every(Boolean);
+    if (isComplete && tourResults.length > 0) deleteExpiredRelayedMessages(database, new Date());
+    return isComplete;
   }
 
   function invalidateTours(): void {

@@ -1,4 +1,4 @@
-import type { Message } from '@qafila/domain';
+import { RELAY_LIMITS, type Message } from '@qafila/domain';
 
 import type { AccountDatabase } from '../../db/accountDatabase';
 
@@ -52,6 +52,13 @@ export function storeRelayedMessage({ database, userId }: ChatAccount, message: 
      FROM messages WHERE conversation_id = ?2`,
     [body.id, body.conversationId, body.sentAt, JSON.stringify(body), Number(body.senderId !== userId)],
   );
+  if (rowCount > 0) database.notifyChange(CHAT_TOPIC);
+}
+
+/** Deletes the relayed messages that no phone can upload any more. The server lacks them, so staff cannot delete them. */
+export function deleteExpiredRelayedMessages(database: AccountDatabase, now: Date): void {
+  const cutoff = new Date(now.getTime() - RELAY_LIMITS.envelopeAgeMs).toISOString();
+  const rowCount = database.executeStatement('DELETE FROM messages WHERE sequence IS NULL AND sent_at < ?', [cutoff]);
   if (rowCount > 0) database.notifyChange(CHAT_TOPIC);
 }
 

@@ -5,8 +5,7 @@ import { TabScreen } from '../../../components';
 import { useCurrentUser } from '../../../context/SessionContext';
 import { NoTourState } from '../../Trip/components/NoTourState';
 import { useTourSelection } from '../../Trip/hooks/useTourSelection';
-import { ConversationList } from '../components/list/ConversationList';
-import { TourChips } from '../components/list/TourChips';
+import { TourConversations } from '../components/list/TourConversations';
 
 export function ChatScreen(): ReactElement {
   const { t } = useTranslation();
@@ -16,8 +15,7 @@ export function ChatScreen(): ReactElement {
   if (currentTour) {
     return (
       <TabScreen title={t('chat.title')}>
-        <TourChips selectedTourId={currentTour.id} />
-        <ConversationList key={currentTour.id} tour={currentTour} />
+        <TourConversations key={currentTour.id} initialTour={currentTour} />
       </TabScreen>
     );
   }

@@ -1,7 +1,7 @@
 import { createTestDatabase } from '../../../test-utils/createTestDatabase';
 import { buildConversation, buildMessage } from '../../../test-utils/factories';
 import { markConversationRead, readConversations, storeConversations } from '../conversationStore';
-import { readMessages, storeRelayedMessage, storeServerMessages } from '../messageStore';
+import { deleteExpiredRelayedMessages, readMessages, storeRelayedMessage, storeServerMessages } from '../messageStore';
 import { updateHistoryCursor } from '../syncCursorStore';
 
 async function setUpAccount() {
@@ -96,4 +96,15 @@ describe('unread count', () => {
 
     expect(readUnreadCount(account)).toBe(1);
   });
+});
+
+it('deletes only the relayed messages that the server has not stored within 24 hours', async () => {
+  const account = await setUpAccount();
+  storeServerMessages(account, [{ ...buildMessage(1), sentAt: '2027-01-07T09:00:00.000Z' }]);
+  storeRelayedMessage(account, { ...buildMessage(2), sentAt: '2027-01-07T09:59:00.000Z' });
+  storeRelayedMessage(account, { ...buildMessage(3), sentAt: '2027-01-07T10:01:00.000Z' });
+
+  deleteExpiredRelayedMessages(account.database, new Date('2027-01-08T10:00:00Z'));
+
+  expect(readTexts(account)).toEqual(['Message 1', 'Message 3']);
 });

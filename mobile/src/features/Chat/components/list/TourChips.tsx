@@ -1,17 +1,17 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { useDispatch } from 'react-redux';
 
 import { Chip, ChipRow } from '../../../../components';
-import { selectTour } from '../../../../store/tourSelectionSlice';
 import { joinDetails } from '../../../../utils/joinDetails';
-import { useChatTours } from '../../hooks/useChatTours';
+import type { ChatTour } from '../../hooks/useChatTours';
 
-export function TourChips({ selectedTourId }: { selectedTourId: string }): ReactElement | null {
-  const dispatch = useDispatch();
-  const chatTours = useChatTours();
-  if (chatTours.length < 2) return null;
+interface TourChipsProps {
+  chatTours: ChatTour[];
+  selectedTourId: string;
+  onSelect: (tourId: string) => void;
+}
 
+export function TourChips({ chatTours, selectedTourId, onSelect }: TourChipsProps): ReactElement {
   return (
     <View className="px-5 pb-3.5">
       <ChipRow>
@@ -21,7 +21,7 @@ export function TourChips({ selectedTourId }: { selectedTourId: string }): React
             icon={unreadCount > 0 ? 'chatbubble-ellipses' : undefined}
             label={joinDetails(tour.title, unreadCount > 0 && String(unreadCount))}
             isSelected={tour.id === selectedTourId}
-            onPress={() => dispatch(selectTour(tour.id))}
+            onPress={() => onSelect(tour.id)}
           />
         ))}
       </ChipRow>
