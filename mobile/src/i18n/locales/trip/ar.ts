@@ -45,6 +45,7 @@ export const ar: Translation<typeof en> = {
   },
   announcements: {
     title: 'الإعلانات',
+    moreUnread: 'غير المقروء: {{total}}',
     unread: 'جديد',
     empty: 'لا إعلانات بعد',
     emptyHint: 'تظهر أخبار المشرفين هنا وتصل في إشعار.',

@@ -33,6 +33,7 @@ export const en = {
   },
   announcements: {
     title: 'Announcements',
+    moreUnread: '{{total}} more unread',
     unread: 'New',
     empty: 'No announcements yet',
     emptyHint: 'News from the tour’s staff appears here and arrives as a notification.',

@@ -24,9 +24,15 @@ export function LatestAnnouncements({ tour, content: { announcements }, now }: S
     )
     .slice(0, limits.cardCount);
 
+  function getActionLabel(): string {
+    const hiddenUnreadCount = announcements.filter(isUnread).length - shownAnnouncements.filter(isUnread).length;
+    if (hiddenUnreadCount > 0) return t('trip.announcements.moreUnread', { total: hiddenUnreadCount });
+    if (announcements.length > 1) return t('common.allCount', { total: announcements.length });
+    return t('nextStep.openAnnouncement');
+  }
+
   const openAllAction = {
-    label:
-      announcements.length > 1 ? t('common.allCount', { total: announcements.length }) : t('nextStep.openAnnouncement'),
+    label: getActionLabel(),
     onPress: () => navigation.navigate('Announcements', { tourId: tour.id }),
   };
 
