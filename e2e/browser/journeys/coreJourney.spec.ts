@@ -1,10 +1,12 @@
-import { createAdmin, getRelativeDate, TEST_PASSWORD } from '@qafila/dev/testing';
+import { getRelativeDate, TEST_PASSWORD } from '@qafila/dev/testing';
 
 import { openBrowserPhone } from '../support/openBrowserPhone';
 import { pickDate, pickTime } from '../support/pickers';
+import { ADMIN_EMAIL, runCreateAgencyCommand } from '../support/runCreateAgencyCommand';
 import { expect, test } from '../support/test';
 
-test.use({ isSeeded: false });
+// The admin's phone is east of Saudi Arabia and the pilgrim's is west of it.
+test.use({ isSeeded: false, timezoneId: 'Asia/Jakarta' });
 
 const startDate = getRelativeDate(1);
 
@@ -62,11 +64,11 @@ async function addProgrammeItem(phone) {
 test('a tour typed in by an admin is requested, approved and followed by a new pilgrim', async ({
   phone: adminPhone,
   server,
-  context,
+  browser,
 }) => {
   test.slow();
-  const admin = await createAdmin(server);
-  await adminPhone.fillField('E-mail or phone number', admin.email);
+  await runCreateAgencyCommand(server);
+  await adminPhone.fillField('E-mail or phone number', ADMIN_EMAIL);
   await adminPhone.fillField('Password', TEST_PASSWORD);
   await adminPhone.press('Sign in');
   await createTour(adminPhone);
@@ -78,7 +80,11 @@ test('a tour typed in by an admin is requested, approved and followed by a new p
   await adminPhone.press('Publish tour');
   await adminPhone.press(/^Join requests/);
 
-  const pilgrimPhone = await openBrowserPhone(await context.newPage(), server, '2');
+  const pilgrimPhone = await openBrowserPhone(
+    await browser.newPage({ timezoneId: 'America/Los_Angeles' }),
+    server,
+    '2',
+  );
   await pilgrimPhone.press('Create an account');
   await pilgrimPhone.fillField('Full name', 'Aisha Demir');
   await pilgrimPhone.fillField('E-mail or phone number', '0532 123 45 67');
@@ -95,7 +101,9 @@ test('a tour typed in by an admin is requested, approved and followed by a new p
   await expect(pilgrimPhone.getText('Meet at the airport')).toBeVisible();
   await pilgrimPhone.press('Transport/Flights');
   await expect(pilgrimPhone.getText('3 h 35 min')).toBeVisible();
+  await expect(pilgrimPhone.getText('15:15')).toBeVisible();
   await pilgrimPhone.press('Hotel');
+  await expect(pilgrimPhone.getText('Check-in').locator('..')).toContainText(` ${Number(startDate.slice(-2))} `);
   await pilgrimPhone.press('Directions');
   expect(await pilgrimPhone.page.evaluate(() => previewPhone.device.lastOpenedUrl.getValue())).toContain(
     '21.4225,39.8262',

@@ -1,8 +1,9 @@
 import { TEST_PASSWORD } from '@qafila/dev/testing';
 
 import type { BrowserPhone } from '../../support/openBrowserPhone';
+import { ADMIN_EMAIL } from '../../support/runCreateAgencyCommand';
 
-import { ADMIN_EMAIL, pressControls, type Scenario } from './scenario';
+import { pressControls, type Scenario } from './scenario';
 
 const INVITATION_CODE_PATTERN = /^\W?[A-Z\d]{4}[- ][A-Z\d]{4}[- ][A-Z\d]{4}\W?$/;
 

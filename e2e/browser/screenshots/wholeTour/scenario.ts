@@ -1,15 +1,12 @@
-import { execFile } from 'node:child_process';
-import { promisify } from 'node:util';
-
 import type { Browser } from '@playwright/test';
-import { getRelativeDate, TEST_PASSWORD } from '@qafila/dev/testing';
+import { getRelativeDate } from '@qafila/dev/testing';
 import { readBody } from '@qafila/dev/testing/TestApi';
 import { addCalendarDays } from '@qafila/domain';
 
 import { openBrowserPhone, type BrowserPhone } from '../../support/openBrowserPhone';
+import { runCreateAgencyCommand } from '../../support/runCreateAgencyCommand';
 import { expect, type PreviewServer } from '../../support/test';
 
-export const ADMIN_EMAIL = 'zeynep@example.com';
 export const TOUR_DAY_COUNT = 10;
 export const CHAT_TAB = /^Chat(,|$)/;
 export const MAP_TAB = /^Map(,|$)/;
@@ -64,21 +61,7 @@ export async function createScenario(browser: Browser, server: PreviewServer) {
         await page.evaluate(() => previewPhone.restartApp());
       }
     },
-    async runCreateAgencyCommand() {
-      const { databaseUrl } = await readBody<{ databaseUrl: string }>(
-        server.sendRequest({ method: 'GET', url: '/fixtures/database' }),
-      );
-      const options = [
-        '--name=Nur Travel',
-        '--phone=+90 212 555 01 00',
-        '--admin-name=Zeynep Arslan',
-        `--admin-email=${ADMIN_EMAIL}`,
-      ];
-      await promisify(execFile)(process.execPath, ['--import', 'tsx', 'src/cli/createAgency.ts', ...options], {
-        cwd: '../server',
-        env: { ...process.env, DATABASE_URL: databaseUrl, ADMIN_PASSWORD: TEST_PASSWORD },
-      });
-    },
+    runCreateAgencyCommand: () => runCreateAgencyCommand(server),
   };
 }
 
