@@ -20,7 +20,7 @@ export function isExpiringTooSoon(expiryDate: CalendarDate, tour: Pick<TourDates
   return expiryDate < getRequiredExpiryDate(tour);
 }
 
-/** An approved document can still be rejected, which is how a mistake is corrected or a renewed passport sent. */
+/** An approved document can still be rejected, which is how a mistake is corrected. */
 export function canReviewDocument(currentStatus: DocumentStatus, nextStatus: ReviewedStatus): boolean {
   return currentStatus === 'submitted' || (currentStatus === 'approved' && nextStatus === 'rejected');
 }

@@ -1,7 +1,7 @@
 import type { Observable } from '../../utils/createObservable';
 import type { ProgressListener } from '../device/files/FileTransfer';
 
-/** A directory of the account's files. `temporary` is emptied at each start of the app. */
+/** A directory of the account's files. `temporary` is emptied at each start of the app and on sign-out. */
 export type FileCollection = 'audio' | 'chat' | 'outbox' | 'sharedFiles' | 'temporary';
 
 export type SavedFileState =
