@@ -46,8 +46,9 @@ it('filters by city in any spelling', async () => {
 });
 
 it('offers one filter entry for all spellings of a city', async () => {
-  for (const departureCity of ['İstanbul', 'istanbul ', 'ISTANBUL'])
+  for (const departureCity of ['İstanbul', 'istanbul ', 'ISTANBUL']) {
     await createPublishedTour(admin, { departureCity });
+  }
 
   expect((await admin.get('/tours/filters')).json().departureCities).toHaveLength(1);
 });
@@ -63,4 +64,10 @@ it('pages through tours with the same start date without a gap or a repeat', asy
 
 it('returns 400 for a malformed cursor', async () => {
   expect((await admin.get('/tours?cursor=abc')).statusCode).toBe(400);
+});
+
+it("does not fail a request for a concurrent request's malformed cursor", async () => {
+  const responses = await Promise.all([admin.get('/tours?cursor=abc'), admin.get('/tours')]);
+
+  expect(responses.map(({ statusCode }) => statusCode)).toEqual([400, 200]);
 });
