@@ -1,10 +1,14 @@
 import { defineConfig } from 'vitest/config';
 
+import { WAIT_OPTIONS } from './src/test-utils/waitOptions.ts';
+
 export default defineConfig({
   test: {
+    globalSetup: 'src/test-utils/buildServer.ts',
+    reporters: 'minimal',
     testTimeout: 60_000,
     hookTimeout: 60_000,
-    expect: { poll: { timeout: 45_000 } },
+    expect: { poll: WAIT_OPTIONS },
     maxWorkers: 2,
     isolate: false,
   },

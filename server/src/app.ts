@@ -4,10 +4,8 @@ import { LIMITS } from '@qafila/domain';
 import Fastify, { type FastifyInstance } from 'fastify';
 
 import type { ServerContext, ServerDependencies } from './context';
-import { createBatchWriter } from './db/batching';
+import { createBatchedQueries } from './createBatchedQueries';
 import { createAccessTokens } from './features/auth/accessTokens';
-import { insertPings } from './features/locations/queries';
-import { createMessageWriter } from './features/messages/createMessageWriter';
 import { registerFeatures } from './features/registerFeatures';
 import { startJobWorker } from './jobs/startJobWorker';
 import { logSerializers } from './logSerializers';
@@ -63,8 +61,7 @@ export async function createServer(
     createRateLimiter: (operationName, limit, windowSeconds) =>
       createRateLimiter(operationName, limit * rateLimitMultiplier, windowSeconds),
     realtime,
-    writeMessage: createMessageWriter(pool),
-    writePing: createBatchWriter((pings) => insertPings(pool, pings)),
+    batchedQueries: createBatchedQueries(pool),
   };
 
   registerErrorHandler(app);

@@ -1,9 +1,8 @@
 import type { FastifyBaseLogger, FastifyLoggerOptions } from 'fastify';
 import type { Pool } from 'pg';
 
+import type { BatchedQueries } from './createBatchedQueries';
 import type { AccessTokens } from './features/auth/accessTokens';
-import type { PingInsertion, ReceivedPing } from './features/locations/queries';
-import type { MessageWriter } from './features/messages/createMessageWriter';
 import type { PushSender } from './push/PushSender';
 import type { AttemptLimiter, RateLimiter } from './rateLimits';
 import type { Realtime } from './realtime/createRealtime';
@@ -31,6 +30,5 @@ export interface ServerContext extends Omit<ServerDependencies, 'jwtSecret' | 'l
   /** Applies `rateLimitMultiplier` to `limit`. */
   createRateLimiter: (operationName: string, limit: number, windowSeconds: number) => RateLimiter;
   realtime: Realtime;
-  writeMessage: MessageWriter;
-  writePing: (ping: ReceivedPing) => Promise<PingInsertion>;
+  batchedQueries: BatchedQueries;
 }

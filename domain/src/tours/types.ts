@@ -43,7 +43,8 @@ export interface TourDetail extends Tour {
   itinerary: ItineraryDay[];
 }
 
-export type TourRole = 'pilgrim' | 'guide' | 'leader' | 'admin';
+export const TOUR_ROLES = ['pilgrim', 'guide', 'leader', 'admin'] as const;
+export type TourRole = (typeof TOUR_ROLES)[number];
 
 export interface Membership {
   role: TourRole;

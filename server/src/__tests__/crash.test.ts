@@ -11,10 +11,11 @@ import {
   getMessageInput,
   registerPushToken,
   uploadFile,
+  WAIT_OPTIONS,
 } from '../test-utils';
 
 import { startFakeGorush } from './support/startFakeGorush';
-import { setUpFixtureServer, startServerProcess, WAIT_OPTIONS } from './support/startServerProcess';
+import { setUpFixtureServer, startServerProcess } from './support/startServerProcess';
 
 const WRITER_COUNT = 3;
 const MIN_WRITE_COUNT = 20;

@@ -8,10 +8,10 @@ import {
   createContentItem,
   getContentInputs,
   getMessageInput,
+  lockTable,
   registerPushToken,
 } from '../test-utils';
 
-import { lockTable } from './support/lockTable';
 import { startDatabaseProxy } from './support/startDatabaseProxy';
 import { startFakeGorush } from './support/startFakeGorush';
 import { setUpFixtureServer, startServerProcess } from './support/startServerProcess';

@@ -2,8 +2,7 @@ import { LIMITS } from '@qafila/domain';
 import { expect, it } from 'vitest';
 
 import { readServerConfig } from '../config';
-import { createPilgrim, setUpTestServer } from '../test-utils';
-import { requestLogin } from '../test-utils/logins';
+import { createPilgrim, requestLogin, setUpTestServer } from '../test-utils';
 
 const ENVIRONMENT = {
   DATABASE_URL: 'postgres://db/qafila',

@@ -6,10 +6,10 @@ import {
   createContentItem,
   getContentInputs,
   getMessageInput,
+  lockTable,
   registerPushToken,
 } from '../test-utils';
 
-import { lockTable } from './support/lockTable';
 import { startFakeGorush } from './support/startFakeGorush';
 import { setUpFixtureServer, startServerProcess } from './support/startServerProcess';
 

@@ -3,27 +3,27 @@ import type { FastifyInstance } from 'fastify';
 import type { Pool } from 'pg';
 import { Server, type DefaultEventsMap, type Socket } from 'socket.io';
 
+import { UnauthenticatedError } from '../errors';
 import type { AccessTokens } from '../features/auth/accessTokens';
 import type { Actor } from '../features/auth/Actor';
-import { findActors } from '../features/auth/sessionQueries';
 import { convertToApiError, getErrorBody } from '../plugins/errorHandler';
 
+import { configureConnection } from './configureConnection';
 import { createEventRouter, type EventRouter } from './createEventRouter';
+import { createSocketAccessLoader } from './createSocketAccessLoader';
 import { registerSocketDrain } from './registerSocketDrain';
-import { getUserRoom, listAllowedRooms } from './rooms';
+import { getUserRoom } from './rooms';
 
 interface SocketData {
   actor: Actor;
   /** Rooms loaded during the handshake, joined on connection. */
   initialRooms?: string[];
-  /** Value of the access version when the socket's rooms were last loaded. */
-  accessVersion: number;
 }
 
 /** Client events are untrusted input, so their arguments stay unknown until they are validated. */
 type ClientEvents = Record<string, (...eventArguments: unknown[]) => void>;
 
-export type RealtimeSocket = Socket<ClientEvents, ServerToClientEvents, DefaultEventsMap, SocketData>;
+type RealtimeSocket = Socket<ClientEvents, ServerToClientEvents, DefaultEventsMap, SocketData>;
 
 export interface Realtime extends Pick<EventRouter, 'registerEvent' | 'listEventNames'> {
   io: Server<ClientEvents, ServerToClientEvents, DefaultEventsMap, SocketData>;
@@ -40,42 +40,29 @@ export function createRealtime(app: FastifyInstance, pool: Pool, accessTokens: A
     serveClient: false,
     maxHttpBufferSize: LIMITS.jsonBytes,
   });
-  // Each socket would otherwise retain the HTTP request of its handshake.
-  io.engine.on('connection', (engineSocket: { request: unknown }) => (engineSocket.request = null));
+  io.engine.on('connection', configureConnection);
   const { registerEvent, listEventNames, dispatchEvent } = createEventRouter(app.log);
   const { trackEvent } = registerSocketDrain(app, io.engine);
-  let accessVersion = 0;
+  const { loadAccess, reportChange } = createSocketAccessLoader(pool);
 
   async function syncSocketAccess(socket: RealtimeSocket): Promise<void> {
-    const loadedVersion = accessVersion;
-    socket.data.accessVersion = loadedVersion;
-    const [actor] = await findActors(pool, [socket.data.actor.sessionId]);
-    if (!actor) {
+    try {
+      const { actor, rooms } = await loadAccess(() => accessTokens.authenticateSession(socket.data.actor.sessionId));
+      socket.data.actor = actor;
+      for (const room of socket.rooms) {
+        if (room !== socket.id && !rooms.includes(room)) void socket.leave(room);
+      }
+      await socket.join(rooms);
+    } catch (error) {
+      if (!(error instanceof UnauthenticatedError)) app.log.error({ err: error }, 'Socket access was not loaded');
+      // Fails closed: a client whose login still exists reconnects, and the handshake loads its rooms.
       socket.disconnect(true);
-      return;
     }
-    const allowedRooms = await listAllowedRooms(pool, actor.userId);
-    if (socket.data.accessVersion !== loadedVersion) return syncSocketAccess(socket);
-
-    socket.data.actor = actor;
-    for (const room of socket.rooms) {
-      if (room !== socket.id && !allowedRooms.includes(room)) void socket.leave(room);
-    }
-    await socket.join(allowedRooms);
-  }
-
-  /** Fails closed: the client reconnects, and the handshake loads its rooms. */
-  function syncOrCloseSocket(socket: RealtimeSocket): Promise<void> {
-    return syncSocketAccess(socket).catch((error: unknown) => {
-      app.log.error({ err: error }, 'Socket access synchronisation failed');
-      socket.disconnect(true);
-    });
   }
 
   async function authenticateSocket(socket: RealtimeSocket): Promise<void> {
-    socket.data.accessVersion = accessVersion;
-    socket.data.actor = await accessTokens.authenticateToken(socket.handshake.auth.token);
-    socket.data.initialRooms = await listAllowedRooms(pool, socket.data.actor.userId);
+    const { actor, rooms } = await loadAccess(() => accessTokens.authenticateToken(socket.handshake.auth.token));
+    socket.data = { actor, initialRooms: rooms };
   }
 
   io.use((socket, next) => {
@@ -94,8 +81,6 @@ export function createRealtime(app: FastifyInstance, pool: Pool, accessTokens: A
     socket.onAny((eventName: string, ...eventArguments: unknown[]) => {
       trackEvent(() => dispatchEvent(socket.data.actor, eventName, eventArguments));
     });
-    // syncUserAccess cannot find a socket that is still in its handshake.
-    if (socket.data.accessVersion !== accessVersion) void syncOrCloseSocket(socket);
   });
 
   return {
@@ -103,11 +88,11 @@ export function createRealtime(app: FastifyInstance, pool: Pool, accessTokens: A
     registerEvent,
     listEventNames,
     async syncUserAccess(userIds) {
-      accessVersion += 1;
+      reportChange(userIds);
       const sockets = userIds
         .flatMap((userId) => [...(io.sockets.adapter.rooms.get(getUserRoom(userId)) ?? [])])
         .flatMap((socketId) => io.sockets.sockets.get(socketId) ?? []);
-      await Promise.all(sockets.map(syncOrCloseSocket));
+      await Promise.all(sockets.map(syncSocketAccess));
     },
   };
 }

@@ -1,7 +1,6 @@
 import { hasTourPermission } from '@qafila/domain';
 
-import type { DatabaseClient } from '../db/query';
-import { listMemberships } from '../features/membership/queries';
+import type { TourMembership } from '../features/membership/queries';
 
 /** Every socket of one user. */
 export function getUserRoom(userId: string): string {
@@ -18,8 +17,7 @@ export function getStaffRoom(tourId: string): string {
   return `staff:${tourId}`;
 }
 
-export async function listAllowedRooms(client: DatabaseClient, userId: string): Promise<string[]> {
-  const memberships = await listMemberships(client, userId);
+export function getAllowedRooms(userId: string, memberships: TourMembership[]): string[] {
   const staffMemberships = memberships.filter((membership) => hasTourPermission(membership, 'superviseMembers'));
   return [
     getUserRoom(userId),

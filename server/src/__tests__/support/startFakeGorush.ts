@@ -4,7 +4,7 @@ import { json } from 'node:stream/consumers';
 
 import { onTestFinished, vi } from 'vitest';
 
-import { WAIT_OPTIONS } from './startServerProcess';
+import { WAIT_OPTIONS } from '../../test-utils';
 
 /** An HTTP push gateway that leaves every request pending until the test calls `respondWith`. */
 export async function startFakeGorush() {

@@ -6,11 +6,9 @@ import { getFileDirectory } from '@qafila/dev/server/fileDirectory';
 import { createHttpApi } from '@qafila/dev/testing/createHttpApi';
 import { onTestFinished, vi } from 'vitest';
 
-import { createUserClient, setUpTestServer, type TestUser } from '../../test-utils';
+import { createUserClient, setUpTestServer, type TestUser, WAIT_OPTIONS } from '../../test-utils';
 
 const JWT_SECRET = 'process-test-secret-0123456789-0123456789';
-
-export const WAIT_OPTIONS = { timeout: 45_000 };
 
 /** An in-process server for fixtures and assertions. A server process on its database accepts its tokens. */
 export function setUpFixtureServer() {
@@ -19,7 +17,7 @@ export function setUpFixtureServer() {
 
 /** Runs the production entry point on a free port, until the end of the test. Rejects with stderr if it exits first. */
 export async function startServerProcess(databaseUrl: string, environment = {}) {
-  const child = spawn(process.execPath, ['--import', 'tsx', 'src/main.ts'], {
+  const child = spawn(process.execPath, ['dist/main.js'], {
     env: {
       DATABASE_URL: databaseUrl,
       JWT_SECRET,

@@ -18,7 +18,7 @@ function runCreateAgency(phone) {
     '--admin-email',
     'Zeynep@Example.com',
   ];
-  return promisify(execFile)(process.execPath, ['--import', 'tsx', 'src/cli/createAgency.ts', ...options], {
+  return promisify(execFile)(process.execPath, ['dist/cli/createAgency.js', ...options], {
     env: { DATABASE_URL: server.databaseUrl, ADMIN_PASSWORD: TEST_PASSWORD },
   });
 }

@@ -8,7 +8,7 @@ import { createAdmin, setUpTestServer } from '../../test-utils';
 const server = setUpTestServer();
 
 function runIssueResetCode(identifier) {
-  const commandArguments = ['--import', 'tsx', 'src/cli/issueResetCode.ts', '--identifier', identifier];
+  const commandArguments = ['dist/cli/issueResetCode.js', '--identifier', identifier];
   return promisify(execFile)(process.execPath, commandArguments, { env: { DATABASE_URL: server.databaseUrl } });
 }
 

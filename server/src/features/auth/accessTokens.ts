@@ -12,6 +12,8 @@ const ACCESS_TOKEN_LIFETIME = '1h';
 export interface AccessTokens {
   signToken: (sessionId: string) => string;
   /** Reads the session and the role from the database, so that a revocation applies to the next request. */
+  authenticateSession: (sessionId: string) => Promise<Actor>;
+  /** Verifies `token`, and authenticates its session. */
   authenticateToken: (token: unknown) => Promise<Actor>;
 }
 
@@ -27,13 +29,18 @@ export function createAccessTokens(jwt: JWT, pool: Pool): AccessTokens {
     }
   }
 
+  async function authenticateSession(sessionId: string): Promise<Actor> {
+    const actor = await loadActor(sessionId);
+    if (!actor) throw new UnauthenticatedError('accessToken belongs to an ended session');
+    return actor;
+  }
+
   return {
     signToken: (sessionId) => jwt.sign({ sid: sessionId }, { expiresIn: ACCESS_TOKEN_LIFETIME }),
+    authenticateSession,
     async authenticateToken(token) {
       if (typeof token !== 'string') throw new UnauthenticatedError('accessToken is missing');
-      const actor = await loadActor(verifyToken(token));
-      if (!actor) throw new UnauthenticatedError('accessToken belongs to an ended session');
-      return actor;
+      return authenticateSession(verifyToken(token));
     },
   };
 }

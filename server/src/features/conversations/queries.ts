@@ -13,19 +13,42 @@ export interface ConversationAccess {
   peerRole: TourRole | null;
 }
 
-// Both fragments take the caller's user id as $2.
-const IS_PARTICIPANT = `(kind = 'group' OR $2 IN (first_user_id, second_user_id))`;
-const PEER_ID = 'CASE WHEN first_user_id = $2 THEN second_user_id ELSE first_user_id END';
+// The parameters of the build functions are SQL expressions.
 
-/** Takes the conversation's id as $1 and the caller's user id as $2. */
-export const SELECT_CONVERSATION_ACCESS = `
-  SELECT conversations.id AS "conversationId", conversations.tour_id AS "tourId", kind, ${PEER_ID} AS "peerId",
-    json_build_object('role', caller.role, 'canReviewDocs', caller.can_review_docs) AS membership,
-    (SELECT role FROM tour_members
-     WHERE kind = 'direct' AND tour_id = conversations.tour_id AND user_id = ${PEER_ID} LIMIT 1) AS "peerRole"
-  FROM conversations,
-    LATERAL (SELECT * FROM tour_members WHERE tour_id = conversations.tour_id AND user_id = $2 LIMIT 1) caller
-  WHERE conversations.id = $1 AND ${IS_PARTICIPANT}`;
+function buildParticipantCondition(userId: string): string {
+  return `(kind = 'group' OR ${userId} IN (first_user_id, second_user_id))`;
+}
+
+function buildPeerId(userId: string): string {
+  return `CASE WHEN first_user_id = ${userId} THEN second_user_id ELSE first_user_id END`;
+}
+
+export function buildConversationAccessQuery(conversationId: string, userId: string): string {
+  const peerId = buildPeerId(userId);
+  return `
+    SELECT conversations.id AS "conversationId", conversations.tour_id AS "tourId", kind, ${peerId} AS "peerId",
+      json_build_object('role', caller.role, 'canReviewDocs', caller.can_review_docs) AS membership,
+      (SELECT role FROM tour_members
+       WHERE kind = 'direct' AND tour_id = conversations.tour_id AND user_id = ${peerId} LIMIT 1) AS "peerRole"
+    FROM conversations,
+      LATERAL (SELECT * FROM tour_members WHERE tour_id = conversations.tour_id AND user_id = ${userId} LIMIT 1) caller
+    WHERE conversations.id = ${conversationId} AND ${buildParticipantCondition(userId)}`;
+}
+
+/** Takes the tour's id as $1 and the caller's user id as $2. */
+const SELECT_USER_CONVERSATIONS = `
+  SELECT conversations.id, tour_id AS "tourId", kind, last_sequence AS "lastSequence",
+    coalesce(read_markers.sequence, 0) AS "readSequence",
+    CASE WHEN kind = 'group' THEN ARRAY(SELECT user_id FROM tour_members WHERE tour_id = $1 ORDER BY user_id)
+      ELSE array_remove(ARRAY[first_user_id, second_user_id], NULL) END AS "memberIds",
+    CASE WHEN peer.id IS NOT NULL THEN json_build_object(
+      'userId', peer.id, 'fullName', peer.full_name,
+      'role', (SELECT role FROM tour_members WHERE tour_id = $1 AND user_id = peer.id LIMIT 1)
+    ) END AS peer
+  FROM conversations
+  LEFT JOIN read_markers ON read_markers.user_id = $2 AND read_markers.conversation_id = conversations.id
+  LEFT JOIN users peer ON peer.id = ${buildPeerId('$2')}
+  WHERE tour_id = $1 AND ${buildParticipantCondition('$2')}`;
 
 /** Returns undefined unless `userId` is a member of the tour and, for a direct chat, one of its two users. */
 export function findConversationAccess(
@@ -33,37 +56,37 @@ export function findConversationAccess(
   conversationId: string,
   userId: string,
 ): Promise<ConversationAccess | undefined> {
-  return queryOptionalRow(client, SELECT_CONVERSATION_ACCESS, [conversationId, userId]);
+  return queryOptionalRow(client, buildConversationAccessQuery('$1', '$2'), [conversationId, userId]);
 }
 
 export function listUserConversations(client: DatabaseClient, tourId: string, userId: string): Promise<Conversation[]> {
   return queryRows(
     client,
-    `WITH members AS (SELECT user_id, role FROM tour_members WHERE tour_id = $1)
-     SELECT conversations.id, tour_id AS "tourId", kind, last_sequence AS "lastSequence",
-       coalesce(read_markers.sequence, 0) AS "readSequence",
-       CASE WHEN kind = 'group' THEN ARRAY(SELECT user_id FROM members ORDER BY user_id)
-         ELSE array_remove(ARRAY[first_user_id, second_user_id], NULL) END AS "memberIds",
-       CASE WHEN peer.id IS NOT NULL
-         THEN json_build_object('userId', peer.id, 'fullName', peer.full_name, 'role', members.role) END AS peer
-     FROM conversations
-     LEFT JOIN read_markers ON read_markers.user_id = $2 AND read_markers.conversation_id = conversations.id
-     LEFT JOIN users peer ON peer.id = ${PEER_ID}
-     LEFT JOIN members ON members.user_id = peer.id
-     WHERE tour_id = $1 AND ${IS_PARTICIPANT}
-     ORDER BY kind = 'group' DESC, peer.full_name, conversations.id`,
+    `${SELECT_USER_CONVERSATIONS} ORDER BY kind = 'group' DESC, peer.full_name, conversations.id`,
     [tourId, userId],
   );
 }
 
-export function listTourContacts(client: DatabaseClient, tourId: string): Promise<ChatContact[]> {
+export function findDirectConversation(
+  client: DatabaseClient,
+  tourId: string,
+  [userId, peerId]: [string, string],
+): Promise<Conversation | undefined> {
+  return queryOptionalRow(
+    client,
+    `${SELECT_USER_CONVERSATIONS} AND first_user_id = least($2, $3::uuid) AND second_user_id = greatest($2, $3::uuid)`,
+    [tourId, userId, peerId],
+  );
+}
+
+export function listTourContacts(client: DatabaseClient, tourId: string, roles: TourRole[]): Promise<ChatContact[]> {
   return queryRows(
     client,
     `SELECT user_id AS "userId", full_name AS "fullName", tour_members.role
      FROM tour_members JOIN users ON users.id = user_id
-     WHERE tour_id = $1
+     WHERE tour_id = $1 AND tour_members.role = ANY($2)
      ORDER BY tour_members.role = 'pilgrim', full_name, user_id`,
-    [tourId],
+    [tourId, roles],
   );
 }
 

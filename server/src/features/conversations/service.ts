@@ -1,13 +1,21 @@
-import { canMessageDirectly, isConversationListed, type ChatContact, type Conversation } from '@qafila/domain';
+import {
+  canMessageDirectly,
+  isConversationListed,
+  TOUR_ROLES,
+  type ChatContact,
+  type Conversation,
+} from '@qafila/domain';
 
 import type { ServerContext } from '../../context';
 import type { DatabaseClient } from '../../db/query';
 import { ForbiddenError, NotFoundError } from '../../errors';
 import type { Actor } from '../auth/Actor';
+import { findTourAccess } from '../membership/queries';
 import { assertTourPermission } from '../membership/service';
 
 import {
   findConversationAccess,
+  findDirectConversation,
   insertDirectConversation,
   listTourContacts,
   listUserConversations,
@@ -40,24 +48,24 @@ export async function listConversations(
 /** Returns the members whom `actor` may message directly. */
 export async function listChatContacts({ pool }: ServerContext, actor: Actor, tourId: string): Promise<ChatContact[]> {
   const { membership } = await assertTourPermission(pool, actor, tourId, 'readContent');
-  const contacts = await listTourContacts(pool, tourId);
-  return contacts.filter(({ userId, role }) => userId !== actor.userId && canMessageDirectly(membership.role, role));
+  const roles = TOUR_ROLES.filter((role) => canMessageDirectly(membership.role, role));
+  const contacts = await listTourContacts(pool, tourId, roles);
+  return contacts.filter(({ userId }) => userId !== actor.userId);
 }
 
 export async function getOrCreateDirectConversation(
-  context: ServerContext,
+  { pool }: ServerContext,
   actor: Actor,
   tourId: string,
   peerId: string,
 ): Promise<Conversation> {
-  const contacts = await listChatContacts(context, actor, tourId);
-  if (!contacts.some(({ userId }) => userId === peerId)) {
+  const { membership } = await assertTourPermission(pool, actor, tourId, 'readContent');
+  const peerRole = (await findTourAccess(pool, tourId, peerId))?.membership?.role ?? null;
+  if (peerId === actor.userId || !canMessageDirectly(membership.role, peerRole)) {
     throw new ForbiddenError(`userId=${actor.userId} may not message userId=${peerId} on tourId=${tourId}`);
   }
-  await insertDirectConversation(context.pool, tourId, [actor.userId, peerId]);
-
-  const conversations = await listUserConversations(context.pool, tourId, actor.userId);
-  const conversation = conversations.find(({ peer }) => peer?.userId === peerId);
+  await insertDirectConversation(pool, tourId, [actor.userId, peerId]);
+  const conversation = await findDirectConversation(pool, tourId, [actor.userId, peerId]);
   if (!conversation) throw new NotFoundError('User', peerId);
   return conversation;
 }

@@ -48,7 +48,7 @@ export async function storePingBatch(
   const tourDay = { tourId, today: getSaudiDate(receivedAt) };
   const pings = clampPingTimes(batch.pings, receivedAt).map((ping) => ({ ...ping, tourId, userId: senderId, via }));
 
-  const insertions = await Promise.all(pings.map((ping) => context.writePing({ ...ping, ...tourDay })));
+  const insertions = await Promise.all(pings.map((ping) => context.batchedQueries.insertPing({ ...ping, ...tourDay })));
   if (!insertions[0]?.isAccepted) {
     await assertTourPermission(context.pool, { userId: senderId }, tourId, 'readContent');
     if (pings.length === 0) return;

@@ -38,12 +38,22 @@ export async function findTourAccess(
   return access;
 }
 
-export function listMemberships(client: DatabaseClient, userId: string): Promise<(Membership & { tourId: string })[]> {
-  return queryRows(
+export interface TourMembership extends Membership {
+  tourId: string;
+}
+
+export async function listMembershipsPerUser(
+  client: DatabaseClient,
+  userIds: readonly string[],
+): Promise<TourMembership[][]> {
+  const rows = await queryRowPerKey<{ memberships: TourMembership[] | null }>(
     client,
-    'SELECT tour_id AS "tourId", role, can_review_docs AS "canReviewDocs" FROM tour_members WHERE user_id = $1',
-    [userId],
+    `SELECT json_agg(json_build_object('tourId', tour_id, 'role', role, 'canReviewDocs', can_review_docs)) AS memberships
+     FROM tour_members WHERE user_id = key."userId"`,
+    '"userId" uuid',
+    userIds.map((userId) => ({ userId })),
   );
+  return rows.map((row) => row?.memberships ?? []);
 }
 
 export async function listMemberIds(client: DatabaseClient, tourId: string): Promise<string[]> {

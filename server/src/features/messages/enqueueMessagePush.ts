@@ -3,7 +3,7 @@ import type { Locale } from '@qafila/domain';
 import { queryRow, type DatabaseClient } from '../../db/query';
 import { enqueuePush } from '../../push/enqueuePush';
 
-import type { SendAccess } from './findSendAccess';
+import type { SendAccess } from './findSendAccesses';
 import type { NewMessage } from './queries';
 
 const PHOTO_TEXT: Record<Locale, string> = { en: 'Photo', ar: 'صورة', tr: 'Fotoğraf', id: 'Foto' };

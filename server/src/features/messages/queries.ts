@@ -35,12 +35,13 @@ export function insertMessage(client: DatabaseClient, message: NewMessage): Prom
   return queryRow(client, INSERT_MESSAGES, [message.conversationId, JSON.stringify([message])]);
 }
 
-export function insertMessages(
-  client: DatabaseClient,
-  conversationId: string,
-  messages: NewMessage[],
-): Promise<Message[]> {
-  return queryRows(client, INSERT_MESSAGES, [conversationId, JSON.stringify(messages)]);
+/** All of `messages` belong to one conversation. Returns them in the same order. */
+export async function insertMessages(client: DatabaseClient, messages: readonly NewMessage[]): Promise<Message[]> {
+  const rows = await queryRows<Message>(client, INSERT_MESSAGES, [
+    messages[0]?.conversationId,
+    JSON.stringify(messages),
+  ]);
+  return rows.sort((first, second) => first.sequence - second.sequence);
 }
 
 export function ignoreDuplicateId(error: unknown): undefined {

@@ -1,4 +1,10 @@
-import { canMessageDirectly, IMAGE_MIME_TYPES, type Message, type MessageInput } from '@qafila/domain';
+import {
+  canMessageDirectly,
+  clampToReceiptTime,
+  IMAGE_MIME_TYPES,
+  type Message,
+  type MessageInput,
+} from '@qafila/domain';
 import type { Pool } from 'pg';
 
 import type { ServerContext } from '../../context';
@@ -7,13 +13,9 @@ import { ForbiddenError, NotFoundError } from '../../errors';
 import { attachFile } from '../files/attachFile';
 
 import { enqueueMessagePush } from './enqueueMessagePush';
-import { findSendAccess, type SendAccess } from './findSendAccess';
+import type { SendAccess } from './findSendAccesses';
 import { getConversationRooms } from './getConversationRooms';
 import { findMessage, ignoreDuplicateId, insertMessage, type NewMessage } from './queries';
-
-function clampSentAt(sentAt: string | null, receivedAt: Date): string {
-  return (sentAt && new Date(sentAt) < receivedAt ? new Date(sentAt) : receivedAt).toISOString();
-}
 
 async function getResentMessage(pool: Pool, senderId: string, { id, conversationId }: MessageInput): Promise<Message> {
   const message = await findMessage(pool, id);
@@ -24,12 +26,12 @@ async function getResentMessage(pool: Pool, senderId: string, { id, conversation
 }
 
 function commitMessage(
-  { pool, writeMessage }: ServerContext,
+  { pool, batchedQueries }: ServerContext,
   access: SendAccess,
   message: NewMessage,
 ): Promise<Message> {
   const hasPush = access.pushUserIds.length > 0;
-  if (!hasPush && !message.imageKey) return writeMessage(message);
+  if (!hasPush && !message.imageKey) return batchedQueries.insertMessage(message);
 
   return runInTransaction(pool, async (client) => {
     if (message.imageKey) await attachFile(client, { userId: message.senderId }, message.imageKey, IMAGE_MIME_TYPES);
@@ -49,9 +51,10 @@ export async function storeMessage(
   input: MessageInput,
   via: Message['via'],
 ): Promise<Message> {
-  const { pool, realtime, getCurrentTime } = context;
-  const access = await findSendAccess(pool, senderId, input);
-  if (!access) throw new NotFoundError('Conversation', input.conversationId);
+  const { pool, batchedQueries, realtime, getCurrentTime } = context;
+  const { id: messageId, conversationId } = input;
+  const access = await batchedQueries.findSendAccess({ senderId, conversationId, messageId });
+  if (!access) throw new NotFoundError('Conversation', conversationId);
   if (access.isIdStored) return getResentMessage(pool, senderId, input);
 
   const senderRole = access.membership.role;
@@ -59,7 +62,9 @@ export async function storeMessage(
     throw new ForbiddenError(`senderRole=${senderRole} may not message peerRole=${access.peerRole}`);
   }
 
-  const newMessage = { ...input, senderId, senderRole, via, sentAt: clampSentAt(input.sentAt, getCurrentTime()) };
+  const receivedAt = getCurrentTime();
+  const sentAt = input.sentAt ? clampToReceiptTime(input.sentAt, receivedAt) : receivedAt.toISOString();
+  const newMessage = { ...input, senderId, senderRole, via, sentAt };
   // A concurrent send of the same id rolls this one back, together with its sequence number and its push.
   const message = await commitMessage(context, access, newMessage).catch(ignoreDuplicateId);
   if (!message) return getResentMessage(pool, senderId, input);

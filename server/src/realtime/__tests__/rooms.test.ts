@@ -1,4 +1,4 @@
-import { beforeEach, expect, it } from 'vitest';
+import { beforeEach, expect, it, vi } from 'vitest';
 
 import {
   connectSocket,
@@ -10,6 +10,7 @@ import {
   createPublishedTour,
   setUpTestServer,
 } from '../../test-utils';
+import { getTourRoom } from '../rooms';
 
 const server = setUpTestServer();
 let admin, tour;
@@ -18,6 +19,20 @@ beforeEach(async () => {
   admin = await createAdmin(server);
   tour = await createPublishedTour(admin);
 });
+
+/** Runs `action` after the next read of memberships, before its result is used. */
+function runAfterNextMembershipRead(action) {
+  const { pool } = server.context;
+  const runQuery = pool.query.bind(pool);
+  const querySpy = vi.spyOn(pool, 'query').mockImplementation(async (statement) => {
+    const result = await runQuery(statement);
+    if (statement.text.includes('tour_members')) {
+      querySpy.mockRestore();
+      await action();
+    }
+    return result;
+  });
+}
 
 it('rejects a connection without a valid token', async () => {
   await expect(connectSocket(server, { accessToken: 'invalid' })).rejects.toThrow('UNAUTHENTICATED');
@@ -61,4 +76,21 @@ it('disconnects the socket of a login that ends', async () => {
   await admin.post('/auth/logout');
 
   await expect.poll(() => socket.connected).toBe(false);
+});
+
+it("never joins a socket to the tour's room when the booking is cancelled during its handshake", async () => {
+  const pilgrim = await createApprovedPilgrim(admin, tour);
+  const { io } = server.context.realtime;
+  io.once('connection', () => io.to(getTourRoom(tour.id)).emit('tour:updated', { tourId: tour.id }));
+  runAfterNextMembershipRead(() => admin.post(`/requests/${pilgrim.request.id}/cancel`));
+
+  const client = await connectSocket(server, pilgrim);
+
+  expect(await client.getReceivedEvents('tour:updated')).toEqual([]);
+});
+
+it('rejects a connection whose login ends during its handshake', async () => {
+  runAfterNextMembershipRead(() => admin.post('/auth/logout'));
+
+  await expect(connectSocket(server, admin)).rejects.toThrow('UNAUTHENTICATED');
 });

@@ -1,7 +1,6 @@
 import { expect, it, vi } from 'vitest';
 
-import { createPilgrim, createUserClient, setUpTestServer, TEST_PASSWORD } from '../../../test-utils';
-import { requestLogin } from '../../../test-utils/logins';
+import { createPilgrim, createUserClient, requestLogin, setUpTestServer, TEST_PASSWORD } from '../../../test-utils';
 
 const NEW_PASSWORD = 'a new password';
 

@@ -8,9 +8,9 @@ import {
   createPilgrim,
   createPublishedTour,
   createStaff,
+  requestLogin,
   setUpTestServer,
 } from '../../../test-utils';
-import { requestLogin } from '../../../test-utils/logins';
 import { hashToken } from '../../auth/secrets';
 
 const server = setUpTestServer();

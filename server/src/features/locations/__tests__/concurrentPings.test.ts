@@ -1,6 +1,13 @@
 import { expect, it } from 'vitest';
 
-import { buildPing, connectSocket, createPilgrim, createTravellingGroup, setUpTestServer } from '../../../test-utils';
+import {
+  buildPing,
+  connectSocket,
+  createPilgrim,
+  createTravellingGroup,
+  holdLocks,
+  setUpTestServer,
+} from '../../../test-utils';
 import { storePing } from '../service';
 
 const server = setUpTestServer();
@@ -34,4 +41,18 @@ it('emits a ping once when it arrives by both paths at the same time', async () 
   await Promise.all(['internet', 'bluetooth'].map((via) => storePing(server.context, pilgrim.id, ping, via)));
 
   expect(await getReceivedEvents('ping:new')).toMatchObject([{ id: ping.id, via: 'internet' }]);
+});
+
+it("stores the other pings of a batch when one sender's account is deleted during the insert", async () => {
+  const { tour, leader, pilgrim, otherPilgrim } = await createTravellingGroup(server);
+  const deletion = await holdLocks(server.databaseUrl, 'DELETE FROM users WHERE id = $1', [otherPilgrim.id]);
+  const results = Promise.allSettled(
+    [otherPilgrim, pilgrim].map(({ id }) => storePing(server.context, id, buildPing(tour), 'internet')),
+  );
+  await deletion.waitForBlockedWrites();
+
+  await deletion.releaseLock();
+  await results;
+
+  expect((await leader.get(`/tours/${tour.id}/locations`)).json().items).toMatchObject([{ userId: pilgrim.id }]);
 });

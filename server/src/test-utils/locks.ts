@@ -1,14 +1,15 @@
 import { Client } from 'pg';
 import { onTestFinished, vi } from 'vitest';
 
-import { WAIT_OPTIONS } from './startServerProcess';
+import { WAIT_OPTIONS } from './waitOptions';
 
-/** Blocks writes to `tableName`, which keeps an operation in flight for as long as the test needs. */
-export async function lockTable(databaseUrl: string, tableName: string) {
+/** Runs `statement` in a transaction that stays open, which keeps the writes that need its locks in flight. */
+export async function holdLocks(databaseUrl: string, statement: string, values: unknown[] = []) {
   const client = new Client(databaseUrl);
   await client.connect();
   onTestFinished(() => client.end());
-  await client.query(`BEGIN; LOCK TABLE ${tableName} IN SHARE MODE`);
+  await client.query('BEGIN');
+  await client.query(statement, values);
 
   async function countBlockedWrites() {
     const { rowCount } = await client.query(
@@ -22,4 +23,8 @@ export async function lockTable(databaseUrl: string, tableName: string) {
       vi.waitUntil(async () => (await countBlockedWrites()) >= writeCount, WAIT_OPTIONS),
     releaseLock: () => client.query('COMMIT'),
   };
+}
+
+export function lockTable(databaseUrl: string, tableName: string) {
+  return holdLocks(databaseUrl, `LOCK TABLE ${tableName} IN SHARE MODE`);
 }
