@@ -1,6 +1,6 @@
 import type { IncomingMessage, Server, ServerResponse } from 'node:http';
 
-import { createObjectSchema, createUuidField, validateInput, type InputSchema } from '@qafila/domain';
+import { createObjectSchema, createUuidField, isRecord, validateInput, type InputSchema } from '@qafila/domain';
 import type { FastifyBaseLogger, FastifyInstance, FastifyTypeProvider } from 'fastify';
 
 import { InvalidInputError } from '../errors';
@@ -26,6 +26,12 @@ export function parseInput<Output>(schema: InputSchema<Output>, input: unknown):
   const result = validateInput(schema, input);
   if (!result.isValid) throw new InvalidInputError(result.issues);
   return result.value;
+}
+
+/** Validates the body of a PATCH together with the stored fields, because some rules span both. */
+export function parsePatch<Output>(schema: InputSchema<Output>, storedFields: object, changedFields: unknown): Output {
+  if (!isRecord(changedFields)) throw new InvalidInputError({ input: { code: 'invalid' } });
+  return parseInput(schema, { ...storedFields, ...changedFields });
 }
 
 export function registerValidation(app: FastifyInstance): ApiApp {

@@ -1,19 +1,16 @@
-import { createProfileSchema, isRecord, type ProfileInput, type User } from '@qafila/domain';
+import { createProfileSchema, type ProfileInput, type User } from '@qafila/domain';
 
 import type { ServerContext } from '../../context';
 import { runInTransaction } from '../../db/runInTransaction';
-import { InvalidInputError } from '../../errors';
-import { parseInput } from '../../plugins/validation';
+import { parsePatch } from '../../plugins/validation';
 import { emitTourUpdated } from '../tours/service';
 
 import { assertCurrentPassword } from './passwords';
 import { getUser, lockUser, updateUserProfile } from './queries';
 import { incrementUserTourRevisions, lockUserTours } from './userTourQueries';
 
-/** Validates `changedFields` together with the stored fields, because some rules span both. */
 function parseProfile(user: User, changedFields: unknown): ProfileInput {
-  if (!isRecord(changedFields)) throw new InvalidInputError({ input: { code: 'invalid' } });
-  return parseInput(createProfileSchema(user), { ...user, ...changedFields });
+  return parsePatch(createProfileSchema(user), user, changedFields);
 }
 
 export async function updateProfile(context: ServerContext, userId: string, changedFields: unknown): Promise<User> {

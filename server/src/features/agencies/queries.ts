@@ -1,6 +1,6 @@
 import type { Agency, AgencyMember } from '@qafila/domain';
 
-import { executeStatement, queryRow, queryRows, type DatabaseClient } from '../../db/query';
+import { queryRow, queryRows, type DatabaseClient } from '../../db/query';
 
 const AGENCY_COLUMNS = 'id, name, contact_phone AS "contactPhone"';
 
@@ -15,9 +15,9 @@ export function getAgency(client: DatabaseClient, agencyId: string): Promise<Age
   return queryRow(client, `SELECT ${AGENCY_COLUMNS} FROM agencies WHERE id = $1`, [agencyId]);
 }
 
-/** Serialises the removal of members. Lock order is agency, user, tours. */
-export async function lockAgency(client: DatabaseClient, agencyId: string): Promise<void> {
-  await executeStatement(client, 'SELECT FROM agencies WHERE id = $1 FOR NO KEY UPDATE', [agencyId]);
+/** Serialises changes to the agency's fields and the removal of members. Lock order is agency, user, tours. */
+export function lockAgency(client: DatabaseClient, agencyId: string): Promise<Agency> {
+  return queryRow(client, `SELECT ${AGENCY_COLUMNS} FROM agencies WHERE id = $1 FOR NO KEY UPDATE`, [agencyId]);
 }
 
 export function updateAgencyFields(client: DatabaseClient, { id, name, contactPhone }: Agency): Promise<Agency> {

@@ -1,17 +1,17 @@
-import { agencySchema, isRecord, type Agency, type NewAgencyInput, type User } from '@qafila/domain';
+import { agencySchema, type Agency, type NewAgencyInput, type User } from '@qafila/domain';
 import type { Pool } from 'pg';
 
 import type { ServerContext } from '../../context';
 import type { DatabaseClient } from '../../db/query';
 import { runInTransaction } from '../../db/runInTransaction';
-import { ConflictError, ForbiddenError, InvalidInputError } from '../../errors';
-import { parseInput } from '../../plugins/validation';
+import { ConflictError, ForbiddenError } from '../../errors';
+import { parsePatch } from '../../plugins/validation';
 import { getUserRoom } from '../../realtime/rooms';
 import { insertUser } from '../account/queries';
 import type { Actor } from '../auth/Actor';
 import { hashPassword } from '../auth/secrets';
 
-import { getAgency, insertAgency, listAgencyMembers, updateAgencyFields } from './queries';
+import { insertAgency, listAgencyMembers, lockAgency, updateAgencyFields } from './queries';
 
 /** Creates an agency and returns its first admin. */
 export async function createAgency(pool: Pool, input: NewAgencyInput): Promise<User> {
@@ -37,10 +37,11 @@ export function assertAgencyAdmin(actor: Pick<Actor, 'role' | 'agencyId'>): stri
 }
 
 export async function updateAgency({ pool }: ServerContext, actor: Actor, changedFields: unknown): Promise<Agency> {
-  const agency = await getAgency(pool, assertAgencyAdmin(actor));
-  if (!isRecord(changedFields)) throw new InvalidInputError({ input: { code: 'invalid' } });
-  const { name, contactPhone } = parseInput(agencySchema, { ...agency, ...changedFields });
-  return updateAgencyFields(pool, { id: agency.id, name, contactPhone });
+  const agencyId = assertAgencyAdmin(actor);
+  return runInTransaction(pool, async (client) => {
+    const { name, contactPhone } = parsePatch(agencySchema, await lockAgency(client, agencyId), changedFields);
+    return updateAgencyFields(client, { id: agencyId, name, contactPhone });
+  });
 }
 
 async function listAdminIds(client: DatabaseClient, agencyId: string): Promise<string[]> {

@@ -2,7 +2,6 @@ import {
   createTourSchema,
   getDayCount,
   getSaudiDate,
-  isRecord,
   type MemberTour,
   type Tour,
   type TourDetail,
@@ -12,8 +11,8 @@ import {
 import type { ServerContext } from '../../context';
 import type { DatabaseClient } from '../../db/query';
 import { runInTransaction } from '../../db/runInTransaction';
-import { ConflictError, InvalidInputError } from '../../errors';
-import { parseInput } from '../../plugins/validation';
+import { ConflictError } from '../../errors';
+import { parseInput, parsePatch } from '../../plugins/validation';
 import { getTourRoom } from '../../realtime/rooms';
 import { assertAgencyAdmin } from '../agencies/service';
 import type { Actor } from '../auth/Actor';
@@ -84,7 +83,6 @@ async function assertFieldsFitTour(client: DatabaseClient, tour: Stored<Tour>, i
   }
 }
 
-/** Validates `changedFields` together with the stored fields, because some rules span both. */
 export async function updateTour(
   context: ServerContext,
   actor: Actor,
@@ -93,10 +91,8 @@ export async function updateTour(
 ): Promise<Tour> {
   await runInTransaction(context.pool, async (client) => {
     await assertTourPermission(client, actor, tourId, 'manageTour');
-    if (!isRecord(changedFields)) throw new InvalidInputError({ input: { code: 'invalid' } });
-
     const tour = await lockTour(client, tourId);
-    const input = parseInput(createTourSchema(getToday(context), tour.endDate), { ...tour, ...changedFields });
+    const input = parsePatch(createTourSchema(getToday(context), tour.endDate), tour, changedFields);
     await assertFieldsFitTour(client, tour, input);
     await updateTourFields(client, tourId, input);
   });
@@ -112,8 +108,9 @@ export async function setTourStatus(
   await runInTransaction(context.pool, async (client) => {
     await assertTourPermission(client, actor, tourId, 'manageTour');
     const tour = await lockTour(client, tourId);
-    if (tour.endDate < getToday(context))
+    if (tour.endDate < getToday(context)) {
       throw new ConflictError('TOUR_FINISHED', `endDate=${tour.endDate} has passed`);
+    }
     if (status === 'closed' && tour.status === 'draft') {
       throw new ConflictError('TOUR_NOT_PUBLISHED', `tourId=${tourId} has status=draft`);
     }

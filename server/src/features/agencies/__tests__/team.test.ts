@@ -7,6 +7,7 @@ import {
   createContentItem,
   createPublishedTour,
   createStaff,
+  holdLocks,
   setUpTestServer,
 } from '../../../test-utils';
 
@@ -30,6 +31,19 @@ it("shows the agency's new name and phone number on its tours", async () => {
     agencyName: 'Safa Travel',
     agencyPhone: '+902125550199',
   });
+});
+
+it("keeps a concurrent change to the agency's other field", async () => {
+  const admin = await createAdmin(server);
+  const renaming = await holdLocks(server.databaseUrl, `UPDATE agencies SET name = 'Safa' WHERE id = $1`, [
+    admin.agencyId,
+  ]);
+  const response = admin.patch('/agency', { contactPhone: '+902125550199' });
+  await renaming.waitForBlockedWrites();
+
+  await renaming.releaseLock();
+
+  expect((await response).json()).toMatchObject({ name: 'Safa', contactPhone: '+902125550199' });
 });
 
 it.each([
