@@ -11,10 +11,8 @@ import { waitFor } from '@testing-library/react-native';
 
 import { openSettings, signInUser, signOutUser } from './support/accountSteps';
 import { waitForPushRegistration } from './support/pushes';
-import { setUpServer } from './support/setUpServer';
+import { server } from './support/sharedServer';
 import { startPhone } from './support/startPhone';
-
-const server = setUpServer();
 
 async function startPilgrimOnTour() {
   const { admin, tour } = await createTourInActiveWindow(server, { title: 'Family Umrah', quota: 1 });

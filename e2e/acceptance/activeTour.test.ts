@@ -1,10 +1,8 @@
 import { createAssignedStaff, createContentItem, createTourWithParty, moveTourToDate } from '@qafila/dev/testing';
 import { addCalendarDays, formatOffsetDateTime, getWallClock } from '@qafila/domain';
 
-import { setUpServer } from './support/setUpServer';
+import { server } from './support/sharedServer';
 import { startPhone } from './support/startPhone';
-
-const server = setUpServer();
 
 /** The flight departs from a time zone where it is now noon, so the tour's date cannot change during the test. */
 async function createTourStartingIn(dayCount) {

@@ -10,10 +10,8 @@ import {
 import { waitFor } from '@testing-library/react-native';
 
 import { CODE_PATTERN } from './support/accountSteps';
-import { setUpServer } from './support/setUpServer';
+import { server } from './support/sharedServer';
 import { startPhone } from './support/startPhone';
-
-const server = setUpServer();
 
 async function createCode(adminPhone) {
   await adminPhone.press('Create code');

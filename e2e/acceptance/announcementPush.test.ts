@@ -2,10 +2,8 @@ import { createContentItem, createTourWithParty, createTravellingGroup } from '@
 
 import { tapLatestPush, waitForPushRegistration } from './support/pushes';
 import { waitForLocalReceipt } from './support/receipts';
-import { setUpServer } from './support/setUpServer';
+import { server } from './support/sharedServer';
 import { startPhone } from './support/startPhone';
-
-const server = setUpServer();
 
 it("opens Today, with the guide's announcement on top, when its push is tapped", async () => {
   const { admin, tour, leader, pilgrim } = await createTravellingGroup(server);

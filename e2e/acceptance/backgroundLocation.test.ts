@@ -2,10 +2,8 @@ import { createTravellingGroup } from '@qafila/dev/testing';
 import { MINUTE_MS } from '@qafila/domain';
 import { registerHeadlessPings } from '@qafila/mobile/src/services/location/backgroundPings';
 
-import { setUpServer } from './support/setUpServer';
+import { server } from './support/sharedServer';
 import { startPhone } from './support/startPhone';
-
-const server = setUpServer();
 
 afterEach(() => jest.restoreAllMocks());
 

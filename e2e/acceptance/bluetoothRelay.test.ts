@@ -4,10 +4,8 @@ import { openAccountDatabase } from '@qafila/mobile/src/db/accountDatabase';
 import { act, waitFor } from '@testing-library/react-native';
 
 import { openGroupThread, sendText } from './support/chatSteps';
-import { setUpServer } from './support/setUpServer';
+import { server } from './support/sharedServer';
 import { startPhone } from './support/startPhone';
-
-const server = setUpServer();
 
 /** Starts one phone per user on a shared radio, and waits until each has cached every device's public key. */
 async function startNearbyPhones(tour, users) {

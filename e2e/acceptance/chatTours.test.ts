@@ -1,9 +1,7 @@
 import { createJoinRequest, createPublishedTour, createTravellingGroup } from '@qafila/dev/testing';
 
-import { setUpServer } from './support/setUpServer';
+import { server } from './support/sharedServer';
 import { startPhone } from './support/startPhone';
-
-const server = setUpServer();
 
 it("leaves My trip on the active tour when a later tour's chat is opened", async () => {
   const { admin, pilgrim } = await createTravellingGroup(server);

@@ -1,10 +1,8 @@
 import { createTravellingGroup, uploadPing } from '@qafila/dev/testing';
 import { act } from '@testing-library/react-native';
 
-import { setUpServer } from './support/setUpServer';
+import { server } from './support/sharedServer';
 import { startPhone } from './support/startPhone';
-
-const server = setUpServer();
 
 const denyPermission = (device) => device.permissions.location.setValue(false);
 

@@ -6,10 +6,8 @@ import { waitFor } from '@testing-library/react-native';
 
 import { openDocuments, startPhoneOnDocuments } from './support/documents';
 import { tapLatestPush, waitForPushRegistration } from './support/pushes';
-import { setUpServer } from './support/setUpServer';
+import { server } from './support/sharedServer';
 import { startPhone } from './support/startPhone';
-
-const server = setUpServer();
 
 describe('review', () => {
   it("shows the pilgrim the admin's reason, and takes a resubmission from the prefilled form", async () => {

@@ -2,10 +2,8 @@ import { createContentItem, createTravellingGroup } from '@qafila/dev/testing';
 import { formatPhone } from '@qafila/domain';
 
 import { tapLatestPush, waitForPushRegistration } from './support/pushes';
-import { setUpServer } from './support/setUpServer';
+import { server } from './support/sharedServer';
 import { startPhone } from './support/startPhone';
-
-const server = setUpServer();
 
 async function raiseAlert(phone) {
   await phone.press('I need help');

@@ -2,10 +2,8 @@ import { createContentItem, createTravellingGroup, uploadPing } from '@qafila/de
 import { MINUTE_MS } from '@qafila/domain';
 import { fireEvent } from '@testing-library/react-native';
 
-import { setUpServer } from './support/setUpServer';
+import { server } from './support/sharedServer';
 import { startPhone } from './support/startPhone';
-
-const server = setUpServer();
 
 async function createSharingGroup() {
   const group = await createTravellingGroup(server);

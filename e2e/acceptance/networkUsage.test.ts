@@ -11,11 +11,9 @@ import { LIMITS } from '@qafila/domain';
 import { act, waitFor } from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
 
-import { setUpServer } from './support/setUpServer';
+import { server } from './support/sharedServer';
 import { startPhone } from './support/startPhone';
 import { startServerProxy } from './support/startServerProxy';
-
-const server = setUpServer();
 
 async function startPhoneWithCachedTour() {
   const admin = await createAdmin(server);

@@ -11,10 +11,8 @@ import { fireEvent, waitFor } from '@testing-library/react-native';
 
 import { openGroupThread, sendText, startPhoneOnGroupThread } from './support/chatSteps';
 import { tapLatestPush, waitForPushRegistration } from './support/pushes';
-import { setUpServer } from './support/setUpServer';
+import { server } from './support/sharedServer';
 import { startPhone } from './support/startPhone';
-
-const server = setUpServer();
 
 function countSavedImages({ device }) {
   return device.services.fileSystem.listAllPaths().filter((path) => path.includes('/chat/')).length;

@@ -7,9 +7,7 @@ import { readStoredValue } from '@qafila/mobile/src/services/local/keyValueStore
 import { waitFor } from '@testing-library/react-native';
 
 import { startPhoneOnDocuments } from './support/documents';
-import { setUpServer } from './support/setUpServer';
-
-const server = setUpServer();
+import { server } from './support/sharedServer';
 
 async function openScanner({ isCameraAllowed = true } = {}) {
   const party = await createTourWithParty(server);

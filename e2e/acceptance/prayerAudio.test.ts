@@ -7,10 +7,8 @@ import {
 } from '@qafila/dev/testing';
 import { waitFor } from '@testing-library/react-native';
 
-import { setUpServer } from './support/setUpServer';
+import { server } from './support/sharedServer';
 import { startPhone } from './support/startPhone';
-
-const server = setUpServer();
 
 async function startPilgrimPhone(options?) {
   const { admin, tour } = await createTourInActiveWindow(server);

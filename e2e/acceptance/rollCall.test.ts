@@ -1,9 +1,7 @@
 import { createApprovedPilgrim, createTravellingGroup, uploadPing } from '@qafila/dev/testing';
 
-import { setUpServer } from './support/setUpServer';
+import { server } from './support/sharedServer';
 import { startPhone } from './support/startPhone';
-
-const server = setUpServer();
 
 /** Starts "Bus to Uhud" in airplane mode, for Aisha, Fatma with two companions, and Omar, who shares his location. */
 async function startOfflineRollCall() {

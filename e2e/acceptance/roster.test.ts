@@ -1,10 +1,8 @@
 import { createApprovedPilgrim, createContentItem, createTravellingGroup, uploadPing } from '@qafila/dev/testing';
 import { setRoom } from '@qafila/dev/testing/guideFixtures';
 
-import { setUpServer } from './support/setUpServer';
+import { server } from './support/sharedServer';
 import { startPhone } from './support/startPhone';
-
-const server = setUpServer();
 
 it('finds Şahin as "sahin" and calls him, offline, in a roster that was never opened', async () => {
   const { leader, otherPilgrim } = await createTravellingGroup(server);

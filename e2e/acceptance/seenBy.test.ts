@@ -3,10 +3,8 @@ import { fetchReceiptSummaries } from '@qafila/dev/testing/guideFixtures';
 import { mockViewBounds } from '@qafila/mobile/src/test-utils/mockViewBounds';
 
 import { waitForLocalReceipt, waitForServerReceipt } from './support/receipts';
-import { setUpServer } from './support/setUpServer';
+import { server } from './support/sharedServer';
 import { startPhone } from './support/startPhone';
-
-const server = setUpServer();
 
 it('counts a pilgrim who opens Today, and lets the guide call the one who has not', async () => {
   const { leader, pilgrim, otherPilgrim, tour } = await createTravellingGroup(server);

@@ -2,10 +2,8 @@ import { createPilgrim } from '@qafila/dev/testing';
 import { act, fireEvent, waitFor } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
-import { setUpServer } from './support/setUpServer';
+import { server } from './support/sharedServer';
 import { startPhone } from './support/startPhone';
-
-const server = setUpServer();
 
 /** The pilgrim has no tour, and the phone is in airplane mode. */
 async function openCounter() {

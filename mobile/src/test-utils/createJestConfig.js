@@ -22,17 +22,12 @@ function createJestConfig(platform) {
   return {
     displayName: platform,
     preset: path.dirname(require.resolve(`jest-expo/${platform}/jest-preset`)),
-    transform: {
-      '\\.[jt]sx?$': [
-        'babel-jest',
-        { configFile: require.resolve('../../babel.config'), caller: { name: 'metro', bundler: 'metro', platform } },
-      ],
-    },
+    transform: { '\\.[jt]sx?$': [require.resolve('./transformer'), { platform }] },
     transformIgnorePatterns: [`/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`],
     moduleNameMapper: { '^axios$': require.resolve('axios'), '\\.css$': require.resolve('./emptyModule') },
     globalSetup: require.resolve('./compileStyles'),
     setupFiles: [require.resolve('react-native-gesture-handler/jestSetup'), path.join(__dirname, 'mockLibraries.ts')],
-    setupFilesAfterEnv: [path.join(__dirname, 'setUpTests.ts')],
+    setupFilesAfterEnv: [path.join(__dirname, 'setUpRendering.ts'), path.join(__dirname, 'setUpTests.ts')],
   };
 }
 

@@ -1,7 +1,8 @@
+import { createFakeSqlite } from '@qafila/dev/standIns/createFakeSqlite';
+import initSqlJs from 'sql.js';
+
 import { openAccountDatabase, type AccountDatabase } from '../db/accountDatabase';
 
-import { createTestDevice } from './createTestDevice';
-
 export async function createTestDatabase(): Promise<AccountDatabase> {
-  return openAccountDatabase((await createTestDevice()).services.sqlite, 'user');
+  return openAccountDatabase(createFakeSqlite(await initSqlJs()), 'user');
 }

@@ -1,22 +1,15 @@
 import { format } from 'node:util';
 
-import { configure } from '@testing-library/react-native';
-import { registerCSS, setupAllComponents } from 'react-native-css-interop/dist/test';
+// React captures a stack for each element that it creates, and Jest raises the limit to 100 frames.
+Error.stackTraceLimit = 10;
+// React Native's preset makes this a mock, which would record each of React's calls.
+if (jest.isMockFunction(performance.now)) performance.now = Date.now;
 
-import { mockViewBounds } from './mockViewBounds';
-
-configure({ asyncUtilTimeout: 20_000 });
-setupAllComponents();
-
-let consoleProblems: string[] = [];
+let consoleMessages: string[] = [];
 
 beforeEach(() => {
-  registerCSS(process.env.QAFILA_TEST_CSS, { inlineRem: 16, debugCompiled: false });
-  mockViewBounds();
-  // Updates arrive from real sockets and timers, outside act().
-  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
-  consoleProblems = [];
-  console.error = console.warn = (...values) => void consoleProblems.push(format(...values));
+  consoleMessages = [];
+  console.error = console.warn = (...values) => void consoleMessages.push(format(...values));
 });
 
-afterEach(() => expect([...new Set(consoleProblems)]).toEqual([]));
+afterEach(() => expect([...new Set(consoleMessages)]).toEqual([]));

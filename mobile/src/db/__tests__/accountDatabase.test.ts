@@ -1,9 +1,9 @@
 import { readStoredValue, writeStoredValue } from '../../services/local/keyValueStore';
-import { createTestDevice } from '../../test-utils/createTestDevice';
+import { createTestServices } from '../../test-utils/createTestServices';
 import { eraseAccountDatabase, openAccountDatabase } from '../accountDatabase';
 
 async function createSqliteWithValue() {
-  const { sqlite } = (await createTestDevice()).services;
+  const { sqlite } = await createTestServices();
   writeStoredValue(openAccountDatabase(sqlite, 'user-1'), 'key', 'value');
   return sqlite;
 }

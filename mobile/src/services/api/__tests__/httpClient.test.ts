@@ -1,7 +1,7 @@
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 
-import { createTestDevice } from '../../../test-utils/createTestDevice';
+import { createTestServices } from '../../../test-utils/createTestServices';
 import { writeTokens } from '../../local/tokenStore';
 import { createTokenProvider } from '../createTokenProvider';
 import { createAuthenticatedClient } from '../httpClient';
@@ -23,7 +23,7 @@ async function createClientWithExpiredToken(handleRefresh) {
   });
   await once(server.listen(0, '127.0.0.1'), 'listening');
 
-  const { services } = await createTestDevice({ serverUrl: `http://127.0.0.1:${server.address().port}` });
+  const services = await createTestServices(`http://127.0.0.1:${server.address().port}`);
   await writeTokens(services.secureStorage, 'user', { accessToken: 'expired', refreshToken: 'refresh' });
   const onRejected = jest.fn();
   const http = createAuthenticatedClient(services, createTokenProvider(services, 'user', onRejected));

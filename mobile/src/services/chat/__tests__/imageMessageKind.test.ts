@@ -1,10 +1,10 @@
-import { createTestDevice } from '../../../test-utils/createTestDevice';
+import { createTestServices } from '../../../test-utils/createTestServices';
 import { createSession } from '../../session/createSession';
 import { IMAGE_MESSAGE_KIND } from '../imageMessageKind';
 import { enqueueImageMessage } from '../unsentMessages';
 
 it('uploads an image once when its message is sent again after a lost acknowledgement', async () => {
-  const { services } = await createTestDevice();
+  const services = await createTestServices();
   const session = createSession(services, 'user', jest.fn());
   const uploadFile = jest.spyOn(session.files, 'uploadFile').mockResolvedValue('key.jpg');
   const emitWithAck = jest.spyOn(session.realtime.socket, 'emitWithAck').mockRejectedValue(new Error('Timeout'));

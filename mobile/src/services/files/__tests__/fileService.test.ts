@@ -1,7 +1,7 @@
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 
-import { createTestDevice } from '../../../test-utils/createTestDevice';
+import { createTestServices } from '../../../test-utils/createTestServices';
 import { writeTokens } from '../../local/tokenStore';
 import { createSession } from '../../session/createSession';
 
@@ -28,7 +28,7 @@ beforeEach(async () => {
   handleFileRequest = jest.fn((response) => response.end(CONTENT));
   server = createServer(handleRequest);
   await once(server.listen(0, '127.0.0.1'), 'listening');
-  ({ services } = await createTestDevice({ serverUrl: `http://127.0.0.1:${server.address().port}` }));
+  services = await createTestServices(`http://127.0.0.1:${server.address().port}`);
 });
 
 afterEach(() => void server.close());

@@ -1,4 +1,4 @@
-import { createTestDevice } from '../../../test-utils/createTestDevice';
+import { createTestServices } from '../../../test-utils/createTestServices';
 import { pickDocument, pickImage } from '../pickFiles';
 
 const CONTENT = Buffer.from('0123456789');
@@ -6,7 +6,7 @@ const CONTENT = Buffer.from('0123456789');
 let services;
 
 beforeEach(async () => {
-  ({ services } = await createTestDevice());
+  services = await createTestServices();
 });
 
 it('replaces a picked image with a JPEG', async () => {

@@ -1,7 +1,11 @@
+import { randomUUID } from 'node:crypto';
+
+import { createFakeLocationProvider } from '@qafila/dev/standIns/createFakeLocationProvider';
 import { MINUTE_MS } from '@qafila/domain';
 
-import { createTestDevice } from '../../../test-utils/createTestDevice';
+import { createTestServices } from '../../../test-utils/createTestServices';
 import { buildMemberTour } from '../../../test-utils/factories';
+import { createObservable } from '../../../utils/createObservable';
 import { readSharingState } from '../../local/sharingStore';
 import { deleteTokens, writeTokens } from '../../local/tokenStore';
 import { createSession } from '../../session/createSession';
@@ -19,10 +23,19 @@ const sharingState = {
 
 afterEach(() => jest.useRealTimers());
 
+async function createSharingServices(isPermitted = createObservable(true)) {
+  return {
+    ...(await createTestServices()),
+    location: createFakeLocationProvider(isPermitted),
+    isInForeground: createObservable(true),
+    generateUuid: randomUUID,
+  };
+}
+
 /** Turns sharing on in an offline phone, whose pings therefore stay in the outbox. */
 async function startSharingAt(startTime) {
-  const device = await createTestDevice();
-  const { services } = device;
+  const isPermitted = createObservable(true);
+  const services = await createSharingServices(isPermitted);
   await writeTokens(services.secureStorage, 'user', { accessToken: 'access', refreshToken: 'refresh' });
   jest.useFakeTimers({ now: new Date(startTime) });
   const session = createSession(services, 'user', () => undefined);
@@ -32,7 +45,7 @@ async function startSharingAt(startTime) {
   await jest.advanceTimersByTimeAsync(0);
 
   return {
-    device,
+    isPermitted,
     services,
     session,
     unmountUi,
@@ -76,7 +89,7 @@ describe('in the foreground', () => {
   it('stops when the permission is revoked', async () => {
     const phone = await startSharingAt(MID_TOUR_TIME);
 
-    phone.device.permissions.location.setValue(false);
+    phone.isPermitted.setValue(false);
     await phone.advanceMinutes(1);
 
     expectSharingStopped(phone);
@@ -106,7 +119,7 @@ describe('in the foreground', () => {
 });
 
 describe.each([
-  ['in the background', (phone) => phone.device.isInForeground.setValue(false)],
+  ['in the background', (phone) => phone.services.isInForeground.setValue(false)],
   ['without the UI', (phone) => phone.unmountUi()],
 ])('%s', (_title, leaveForeground) => {
   it('pings every 5 minutes', async () => {
@@ -161,7 +174,7 @@ it('stops without the UI when the login has ended', async () => {
 });
 
 it('stays off when the system refuses background updates', async () => {
-  const { services } = await createTestDevice();
+  const services = await createSharingServices();
   const session = createSession(services, 'user', () => undefined);
   jest.spyOn(services.location, 'startBackgroundUpdates').mockRejectedValue(new Error('Refused'));
 

@@ -1,9 +1,9 @@
-import { randomUUID } from 'node:crypto';
+import { randomBytes, randomUUID } from 'node:crypto';
 
 import { buildPing } from '@qafila/dev/testing';
 import { DAY_MS, decodeEnvelope, encodeEnvelope, openRecord } from '@qafila/domain';
 
-import { createTestDevice } from '../../../test-utils/createTestDevice';
+import { createTestServices } from '../../../test-utils/createTestServices';
 import { createObservable } from '../../../utils/createObservable';
 import { TEXT_MESSAGE_KIND } from '../../chat/textMessageKind';
 import { PING_KIND } from '../../location/pingKind';
@@ -16,7 +16,7 @@ const AUDIENCE_KEY = '22'.repeat(32);
 const [tourId, userId, conversationId] = [randomUUID(), randomUUID(), randomUUID()];
 
 async function setUpPublisher(role, connectionStatus) {
-  const { services } = await createTestDevice();
+  const services = await createTestServices();
   const status = createObservable(connectionStatus);
   const session = { ...createSession(services, userId, jest.fn()), realtime: { status } };
   const ownDevice = { id: randomUUID(), userId, role, isAssignedStaff: role !== 'pilgrim' };
@@ -25,7 +25,7 @@ async function setUpPublisher(role, connectionStatus) {
   startPublisher(session, {
     signingKey: '11'.repeat(32),
     getKeys: () => ({ tourId, ownDevice, keyVersion: 1, audienceKeys }),
-    generateRandomBytes: services.generateRandomBytes,
+    generateRandomBytes: (byteCount) => Uint8Array.from(randomBytes(byteCount)),
   });
 
   function enqueuePayload(kind, payload) {

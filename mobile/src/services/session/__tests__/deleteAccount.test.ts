@@ -1,10 +1,10 @@
-import { createTestDevice } from '../../../test-utils/createTestDevice';
+import { createTestServices } from '../../../test-utils/createTestServices';
 import { ApiError } from '../../api/ApiError';
 import { createSession } from '../createSession';
 
 /** Returns a session whose login is rejected while its DELETE request is pending. */
 async function createSessionRejectedDuringDeletion(getResponse) {
-  const { services } = await createTestDevice();
+  const services = await createTestServices();
   let session;
   const signOutReason = new Promise((resolve) => (session = createSession(services, 'user', resolve)));
   jest.spyOn(session.http, 'delete').mockImplementation(async () => {

@@ -1,4 +1,4 @@
-import { createTestDevice } from '../../../test-utils/createTestDevice';
+import { createTestServices } from '../../../test-utils/createTestServices';
 import { buildConversation, buildMessage } from '../../../test-utils/factories';
 import { getQueuedImageName } from '../../chat/imageMessageKind';
 import { enqueueImageMessage, enqueueTextMessage } from '../../chat/unsentMessages';
@@ -23,7 +23,7 @@ async function storeTourRecords(session, fileSystem, tourId) {
 }
 
 async function createSessionWithTours(tourIds) {
-  const { services } = await createTestDevice();
+  const services = await createTestServices();
   const session = createSession(services, 'user', jest.fn());
   for (const tourId of tourIds) await storeTourRecords(session, services.fileSystem, tourId);
   return session;

@@ -1,4 +1,4 @@
-import { createTestDevice } from '../../../test-utils/createTestDevice';
+import { createTestServices } from '../../../test-utils/createTestServices';
 import { countUnsentMessages, enqueueTextMessage } from '../../chat/unsentMessages';
 import { createSession } from '../createSession';
 
@@ -6,7 +6,7 @@ let services;
 let session;
 
 beforeEach(async () => {
-  ({ services } = await createTestDevice());
+  services = await createTestServices();
   session = createSession(services, 'user', jest.fn());
 });
 
