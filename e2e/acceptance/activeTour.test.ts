@@ -1,26 +1,12 @@
-import { createAssignedStaff, createContentItem, createTourWithParty, moveTourToDate } from '@qafila/dev/testing';
-import { addCalendarDays, formatOffsetDateTime, getWallClock } from '@qafila/domain';
+import { createAssignedStaff } from '@qafila/dev/testing';
+import { fireEvent } from '@testing-library/react-native';
 
+import { createTourStartingIn } from './support/createTourStartingIn';
 import { server } from './support/sharedServer';
 import { startPhone } from './support/startPhone';
 
-/** The flight departs from a time zone where it is now noon, so the tour's date cannot change during the test. */
-async function createTourStartingIn(dayCount) {
-  const now = new Date();
-  const utcOffsetMinutes = (12 - now.getUTCHours()) * 60;
-  const date = addCalendarDays(getWallClock(now, utcOffsetMinutes).date, dayCount);
-  const { admin, pilgrim, tour: futureTour } = await createTourWithParty(server);
-  const tour = await moveTourToDate(admin, futureTour, date);
-  await createContentItem(admin, tour, 'hotels');
-  await createContentItem(admin, tour, 'legs', {
-    departAt: formatOffsetDateTime({ date, time: '09:15', utcOffsetMinutes }),
-    arriveAt: formatOffsetDateTime({ date, time: '12:55', utcOffsetMinutes }),
-  });
-  return { admin, tour, pilgrim };
-}
-
 it('opens on Day 0, with the hotel and the flight, the day before the tour', async () => {
-  const { pilgrim } = await createTourStartingIn(1);
+  const { pilgrim } = await createTourStartingIn(server, 1);
 
   const phone = await startPhone(server, pilgrim);
 
@@ -32,7 +18,7 @@ it('opens on Day 0, with the hotel and the flight, the day before the tour', asy
 });
 
 it('opens from the cache after a restart in airplane mode', async () => {
-  const { pilgrim } = await createTourStartingIn(1);
+  const { pilgrim } = await createTourStartingIn(server, 1);
   const phone = await startPhone(server, pilgrim);
   await phone.waitForCachedText('Ajyad Court');
 
@@ -44,12 +30,13 @@ it('opens from the cache after a restart in airplane mode', async () => {
 });
 
 it('shows a pilgrim the programme item that a guide adds', async () => {
-  const { admin, tour, pilgrim } = await createTourStartingIn(1);
+  const { admin, tour, pilgrim } = await createTourStartingIn(server, 1);
   const pilgrimPhone = await startPhone(server, pilgrim);
   const guidePhone = await startPhone(server, await createAssignedStaff(admin, tour));
 
   await guidePhone.press('All days');
-  await guidePhone.press('Add');
+  const [firstDayAddButton] = await guidePhone.findAllByRole('button', { name: 'Add' });
+  fireEvent.press(firstDayAddButton);
   await guidePhone.fillField('What happens', 'Visit to Uhud');
   await guidePhone.press(/^Local time/);
   await guidePhone.press('Done');
@@ -59,7 +46,7 @@ it('shows a pilgrim the programme item that a guide adds', async () => {
 });
 
 it('calls a guide from the Staff section', async () => {
-  const { admin, tour, pilgrim } = await createTourStartingIn(1);
+  const { admin, tour, pilgrim } = await createTourStartingIn(server, 1);
   const guide = await createAssignedStaff(admin, tour);
   const phone = await startPhone(server, pilgrim);
 
@@ -70,7 +57,7 @@ it('calls a guide from the Staff section', async () => {
 });
 
 it('shows no active tour four days before the start', async () => {
-  const { pilgrim } = await createTourStartingIn(4);
+  const { pilgrim } = await createTourStartingIn(server, 4);
   const phone = await startPhone(server, pilgrim);
 
   await phone.press('My trip');
@@ -79,7 +66,7 @@ it('shows no active tour four days before the start', async () => {
 });
 
 it('removes the tour from an open app when the booking is cancelled', async () => {
-  const { admin, pilgrim } = await createTourStartingIn(1);
+  const { admin, pilgrim } = await createTourStartingIn(server, 1);
   const phone = await startPhone(server, pilgrim);
   await phone.findByText('Day 0');
 

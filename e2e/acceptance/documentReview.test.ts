@@ -86,6 +86,14 @@ describe('review', () => {
 });
 
 describe('shared files', () => {
+  async function pickMissingVisa(admin) {
+    const phone = await startPhoneOnDocuments(server, admin);
+    phone.device.services.filePicker.setNextFile('visa.pdf', TRUNCATED_PDF);
+    for (const name of [/^Who is ready/, 'Visa, Missing', 'Choose a file']) await phone.press(name);
+    await phone.findByText('visa.pdf');
+    return phone;
+  }
+
   it('opens a visa in airplane mode after a restart, although Documents was never open', async () => {
     const { admin, tour, pilgrim, travellers } = await createTourWithParty(server);
     const phone = await startPhone(server, pilgrim);
@@ -105,12 +113,8 @@ describe('shared files', () => {
 
   it('shares a missing visa with one traveller from the readiness list', async () => {
     const { admin, tour, pilgrim, travellers } = await createTourWithParty(server);
-    const phone = await startPhoneOnDocuments(server, admin);
-    phone.device.services.filePicker.setNextFile('visa.pdf', TRUNCATED_PDF);
+    const phone = await pickMissingVisa(admin);
 
-    await phone.press(/^Who is ready/);
-    await phone.press('Visa, Missing');
-    await phone.press('Choose a file');
     await phone.press('Share');
 
     await phone.findByLabelText('Visa, Shared');
@@ -121,12 +125,7 @@ describe('shared files', () => {
 
   it('asks before it discards a picked file', async () => {
     const { admin } = await createTourWithParty(server);
-    const phone = await startPhoneOnDocuments(server, admin);
-    phone.device.services.filePicker.setNextFile('visa.pdf', TRUNCATED_PDF);
-    await phone.press(/^Who is ready/);
-    await phone.press('Visa, Missing');
-    await phone.press('Choose a file');
-    await phone.findByText('visa.pdf');
+    const phone = await pickMissingVisa(admin);
 
     await phone.press('Back');
 

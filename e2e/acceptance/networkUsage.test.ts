@@ -1,28 +1,22 @@
 import { randomBytes } from 'node:crypto';
 
-import {
-  createAdmin,
-  createApprovedPilgrim,
-  createContentItem,
-  createPublishedTour,
-  getRelativeDate,
-} from '@qafila/dev/testing';
+import { createContentItem } from '@qafila/dev/testing';
 import { LIMITS } from '@qafila/domain';
 import { act, waitFor } from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
 
+import { createTourStartingIn } from './support/createTourStartingIn';
 import { server } from './support/sharedServer';
 import { startPhone } from './support/startPhone';
 import { startServerProxy } from './support/startServerProxy';
 
 async function startPhoneWithCachedTour() {
-  const admin = await createAdmin(server);
   // Random text at the length limit stays above 2 KB when compressed.
   const description = randomBytes(LIMITS.bodyLength / 2).toString('hex');
-  const tour = await createPublishedTour(admin, { startDate: getRelativeDate(1), description });
+  const { admin, tour, pilgrim } = await createTourStartingIn(server, 1, { description });
   await createContentItem(admin, tour, 'announcements');
   const proxy = await startServerProxy(server);
-  const phone = await startPhone(proxy, await createApprovedPilgrim(admin, tour));
+  const phone = await startPhone(proxy, pilgrim);
   await phone.waitForCachedText('Meeting point has changed');
   await phone.findByText('Meeting point has changed');
   return { admin, tour, proxy, phone };
