@@ -1,6 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
 
-import { isAccessError } from '../../services/api/ApiError';
 import { FadeIn } from '../FadeIn';
 
 import { ErrorState } from './ErrorState';
@@ -20,13 +19,13 @@ interface QueryBoundaryProps<Data> {
   children: (data: Data) => ReactNode;
 }
 
-/** Renders cached data even when a refetch has failed, unless the server has withdrawn access to it. */
+/** Renders cached data even when a refetch has failed. */
 export function QueryBoundary<Data>({
   query,
   skeleton = <ListSkeleton />,
   children,
 }: QueryBoundaryProps<Data>): ReactElement {
-  if (query.data !== undefined && !isAccessError(query.error)) {
+  if (query.data !== undefined) {
     return <FadeIn style={FILL_STYLE}>{children(query.data)}</FadeIn>;
   }
   return query.error ? <ErrorState error={query.error} onRetry={() => void query.refetch()} /> : skeleton;
