@@ -18,10 +18,14 @@ export async function emitClientEvent<Data>(
 ): Promise<Data> {
   // Socket.IO would buffer the event in memory and send it on reconnection, ahead of the outbox's order.
   assertSocketConnected(realtime, eventName);
-  const acknowledgement: Acknowledgement<Data> = await realtime.socket
+  const { socket } = realtime;
+  const connectionId = socket.id;
+  const acknowledgement: Acknowledgement<Data> = await socket
     .timeout(ACKNOWLEDGEMENT_TIMEOUT_MS)
     .emitWithAck(eventName, payload)
     .catch(() => {
+      // After a switch from Wi-Fi to mobile data, a dead connection looks open until its heartbeat times out.
+      if (socket.id === connectionId) socket.disconnect();
       throw new ApiError({ code: 'SERVER_UNREACHABLE', message: `No acknowledgement for eventName=${eventName}` });
     });
   if (!acknowledgement.ok) throw new ApiError(acknowledgement.error);

@@ -8,6 +8,7 @@ it('uploads an image once when its message is sent again after a lost acknowledg
   const session = createSession(services, 'user', jest.fn());
   const uploadFile = jest.spyOn(session.files, 'uploadFile').mockResolvedValue('key.jpg');
   const emitWithAck = jest.spyOn(session.realtime.socket, 'emitWithAck').mockRejectedValue(new Error('Timeout'));
+  jest.spyOn(session.realtime.socket, 'disconnect').mockImplementation();
   session.realtime.socket.connected = true;
   const imageUri = services.fileSystem.createCacheFile('photo.jpg', Buffer.from('photo'));
   await enqueueImageMessage(session, 'tour', { id: 'message' }, imageUri);
