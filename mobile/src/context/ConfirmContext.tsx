@@ -1,4 +1,13 @@
-import { createContext, useCallback, useState, type PropsWithChildren, type ReactElement } from 'react';
+import {
+  createContext,
+  useEffect,
+  useId,
+  useState,
+  type Dispatch,
+  type PropsWithChildren,
+  type ReactElement,
+  type SetStateAction,
+} from 'react';
 import { Keyboard, View } from 'react-native';
 
 import { ConfirmDialog, type ConfirmOptions } from '../components/ConfirmDialog';
@@ -7,23 +16,32 @@ import { useRequiredContext } from '../hooks/useRequiredContext';
 type RequestConfirmation = (options: ConfirmOptions) => Promise<boolean>;
 
 interface PendingConfirmation {
+  /** Identifies the component that asked. */
+  requesterId: string;
   options: ConfirmOptions;
   resolve: (isConfirmed: boolean) => void;
 }
 
-const ConfirmContext = createContext<RequestConfirmation | null>(null);
+const ConfirmContext = createContext<Dispatch<SetStateAction<PendingConfirmation | null>> | null>(null);
 
+/** The dialog closes without an answer when the calling component unmounts, as after a save or a forced sign-out. */
 export function useConfirm(): RequestConfirmation {
-  return useRequiredContext(ConfirmContext, 'ConfirmProvider');
+  const setConfirmation = useRequiredContext(ConfirmContext, 'ConfirmProvider');
+  const requesterId = useId();
+
+  useEffect(
+    () => () => setConfirmation((confirmation) => (confirmation?.requesterId === requesterId ? null : confirmation)),
+    [requesterId, setConfirmation],
+  );
+
+  return (options) => {
+    Keyboard.dismiss();
+    return new Promise((resolve) => setConfirmation({ requesterId, options, resolve }));
+  };
 }
 
 export function ConfirmProvider({ children }: PropsWithChildren): ReactElement {
   const [confirmation, setConfirmation] = useState<PendingConfirmation | null>(null);
-
-  const requestConfirmation = useCallback<RequestConfirmation>((options) => {
-    Keyboard.dismiss();
-    return new Promise((resolve) => setConfirmation({ options, resolve }));
-  }, []);
 
   function handleAnswer(isConfirmed: boolean): void {
     confirmation?.resolve(isConfirmed);
@@ -31,7 +49,7 @@ export function ConfirmProvider({ children }: PropsWithChildren): ReactElement {
   }
 
   return (
-    <ConfirmContext value={requestConfirmation}>
+    <ConfirmContext value={setConfirmation}>
       <View className="flex-1" collapsable={false} aria-hidden={confirmation !== null}>
         {children}
       </View>
