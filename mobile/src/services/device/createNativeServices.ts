@@ -19,6 +19,7 @@ import { nativeSecureStorage } from './storage/nativeSecureStorage';
 import { copyNativeText } from './system/copyNativeText';
 import { getNativeDeviceInfo } from './system/getNativeDeviceInfo';
 import { observeForegroundStatus, observeNetworkStatus } from './system/observeDeviceStatus';
+import { openNativeUrl } from './system/openNativeUrl';
 import { setNativeAppearance } from './system/setNativeAppearance';
 import { setNativeLayoutDirection } from './system/setNativeLayoutDirection';
 import { shareNativeText } from './system/shareNativeText';
@@ -51,7 +52,7 @@ export function createNativeServices(): DeviceServices {
     generateRandomBytes: (byteCount) => getRandomValues(new Uint8Array(byteCount)),
     relayTransport: createNativeRelayTransport(crashReporter.reportError),
     copyText: copyNativeText,
-    openUrl: (url) => Linking.openURL(url),
+    openUrl: openNativeUrl,
     shareText: shareNativeText,
     openSystemSettings: () => Linking.openSettings(),
     setAppearance: setNativeAppearance,

@@ -11,7 +11,8 @@ jest.mock('expo-crypto', () => ({ getRandomValues: jest.fn((bytes) => bytes.fill
 jest.mock('expo-notifications', () => ({ setNotificationHandler: jest.fn() }));
 jest.mock('expo-sqlite', () => ({}));
 jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }));
-jest.mock('react-native-maps', () => ({}));
+jest.mock('../map/NativeMapView', () => ({}));
+jest.mock('../timePicker/NativeTimePicker', () => ({}));
 jest.mock('react-native-webview', () => ({}));
 
 it("reads the server URL from the build's configuration", () => {
