@@ -74,7 +74,7 @@ export function createSession(
       await Promise.resolve(reason).then(listener).catch(reportUnexpectedError);
     }
     if (reason === 'chosen') await endLogin(http, services.secureStorage, userId).catch(reportUnexpectedError);
-    await deleteTokens(services.secureStorage, userId);
+    await deleteTokens(services.secureStorage, userId).catch(reportUnexpectedError);
     onSignedOut(reason);
     if (reason === 'chosen') {
       eraseAccountDatabase(database);
