@@ -1,4 +1,4 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useIsFocused, useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useState, type PropsWithChildren, type ReactElement } from 'react';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -13,7 +13,7 @@ import { SubmitButton, type SubmitButtonProps } from './SubmitButton';
 const CONTENT_STYLE = { gap: SPACING.gap, paddingHorizontal: SPACING.gutter, paddingBottom: SPACING.gutter };
 
 interface FormScreenProps extends SubmitButtonProps, Pick<ScreenProps, 'title' | 'subtitle' | 'headerAction'> {
-  /** Runs once the form is saved. The default goes back. */
+  /** Runs once the form is saved and no other screen covers it. The default goes back. */
   onSaved?: () => void;
 }
 
@@ -27,6 +27,7 @@ export function FormScreen({
   ...submitProps
 }: PropsWithChildren<FormScreenProps>): ReactElement {
   const navigation = useNavigation();
+  const isFocused = useIsFocused();
   const insets = useSafeAreaInsets();
   const confirmDiscard = useDiscardConfirmation();
   const [footerHeight, setFooterHeight] = useState(0);
@@ -38,8 +39,8 @@ export function FormScreen({
 
   const handleSaved = useEffectEvent(() => (onSaved ? onSaved() : navigation.goBack()));
   useEffect(() => {
-    if (isSaved) handleSaved();
-  }, [isSaved]);
+    if (isSaved && isFocused) handleSaved();
+  }, [isSaved, isFocused]);
 
   return (
     <Screen title={title} subtitle={subtitle} headerAction={headerAction}>
