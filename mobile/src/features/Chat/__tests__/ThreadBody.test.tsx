@@ -1,7 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { useSession } from '../../../context/SessionContext';
-import { storeConversations } from '../../../services/local/conversationStore';
+import { readDraftText, storeConversations } from '../../../services/local/conversationStore';
 import { storeServerMessages } from '../../../services/local/messageStore';
 import { buildConversation, buildMessage } from '../../../test-utils/factories';
 import { renderWithProviders } from '../../../test-utils/renderWithProviders';
@@ -33,7 +33,7 @@ async function renderThread(messages) {
     storeConversations(session.database, [buildConversation()]);
   });
   await screen.findByText(messages.at(-1).text);
-  return { device, receiveMessage: (message) => act(() => storeServerMessages(session, [message])) };
+  return { device, session, receiveMessage: (message) => act(() => storeServerMessages(session, [message])) };
 }
 
 function buildMessages(count) {
@@ -128,4 +128,13 @@ it('says why a message of 4,002 characters cannot be sent', async () => {
 
   expect(screen.getByText('This message is 2 characters too long.')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Send' })).toBeDisabled();
+});
+
+it('saves the draft as the app leaves the foreground', async () => {
+  const { device, session } = await renderThread(buildMessages(1));
+  fireEvent.changeText(screen.getByLabelText('Message'), 'From which door');
+
+  act(() => device.isInForeground.setValue(false));
+
+  expect(readDraftText(session.database, 'group')).toBe('From which door');
 });
