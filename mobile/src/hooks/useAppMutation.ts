@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useToast } from '../context/ToastContext';
 import { getErrorMessage } from '../i18n/getErrorMessage';
+import { refreshQueries } from '../services/session/refreshQueries';
 
 interface AppMutationOptions<Variables, Result> {
   mutationFn: (variables: Variables) => Promise<Result>;
@@ -32,17 +33,13 @@ export function useAppMutation<Variables = void, Result = void>({
   const showToast = useToast();
   const isRunningRef = useRef(false);
 
-  async function invalidateQueries(): Promise<void> {
-    await Promise.all(invalidatedKeys.map((queryKey) => queryClient.invalidateQueries({ queryKey })));
-  }
-
   const { mutateAsync, isPending, data, error } = useMutation({
     mutationFn,
     async onSuccess(_result, variables) {
-      await invalidateQueries();
+      await refreshQueries(queryClient, invalidatedKeys);
       if (getSuccessMessage) showToast(getSuccessMessage(variables));
     },
-    onError: () => void invalidateQueries(),
+    onError: () => void refreshQueries(queryClient, invalidatedKeys),
   });
 
   function runMutation(variables: Variables, onSuccess?: (result: Result) => void): void {

@@ -6,6 +6,7 @@ import { useSession } from '../../../context/SessionContext';
 import { useServerEvent } from '../../../hooks/useServerEvent';
 import { useLocale } from '../../../i18n/useLocale';
 import { updateProfile } from '../../../services/api/account';
+import { ALL_QUERIES_KEY, refreshQueries } from '../../../services/session/refreshQueries';
 import { updateUser } from '../../../store/authSlice';
 import { teamKeys } from '../../Team/hooks/teamQueries';
 
@@ -20,7 +21,7 @@ export function useProfileSync(): void {
   const { data: user, dataUpdatedAt } = useCurrentUserQuery();
 
   // A role decides what every other query returns.
-  useServerEvent('team:updated', () => void queryClient.invalidateQueries());
+  useServerEvent('team:updated', () => void refreshQueries(queryClient, [ALL_QUERIES_KEY]));
 
   useEffect(() => {
     if (!user) return;

@@ -2,6 +2,7 @@ import type { ReceiptSummary } from '@qafila/domain';
 import { useQueryClient } from '@tanstack/react-query';
 
 import { useServerEvent } from '../../../hooks/useServerEvent';
+import { refreshQueries } from '../../../services/session/refreshQueries';
 import { applyReceipt } from '../receiptSummary';
 
 import { receiptKeys } from './receiptQueries';
@@ -19,7 +20,7 @@ export function useReceiptUpdates(): void {
       queryClient.setQueryData(queryKey, summaries);
     } else {
       // A response in flight may be older than the receipt, and setQueryData would mark invalidated data as fresh.
-      void queryClient.cancelQueries({ queryKey }).then(() => queryClient.invalidateQueries({ queryKey }));
+      void refreshQueries(queryClient, [queryKey]);
     }
   });
 }

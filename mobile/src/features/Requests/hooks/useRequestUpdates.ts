@@ -1,12 +1,11 @@
 import { useQueryClient } from '@tanstack/react-query';
 
 import { useServerEvent } from '../../../hooks/useServerEvent';
+import { refreshQueries } from '../../../services/session/refreshQueries';
 
 import { getRequestDependentKeys } from './requestQueries';
 
 export function useRequestUpdates(): void {
   const queryClient = useQueryClient();
-  useServerEvent('request:updated', ({ tourId }) => {
-    for (const queryKey of getRequestDependentKeys(tourId)) void queryClient.invalidateQueries({ queryKey });
-  });
+  useServerEvent('request:updated', ({ tourId }) => void refreshQueries(queryClient, getRequestDependentKeys(tourId)));
 }
