@@ -4,9 +4,10 @@ import { build } from 'esbuild';
 
 import packageJson from './package.json';
 
-const cliEntries = await readdir('src/cli', { withFileTypes: true });
+const cliEntries = await readdir(new URL('src/cli', import.meta.url), { withFileTypes: true });
 
 await build({
+  absWorkingDir: import.meta.dirname,
   entryPoints: ['src/main.ts', ...cliEntries.filter((entry) => entry.isFile()).map(({ name }) => `src/cli/${name}`)],
   outdir: 'dist',
   bundle: true,

@@ -17,7 +17,7 @@ import { createAttemptLimiter, createRateLimiter } from './rateLimits';
 import { createRealtime } from './realtime/createRealtime';
 import { registerShutdownSignals } from './registerShutdownSignals';
 
-/** Large enough for a whole fleet of phones that reconnects after a restart. */
+/** Large enough for thousands of clients that reconnect after a restart. */
 const LISTEN_BACKLOG = 4096;
 /** Below this size, setting up a compression stream costs more than compressing in one call. */
 const SYNC_COMPRESSION_BYTES = 64 * 1024;

@@ -8,7 +8,7 @@ import type { AttemptLimiter, RateLimiter } from './rateLimits';
 import type { Realtime } from './realtime/createRealtime';
 import type { FileStorage } from './storage/FileStorage';
 
-/** What an entry point hands to createServer. */
+/** The dependencies that an entry point passes to createServer. */
 export interface ServerDependencies {
   /** The server ends the pool when it closes. */
   pool: Pool;

@@ -29,7 +29,7 @@ function isValidNumber({ text, checkDigit }: CheckedField): boolean {
 }
 
 /** Changes letters to digits only: with the reverse too, about a third of wrong numbers would pass. */
-function findOnlyRepair({ text, checkDigit }: CheckedField): string | undefined {
+function findUniqueRepair({ text, checkDigit }: CheckedField): string | undefined {
   const repairableLetters = Array.from(text).filter((character) => convertToDigits(character) !== character);
   if (repairableLetters.length > MAX_REPAIRABLE_LETTER_COUNT) return undefined;
 
@@ -40,7 +40,7 @@ function findOnlyRepair({ text, checkDigit }: CheckedField): string | undefined 
 }
 
 export function parseNumber(field: CheckedField): ParsedField<string> {
-  const validText = isValidNumber(field) ? field.text : findOnlyRepair(field);
+  const validText = isValidNumber(field) ? field.text : findUniqueRepair(field);
   return { value: (validText ?? field.text).replaceAll('<', ''), isValid: validText !== undefined };
 }
 

@@ -39,7 +39,7 @@ it('has a row for every registered route and socket event, and for nothing else'
 describe.each(getTestCases(OPERATIONS))('%s', (_title, operation) => {
   const { allowed, refused } = operation.access;
 
-  it('succeeds for each entitled caller', async () => {
+  it('succeeds for each allowed caller', async () => {
     for (const callerName of allowed) {
       const { code, text } = await callOperation(scenario, operation, callerName);
       expect.soft(code, `${callerName} received ${text}`).toBe('OK');
@@ -50,8 +50,9 @@ describe.each(getTestCases(OPERATIONS))('%s', (_title, operation) => {
 
   it('refuses every other caller, without changing any row', async () => {
     const calls = [];
-    for (const callerName of refused)
+    for (const callerName of refused) {
       calls.push({ callerName, ...(await prepareCall(scenario, operation, callerName)) });
+    }
     const checksums = await readTableChecksums();
 
     for (const { callerName, sendCall } of calls) {

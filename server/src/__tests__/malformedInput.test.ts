@@ -26,16 +26,16 @@ beforeAll(async () => {
 it.each(getTestCases(OPERATIONS.filter(({ createInput }) => createInput)))(
   '%s never answers malformed input with a server error',
   async (_title, operation) => {
-    const prepareEntitledCall = () => prepareCall(scenario, operation, operation.access.allowed[0]);
-    let call = await prepareEntitledCall();
+    const prepareAllowedCall = () => prepareCall(scenario, operation, operation.access.allowed[0]);
+    let call = await prepareAllowedCall();
     const paths = listInputPaths(call.validInput);
     const examples = paths.flatMap((path) => KNOWN_MALFORMED_VALUES.map((value) => [path, { value }]));
 
     const property = fc.asyncProperty(fc.constantFrom(...paths), mutationArbitrary, async (path, mutation) => {
       const { code, isServerError } = await call.sendCall(applyMutation(call.validInput, path, mutation));
       expect(isServerError).toBe(false);
-      // An accepted call may have used up its record.
-      if (code === 'OK') call = await prepareEntitledCall();
+      // An accepted call may have consumed its record.
+      if (code === 'OK') call = await prepareAllowedCall();
     });
 
     await fc.assert(property, { seed: SEED, examples, numRuns: examples.length + paths.length * RANDOM_RUNS_PER_PATH });

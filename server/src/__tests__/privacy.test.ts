@@ -2,7 +2,7 @@ import { beforeAll, expect, it } from 'vitest';
 
 import { connectSocket, setUpTestServer } from '../test-utils';
 
-import { ALL_CALLERS, OUTSIDERS, SIGNED_IN, STAFF } from './operations/callers';
+import { ALL_CALLERS, NON_MEMBERS, SIGNED_IN, STAFF } from './operations/callers';
 import { createScenario, PERSONAL_DATA } from './operations/createScenario';
 import { OPERATIONS } from './operations/operationTable';
 import { callOperation } from './operations/prepareCall';
@@ -29,7 +29,7 @@ function listRecipients(outputs: Map<string, unknown[]>, fieldName: string) {
   return [...outputs.keys()].filter((name) => JSON.stringify(outputs.get(name)).includes(PERSONAL_DATA[fieldName]));
 }
 
-/** Runs every operation as an entitled caller, and returns the events that each user's socket received. */
+/** Runs every operation as an allowed caller, and returns the events that each user's socket received. */
 async function recordEvents(callerNames: readonly string[]) {
   const events = new Map<string, unknown[]>(callerNames.map((name) => [name, []]));
   const clients = await Promise.all(callerNames.map((name) => connectSocket(server, scenario[name])));
@@ -43,7 +43,7 @@ async function recordEvents(callerNames: readonly string[]) {
 }
 
 it("sends no event to a user outside the tour, whatever the tour's members do", async () => {
-  const events = await recordEvents([...OUTSIDERS, 'otherPilgrim']);
+  const events = await recordEvents([...NON_MEMBERS, 'otherPilgrim']);
 
   expect([...events.keys()].filter((name) => events.get(name).length > 0)).toEqual(['otherPilgrim']);
 });

@@ -1,16 +1,16 @@
 import { getDatabaseUrl } from '@qafila/dev/server/database';
-import { createTestDatabase } from '@qafila/dev/testing/createTestDatabase';
 import { Client } from 'pg';
 import { expect, it, onTestFinished } from 'vitest';
 
 import { assertDatabaseMigrated } from '../db/assertDatabaseMigrated';
 import { runMigrations } from '../db/runMigrations';
+import { copyTemplateDatabase } from '../test-utils';
 
 import { startDatabaseProxy } from './support/startDatabaseProxy';
 import { startServerProcess } from './support/startServerProcess';
 
 async function createAlteredDatabase(statement: string) {
-  const { databaseUrl, dropTestDatabase } = await createTestDatabase();
+  const { databaseUrl, dropTestDatabase } = await copyTemplateDatabase();
   onTestFinished(dropTestDatabase);
   const client = new Client(databaseUrl);
   await client.connect();

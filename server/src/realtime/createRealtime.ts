@@ -29,7 +29,7 @@ export interface Realtime extends Pick<EventRouter, 'registerEvent' | 'listEvent
   io: Server<ClientEvents, ServerToClientEvents, DefaultEventsMap, SocketData>;
   /**
    * Call after committing a change to the logins or memberships of `userIds`. When it resolves, their open
-   * sockets are in exactly the rooms that they may hear, and those of ended logins are disconnected.
+   * sockets are in exactly the rooms that their memberships allow, and those of ended logins are disconnected.
    */
   syncUserAccess: (userIds: string[]) => Promise<void>;
 }

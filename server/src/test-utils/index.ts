@@ -1,6 +1,7 @@
 export * from '@qafila/dev/testing';
 export * from './chat';
 export * from './connectSocket';
+export * from './copyTemplateDatabase';
 export * from './locks';
 export * from './logins';
 export * from './pushes';

@@ -2,13 +2,14 @@ import { createDevServer, type DevServerOptions } from '@qafila/dev/server/creat
 import { createFakePushSender, type FakePushSender } from '@qafila/dev/server/createFakePushSender';
 import type { TestApi } from '@qafila/dev/testing';
 import { createInProcessApi } from '@qafila/dev/testing/createInProcessApi';
-import { createTestDatabase } from '@qafila/dev/testing/createTestDatabase';
 import { registerFixtureRoutes } from '@qafila/dev/testing/registerFixtureRoutes';
 import { runOnce } from 'graphile-worker';
 import { afterEach, beforeAll } from 'vitest';
 
 import type { Server } from '../app';
 import { getWorkerOptions } from '../jobs/startJobWorker';
+
+import { copyTemplateDatabase } from './copyTemplateDatabase';
 
 export interface TestServer extends Server, TestApi {
   url: string;
@@ -28,7 +29,7 @@ export function setUpTestServer(options: DevServerOptions = {}): TestServer {
   let clockOffsetMs = 0;
 
   beforeAll(async () => {
-    const { databaseUrl, dropTestDatabase } = await createTestDatabase();
+    const { databaseUrl, dropTestDatabase } = await copyTemplateDatabase();
     const pushSender = createFakePushSender();
     const server = await createDevServer(databaseUrl, {
       pushSender,

@@ -18,7 +18,7 @@ export interface Operation {
   variant?: string;
   access: Access;
   /**
-   * Returns valid input, and creates any record that the call uses up. Include the optional fields: the
+   * Returns valid input, and creates any record that the call consumes. Include the optional fields: the
    * malformed-input test replaces only the values that are present. `caller` is undefined when anonymous.
    */
   createInput?: (scenario: Scenario, caller?: TestUser) => OperationInput | Promise<OperationInput>;

@@ -1,12 +1,12 @@
 import { createPilgrim } from '../../test-utils';
 
 /** Signed-in users who are not members of the scenario's tour. */
-export const OUTSIDERS = ['nonMember', 'applicant', 'removedPilgrim', 'removedLeader', 'otherAgencyAdmin'] as const;
+export const NON_MEMBERS = ['nonMember', 'applicant', 'removedPilgrim', 'removedLeader', 'otherAgencyAdmin'] as const;
 /** `reviewer` is a guide with `canReviewDocs`; `leader` and `guide` lack it. */
 export const STAFF = ['admin', 'leader', 'reviewer', 'guide'] as const;
 /** `pilgrim` owns the scenario's personal records. */
 export const MEMBERS = ['pilgrim', 'otherPilgrim', ...STAFF] as const;
-export const SIGNED_IN = [...MEMBERS, ...OUTSIDERS] as const;
+export const SIGNED_IN = [...MEMBERS, ...NON_MEMBERS] as const;
 export const ALL_CALLERS = [...SIGNED_IN, 'anonymous'] as const;
 
 /** `newUser` is a new account for each request. */

@@ -29,7 +29,7 @@ export const PERSONAL_DATA = {
 
 export type Scenario = Awaited<ReturnType<typeof createScenario>>;
 
-async function createOutsiders(admin, tour) {
+async function createNonMembers(admin, tour) {
   const applicant = await createPilgrim(admin.api);
   await createJoinRequest(applicant, tour);
   const removedPilgrim = await createApprovedPilgrim(admin, tour);
@@ -64,6 +64,6 @@ export async function createScenario(server: TestServer) {
     leader: await createAssignedStaff(admin, tour, { staffRole: 'leader' }),
     reviewer: await createAssignedStaff(admin, tour, { canReviewDocs: true }),
     otherPilgrim: await createApprovedPilgrim(admin, tour),
-    ...(await createOutsiders(admin, tour)),
+    ...(await createNonMembers(admin, tour)),
   };
 }

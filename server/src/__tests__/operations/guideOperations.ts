@@ -19,7 +19,7 @@ export const GUIDE_OPERATIONS: Operation[] = [
   },
   { route: 'GET /me/tours/:tourId/rooms', access: allowOnly(...MEMBERS), createInput: getTourParams },
   {
-    // An outsider's ids are ignored, not refused, because one batch can span several tours.
+    // An nonMember's ids are ignored, not refused, because one batch can span several tours.
     route: 'POST /me/announcement-receipts',
     access: allowOnly(...SIGNED_IN),
     async createInput({ admin, tour }) {

@@ -1,5 +1,6 @@
 import { connectSocket } from '../../test-utils';
 
+import { buildHttpRequest } from './buildHttpRequest';
 import { getCaller, type CallerName } from './callers';
 import type { Scenario } from './createScenario';
 import type { Operation, OperationInput } from './Operation';
@@ -11,26 +12,9 @@ export interface CallResult {
   text: string;
 }
 
-/** A lone surrogate, which encodeURIComponent rejects, becomes invalid UTF-8. */
-function encodeUrlValue(value: unknown): string {
-  const text = typeof value === 'string' ? value : (JSON.stringify(value) ?? '');
-  return text.isWellFormed() ? encodeURIComponent(text) : '%ED%A0%80';
-}
-
-function createRequestSender(server, caller, method: string, path: string) {
-  return async ({ params, query = {}, body, headers }: OperationInput): Promise<CallResult> => {
-    const pathname = path.replace(/:(\w+)/g, (_match, name) => encodeUrlValue(params[name]));
-    const search = Object.entries(query).map(([name, value]) => `${name}=${encodeUrlValue(value)}`);
-    const response = await server.app.inject({
-      method,
-      url: `${pathname}?${search.join('&')}`,
-      body: Buffer.isBuffer(body) ? body : JSON.stringify(body),
-      headers: {
-        ...(caller && { authorization: `Bearer ${caller.accessToken}` }),
-        ...(body !== undefined && { 'content-type': 'application/json' }),
-        ...headers,
-      },
-    });
+function createRequestSender(server, caller, route: string) {
+  return async (input: OperationInput): Promise<CallResult> => {
+    const response = await server.app.inject(buildHttpRequest(route, caller, input));
     const code = response.statusCode < 300 ? 'OK' : response.json().code;
     return { code, isServerError: response.statusCode >= 500, text: response.body };
   };
@@ -57,11 +41,11 @@ function createEventSender(server, caller, eventName: string) {
 export async function prepareCall(scenario: Scenario, operation: Operation, callerName: CallerName) {
   const caller = await getCaller(scenario, callerName);
   const validInput = (await operation.createInput?.(scenario, caller)) ?? {};
-  const [method, target] = operation.route.split(' ');
+  const [method, eventName] = operation.route.split(' ');
   const sendInput =
     method === 'EMIT'
-      ? createEventSender(scenario.server, caller, target)
-      : createRequestSender(scenario.server, caller, method, target);
+      ? createEventSender(scenario.server, caller, eventName)
+      : createRequestSender(scenario.server, caller, operation.route);
   return { validInput, sendCall: (input = validInput) => sendInput(input) };
 }
 

@@ -3,6 +3,7 @@ import { getSeatCount, type CalendarDate } from '@qafila/domain';
 import type { ServerContext } from '../../context';
 import type { DatabaseClient } from '../../db/query';
 import { runInTransaction } from '../../db/runInTransaction';
+import { getToday } from '../../getToday';
 import { lockAgency } from '../agencies/queries';
 import { assertNotLastAdmin } from '../agencies/service';
 import type { Actor } from '../auth/Actor';
@@ -12,8 +13,8 @@ import { listUnattachedKeys } from '../files/queries';
 import { deleteAlertsClosedByUser } from '../help/queries';
 import { anonymizeUserMessages } from '../messages/anonymizeUserMessages';
 import { listUserRequests } from '../requests/queries';
+import { emitTourUpdated } from '../tours/emitTourUpdated';
 import { incrementApprovedCount } from '../tours/queries';
-import { emitTourUpdated, getToday } from '../tours/service';
 
 import { assertCurrentPassword } from './passwords';
 import { deleteUser, lockUser } from './queries';

@@ -3,7 +3,7 @@ import { createProfileSchema, type ProfileInput, type User } from '@qafila/domai
 import type { ServerContext } from '../../context';
 import { runInTransaction } from '../../db/runInTransaction';
 import { parsePatch } from '../../plugins/validation';
-import { emitTourUpdated } from '../tours/service';
+import { emitTourUpdated } from '../tours/emitTourUpdated';
 
 import { assertCurrentPassword } from './passwords';
 import { getUser, lockUser, updateUserProfile } from './queries';

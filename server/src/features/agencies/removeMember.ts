@@ -6,7 +6,7 @@ import { incrementUserTourRevisions, lockUserTours } from '../account/userTourQu
 import type { Actor } from '../auth/Actor';
 import { deleteIssuedCodes } from '../codes/queries';
 import { deleteUserAssignments } from '../staff/queries';
-import { emitTourUpdated } from '../tours/service';
+import { emitTourUpdated } from '../tours/emitTourUpdated';
 
 import { lockAgency } from './queries';
 import { assertAgencyAdmin, assertNotLastAdmin, broadcastRoleChange } from './service';

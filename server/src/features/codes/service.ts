@@ -6,7 +6,7 @@ import { assertAgencyAdmin } from '../agencies/service';
 
 import { deleteExpiredCodes } from './queries';
 
-/** One answer for every cause, so that it reveals neither accounts nor codes. */
+/** One error for every cause, so that it reveals neither accounts nor codes. */
 export class InvalidCodeError extends ApiError {
   constructor() {
     super(400, 'INVALID_CODE', 'code is unknown, used, expired or revoked');

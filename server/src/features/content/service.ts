@@ -6,8 +6,8 @@ import { runInTransaction } from '../../db/runInTransaction';
 import type { TourItemIds } from '../../plugins/validation';
 import type { Actor } from '../auth/Actor';
 import { assertTourPermission } from '../membership/service';
+import { emitTourUpdated } from '../tours/emitTourUpdated';
 import { incrementRevision, lockTour } from '../tours/queries';
-import { emitTourUpdated } from '../tours/service';
 import type { Stored } from '../tours/storedTour';
 
 import { deleteContentRow, type ContentTable } from './queries';

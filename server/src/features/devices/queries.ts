@@ -20,13 +20,17 @@ export async function upsertDeviceKey(client: DatabaseClient, sessionId: string,
   return rowCount > 0;
 }
 
-export async function deleteOldestDeviceKeys(client: DatabaseClient, userId: string, keptCount: number): Promise<void> {
+export async function deleteOldestDeviceKeys(
+  client: DatabaseClient,
+  userId: string,
+  maxKeyCount: number,
+): Promise<void> {
   await executeStatement(
     client,
     `DELETE FROM device_keys WHERE id IN (
        SELECT device_keys.id FROM device_keys JOIN sessions ON sessions.id = session_id
        WHERE user_id = $1 ORDER BY device_keys.created_at DESC OFFSET $2)`,
-    [userId, keptCount],
+    [userId, maxKeyCount],
   );
 }
 

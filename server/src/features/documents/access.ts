@@ -1,13 +1,12 @@
 import { hasTourPermission } from '@qafila/domain';
 
-import { queryRows, type DatabaseClient } from '../../db/query';
+import { type DatabaseClient } from '../../db/query';
 import { ForbiddenError } from '../../errors';
 import type { Actor } from '../auth/Actor';
-import type { FileHolder } from '../files/FileHolder';
 import { findTourAccess } from '../membership/queries';
 import { assertTourPermission } from '../membership/service';
 
-/** Whose a document or file is. `userId` is the account holder, or null for the whole group. */
+/** The owner of a document or file. `userId` is the account holder, or null for the whole group. */
 export interface RecordOwner {
   tourId: string;
   userId: string | null;
@@ -37,18 +36,3 @@ export async function canReadAnyRecord(
   }
   return false;
 }
-
-export const documentImageHolder: FileHolder = {
-  table: 'identity_documents',
-  keyColumn: 'image_key',
-  async canReadFile(client, actor, key) {
-    const owners = await queryRows<RecordOwner>(
-      client,
-      `SELECT tour_id AS "tourId", user_id AS "userId"
-       FROM identity_documents JOIN tour_travellers ON tour_travellers.id = traveller_id
-       WHERE image_key = $1`,
-      [key],
-    );
-    return canReadAnyRecord(client, actor, owners);
-  },
-};

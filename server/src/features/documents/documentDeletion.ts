@@ -2,8 +2,8 @@ import { addCalendarDays, DOCUMENT_RETENTION_DAY_COUNT } from '@qafila/domain';
 
 import type { ServerContext } from '../../context';
 import { queryRows, type DatabaseClient } from '../../db/query';
+import { getToday } from '../../getToday';
 import { deleteUnreferencedFiles } from '../files/fileDeletion';
-import { getToday } from '../tours/service';
 
 /**
  * Deletes the identity documents and personal files of the parties that match `partyCondition`, cancelled ones

@@ -1,4 +1,4 @@
-import { canReviewDocument, type IdentityDocument, type Locale, type ReviewedStatus } from '@qafila/domain';
+import { canReviewDocument, type IdentityDocument, type ReviewedStatus } from '@qafila/domain';
 
 import type { ServerContext } from '../../context';
 import { runInTransaction } from '../../db/runInTransaction';
@@ -11,17 +11,8 @@ import { emitTravellerUpdated } from '../travellers/service';
 
 import { canReadAnyRecord } from './access';
 import { assertSufficientValidity } from './assertSufficientValidity';
+import { REVIEW_PUSH_TEXT } from './pushText';
 import { lockDocument, updateDocumentReview } from './queries';
-
-const REVIEW_PUSH_TEXT: Record<Locale, Record<ReviewedStatus, string>> = {
-  en: { approved: 'Your document is approved.', rejected: 'Please send your document again. Tap to see why.' },
-  ar: { approved: 'تمت الموافقة على وثيقتك.', rejected: 'يرجى إرسال وثيقتك مرة أخرى. اضغط لمعرفة السبب.' },
-  tr: { approved: 'Belgeniz onaylandı.', rejected: 'Lütfen belgenizi yeniden gönderin. Nedenini görmek için dokunun.' },
-  id: {
-    approved: 'Dokumen Anda disetujui.',
-    rejected: 'Mohon kirim ulang dokumen Anda. Ketuk untuk melihat alasannya.',
-  },
-};
 
 export async function reviewDocument(
   context: ServerContext,

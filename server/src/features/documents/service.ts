@@ -3,12 +3,12 @@ import { getRequiredExpiryDate, IMAGE_MIME_TYPES, type DocumentInput, type Ident
 import type { ServerContext } from '../../context';
 import { runInTransaction } from '../../db/runInTransaction';
 import { ConflictError, InvalidInputError, NotFoundError } from '../../errors';
+import { getToday } from '../../getToday';
 import type { Actor } from '../auth/Actor';
 import { attachFile } from '../files/attachFile';
 import { deleteUnreferencedFiles } from '../files/fileDeletion';
 import { assertTourPermission } from '../membership/service';
 import { lockTour } from '../tours/queries';
-import { getToday } from '../tours/service';
 import { updateCompanionName } from '../travellers/queries';
 import { emitTravellerUpdated, getOwnTraveller } from '../travellers/service';
 

@@ -3,16 +3,18 @@ import { countDaysBetween, createTourDuplicationSchema, shiftTourDates, type Tou
 import type { ServerContext } from '../../context';
 import { runInTransaction } from '../../db/runInTransaction';
 import { ConflictError } from '../../errors';
+import { getToday } from '../../getToday';
 import { parseInput } from '../../plugins/validation';
 import type { Actor } from '../auth/Actor';
 import { listMemberIds } from '../membership/queries';
 import { assertTourPermission } from '../membership/service';
+import { emitTourUpdated } from '../tours/emitTourUpdated';
 import { insertTour, lockTour } from '../tours/queries';
-import { broadcastTour, emitTourUpdated, getToday } from '../tours/service';
+import { broadcastTour } from '../tours/service';
 
 import { copyTourContent, deleteTour } from './queries';
 
-/** Returns a new draft with the tour's content on other dates, and without its people and announcements. */
+/** Returns a new draft with the tour's content on other dates, and without its members and announcements. */
 export async function duplicateTour(
   context: ServerContext,
   actor: Actor,

@@ -23,7 +23,7 @@ export async function deleteUnreferencedFiles({ pool, fileStorage }: ServerConte
       `DELETE FROM files WHERE key = ANY($1) AND ${IS_UNREFERENCED} RETURNING key`,
       [keys],
     );
-    // The bytes go before the commit: after a failure the rows remain, and the purge job tries again.
+    // The bytes are deleted before the commit: after a failure the rows remain, and the purge job tries again.
     for (const { key } of deletedFiles) await fileStorage.deleteFile(key);
   });
 }

@@ -1,4 +1,4 @@
-import { documentImageHolder } from '../documents/access';
+import { documentImageHolder } from '../documents/documentImageHolder';
 import { messageImageHolder } from '../messages/messageImageHolder';
 import { ritualAudioHolder } from '../rituals/ritualAudioHolder';
 import { sharedFileHolder } from '../sharedFiles/sharedFileHolder';

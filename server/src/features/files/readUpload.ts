@@ -12,7 +12,7 @@ export interface Upload {
   fileName: string;
   /** The start of the content. */
   signature: Buffer;
-  /** The whole content. Iteration throws a 4xx error when it reaches the size limit or the body is cut short. */
+  /** The whole content. Iteration throws a 4xx error when it reaches the size limit or the body is truncated. */
   chunks: AsyncIterable<Buffer>;
 }
 

@@ -1,7 +1,7 @@
 import type { HelpAlertKey, HelpEvent } from '@qafila/domain';
 
 import { executeStatement, queryRows, type DatabaseClient } from '../../db/query';
-import { ACTIVE_WINDOW_CONDITION, type TourDay } from '../locations/queries';
+import { ACTIVE_WINDOW_CONDITION, type TourDay } from '../locations/activeWindow';
 
 const SELECT_HELP_EVENTS = `
   SELECT help_events.id, tour_id AS "tourId", requester_id AS "requesterId", alert_id AS "alertId", type,

@@ -11,14 +11,13 @@ import type { ServerContext } from '../../context';
 import type { DatabaseClient } from '../../db/query';
 import { runInTransaction } from '../../db/runInTransaction';
 import { ForbiddenError, InvalidInputError } from '../../errors';
+import { getToday } from '../../getToday';
 import { enqueuePush } from '../../push/enqueuePush';
 import { getStaffRoom, getUserRoom } from '../../realtime/rooms';
 import type { Actor } from '../auth/Actor';
-import { isTourInActiveWindow } from '../locations/queries';
-import { OutsideActiveWindowError } from '../locations/service';
+import { assertActiveWindow } from '../locations/activeWindow';
 import { listMemberIds } from '../membership/queries';
 import { assertTourPermission } from '../membership/service';
-import { getToday } from '../tours/service';
 
 import { HELP_PUSH_TEXT } from './pushText';
 import { deleteHelpEventsBefore, insertHelpEvent, listAlertEvents, listHelpEvents, listSupervisorIds } from './queries';
@@ -30,11 +29,11 @@ async function assertHelpEventAllowed(context: ServerContext, senderId: string, 
     throw new ForbiddenError(`userId=${senderId} may not send type=${type} for requesterId=${requesterId}`);
   }
   // The event is emitted to the requester, who may have been removed since raising the alert.
-  if (requesterId !== senderId)
+  if (requesterId !== senderId) {
     await assertTourPermission(context.pool, { userId: requesterId }, tourId, 'readContent');
+  }
 
-  const tourDay = { tourId, today: getToday(context) };
-  if (!(await isTourInActiveWindow(context.pool, tourDay))) throw new OutsideActiveWindowError(tourDay);
+  await assertActiveWindow(context.pool, { tourId, today: getToday(context) });
 }
 
 async function enqueueHelpPush(client: DatabaseClient, event: HelpEvent): Promise<void> {

@@ -1,36 +1,8 @@
-import {
-  WINDOW_DAYS_AFTER_END,
-  WINDOW_DAYS_BEFORE_START,
-  type CalendarDate,
-  type LocationPing,
-  type VisibleMember,
-} from '@qafila/domain';
+import { type CalendarDate, type LocationPing, type VisibleMember } from '@qafila/domain';
 
-import { executeStatement, queryRow, queryRows, type DatabaseClient } from '../../db/query';
+import { executeStatement, queryRows, type DatabaseClient } from '../../db/query';
 
-/** isInActiveWindow as an SQL condition. Both parameters are SQL expressions. */
-function buildActiveWindowCondition(tourId: string, date: string): string {
-  return `EXISTS (
-    SELECT FROM tours
-    WHERE id = ${tourId} AND status <> 'draft'
-      AND ${date} BETWEEN start_date - ${WINDOW_DAYS_BEFORE_START} AND end_date + ${WINDOW_DAYS_AFTER_END})`;
-}
-
-/** Takes the tour id as $1 and the date as $2. */
-export const ACTIVE_WINDOW_CONDITION = buildActiveWindowCondition('$1', '$2::date');
-
-export interface TourDay {
-  tourId: string;
-  today: CalendarDate;
-}
-
-export async function isTourInActiveWindow(client: DatabaseClient, { tourId, today }: TourDay): Promise<boolean> {
-  const row = await queryRow<{ isActive: boolean }>(client, `SELECT ${ACTIVE_WINDOW_CONDITION} AS "isActive"`, [
-    tourId,
-    today,
-  ]);
-  return row.isActive;
-}
+import { ACTIVE_WINDOW_CONDITION, buildActiveWindowCondition, type TourDay } from './activeWindow';
 
 export interface ReceivedPing extends LocationPing {
   /** The date of receipt in Saudi Arabia. */
@@ -78,11 +50,11 @@ export function insertPings(client: DatabaseClient, pings: readonly ReceivedPing
   );
 }
 
-/** Without `canSeeEveryone`, only assigned staff are visible. */
+/** Without `canSuperviseMembers`, only assigned staff are visible. */
 export function listVisibleMembers(
   client: DatabaseClient,
   tourId: string,
-  canSeeEveryone: boolean,
+  canSuperviseMembers: boolean,
 ): Promise<VisibleMember[]> {
   return queryRows(
     client,
@@ -90,7 +62,7 @@ export function listVisibleMembers(
      FROM tour_members members JOIN users ON users.id = members.user_id
      WHERE tour_id = $1 AND ($2 OR staff_role IS NOT NULL)
      ORDER BY staff_role DESC NULLS LAST, full_name, users.id`,
-    [tourId, canSeeEveryone],
+    [tourId, canSuperviseMembers],
   );
 }
 

@@ -10,23 +10,17 @@ import {
 } from '@qafila/domain';
 
 import type { ServerContext } from '../../context';
-import { ConflictError } from '../../errors';
+import { getToday } from '../../getToday';
 import { getStaffRoom, getTourRoom } from '../../realtime/rooms';
 import type { Actor } from '../auth/Actor';
 import { assertTourPermission } from '../membership/service';
-import { getToday } from '../tours/service';
 
-import { deletePingsBefore, listLastPings, listVisibleMembers, type TourDay } from './queries';
+import { OutsideActiveWindowError } from './activeWindow';
+import { deletePingsBefore, listLastPings, listVisibleMembers } from './queries';
 
 interface PingBatch {
   tourId: string;
   pings: Omit<PingInput, 'tourId'>[];
-}
-
-export class OutsideActiveWindowError extends ConflictError {
-  constructor({ tourId, today }: TourDay) {
-    super('OUTSIDE_ACTIVE_WINDOW', `date=${today} is outside the active window of tourId=${tourId}`);
-  }
 }
 
 /** Keeps only the newest of several pings from the future, because clamping would make their order ambiguous. */

@@ -14,12 +14,12 @@ import type { ServerContext } from '../../context';
 import type { DatabaseClient } from '../../db/query';
 import { runInTransaction } from '../../db/runInTransaction';
 import { ConflictError, NotFoundError } from '../../errors';
+import { getToday } from '../../getToday';
 import { enqueuePush } from '../../push/enqueuePush';
 import type { Actor } from '../auth/Actor';
 import { findTourAccess } from '../membership/queries';
 import { assertTourPermission } from '../membership/service';
 import { incrementApprovedCount, lockTour } from '../tours/queries';
-import { getToday } from '../tours/service';
 import type { Stored } from '../tours/storedTour';
 import { insertTravellers } from '../travellers/queries';
 
@@ -60,7 +60,7 @@ async function assertDecisionAllowed(
   }
 }
 
-async function admitParty(
+async function reserveSeats(
   client: DatabaseClient,
   tour: Stored<Tour>,
   request: JoinRequest,
@@ -93,7 +93,7 @@ export async function decideJoinRequest(
     if (!request) throw new NotFoundError('JoinRequest', requestId);
     await assertDecisionAllowed(client, actor, request, status);
 
-    if (status === 'approved') await admitParty(client, tour, request, getToday(context));
+    if (status === 'approved') await reserveSeats(client, tour, request, getToday(context));
     if (request.status === 'approved') await incrementApprovedCount(client, tourId, -getSeatCount(request));
     if (request.userId !== actor.userId) {
       await enqueuePush(client, {

@@ -8,11 +8,11 @@ import {
 
 import type { ServerContext } from '../../context';
 import { ConflictError, ForbiddenError } from '../../errors';
+import { getToday } from '../../getToday';
 import { getStaffRoom, getUserRoom } from '../../realtime/rooms';
 import type { Actor } from '../auth/Actor';
 import { assertTourPermission, assertTourVisible } from '../membership/service';
 import { getTour } from '../tours/queries';
-import { getToday } from '../tours/service';
 import { deriveTourFields } from '../tours/storedTour';
 
 import { insertRequest, listTourRequests, listUserRequests } from './queries';

@@ -7,7 +7,7 @@ import type { TourItemIds } from '../../plugins/validation';
 export const RITUAL_COLUMNS = `id, tour_id AS "tourId", author_id AS "authorId", title, arabic, transliteration,
   translation, reference, audio_key AS "audioKey", sort_order AS "order"`;
 
-function listInputValues(ritual: RitualInput): unknown[] {
+function getInputValues(ritual: RitualInput): unknown[] {
   return [ritual.title, ritual.arabic, ritual.transliteration, ritual.translation, ritual.reference, ritual.audioKey];
 }
 
@@ -24,10 +24,8 @@ export async function updateRitualOrder(client: DatabaseClient, orderedIds: stri
 }
 
 export async function isAudioKeyInTour(client: DatabaseClient, tourId: string, audioKey: string): Promise<boolean> {
-  return (
-    (await executeStatement(client, 'SELECT FROM rituals WHERE tour_id = $1 AND audio_key = $2', [tourId, audioKey])) >
-    0
-  );
+  const sql = 'SELECT FROM rituals WHERE tour_id = $1 AND audio_key = $2';
+  return (await queryOptionalRow(client, sql, [tourId, audioKey])) !== undefined;
 }
 
 /** Appends the prayer to the tour's list. */
@@ -40,7 +38,7 @@ export function insertRitual(
     `INSERT INTO rituals (tour_id, author_id, title, arabic, transliteration, translation, reference, audio_key, sort_order)
      VALUES ($1, $2, $3, $4, $5, $6, $7, $8, (SELECT coalesce(max(sort_order), 0) + 1 FROM rituals WHERE tour_id = $1))
      RETURNING ${RITUAL_COLUMNS}`,
-    [ritual.tourId, ritual.authorId, ...listInputValues(ritual)],
+    [ritual.tourId, ritual.authorId, ...getInputValues(ritual)],
   );
 }
 
@@ -54,7 +52,7 @@ export async function updateRitual(
     `UPDATE rituals SET (title, arabic, transliteration, translation, reference, audio_key) = ($3, $4, $5, $6, $7, $8)
      WHERE tour_id = $1 AND id = $2
      RETURNING ${RITUAL_COLUMNS}`,
-    [tourId, itemId, ...listInputValues(ritual)],
+    [tourId, itemId, ...getInputValues(ritual)],
   );
   if (!updatedRitual) throw new NotFoundError('RitualContent', itemId);
   return updatedRitual;

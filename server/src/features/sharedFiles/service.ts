@@ -6,12 +6,13 @@ import { runInTransaction } from '../../db/runInTransaction';
 import { NotFoundError } from '../../errors';
 import type { TourItemIds } from '../../plugins/validation';
 import { enqueuePush } from '../../push/enqueuePush';
-import { getStaffRoom, getTourRoom, getUserRoom } from '../../realtime/rooms';
+import { getStaffRoom, getUserRoom } from '../../realtime/rooms';
 import type { Actor } from '../auth/Actor';
 import { attachFile } from '../files/attachFile';
 import { deleteUnreferencedFiles } from '../files/fileDeletion';
 import { listMemberIds } from '../membership/queries';
 import { assertTourPermission } from '../membership/service';
+import { emitTourUpdated } from '../tours/emitTourUpdated';
 import { lockTour } from '../tours/queries';
 import { findTraveller } from '../travellers/queries';
 
@@ -59,7 +60,7 @@ export async function createSharedFile(
     return { sharedFile: await insertSharedFile(client, fields, context.getCurrentTime()), recipientIds };
   });
 
-  context.realtime.io.to([getStaffRoom(tourId), ...recipientIds.map(getUserRoom)]).emit('tour:updated', { tourId });
+  emitTourUpdated(context, tourId, [getStaffRoom(tourId), ...recipientIds.map(getUserRoom)]);
   return sharedFile;
 }
 
@@ -72,6 +73,6 @@ export async function removeSharedFile(
   const sharedFile = await deleteSharedFile(context.pool, tourId, itemId);
   if (!sharedFile) throw new NotFoundError('SharedFile', itemId);
 
-  context.realtime.io.to(getTourRoom(tourId)).emit('tour:updated', { tourId });
+  emitTourUpdated(context, tourId);
   await deleteUnreferencedFiles(context, [sharedFile.fileKey]);
 }

@@ -4,13 +4,13 @@ import type { ServerContext } from '../../context';
 import type { DatabaseClient } from '../../db/query';
 import { runInTransaction } from '../../db/runInTransaction';
 import { ConflictError, NotFoundError } from '../../errors';
-import { getUserRoom } from '../../realtime/rooms';
+import { getTourRoom, getUserRoom } from '../../realtime/rooms';
 import { lockUser } from '../account/queries';
 import type { Actor } from '../auth/Actor';
 import { assertTourPermission } from '../membership/service';
 import { listUserRequests } from '../requests/queries';
+import { emitTourUpdated } from '../tours/emitTourUpdated';
 import { incrementRevision, lockTour } from '../tours/queries';
-import { emitTourUpdated } from '../tours/service';
 
 import { deleteStaffAssignment, upsertStaffAssignment, type TourUserIds } from './queries';
 
@@ -53,7 +53,6 @@ export async function unassignStaff(context: ServerContext, actor: Actor, ids: T
     await deleteStaffAssignment(client, ids);
   });
   await context.realtime.syncUserAccess([ids.userId]);
-  emitTourUpdated(context, ids.tourId);
-  // The removed user has left the tour's room, and still has to learn of the removal.
-  context.realtime.io.to(getUserRoom(ids.userId)).emit('tour:updated', { tourId: ids.tourId });
+  // The removed user's sockets have already left the tour's room.
+  emitTourUpdated(context, ids.tourId, [getTourRoom(ids.tourId), getUserRoom(ids.userId)]);
 }

@@ -1,8 +1,8 @@
 import { tourFilterSchema } from '@qafila/domain';
 
 import type { ServerContext } from '../../context';
+import { getToday } from '../../getToday';
 import type { ApiApp } from '../../plugins/validation';
-import { getToday } from '../tours/service';
 
 import { getTourFilterOptions } from './queries';
 import { createTourPageLoader } from './service';

@@ -3,7 +3,7 @@ import { isCalendarDate, isUuid, type Page, type TourFilter, type TourSummary } 
 import type { ServerContext } from '../../context';
 import { createBatchLoader } from '../../db/batching';
 import { InvalidInputError } from '../../errors';
-import { getToday } from '../tours/service';
+import { getToday } from '../../getToday';
 import { deriveTourFields } from '../tours/storedTour';
 
 import { listPublishedTours, type TourCursor } from './queries';

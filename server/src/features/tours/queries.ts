@@ -41,7 +41,7 @@ export async function lockTour(client: DatabaseClient, tourId: string): Promise<
   return tour;
 }
 
-export function getTourOutline(
+export function getHotelsAndItinerary(
   client: DatabaseClient,
   tourId: string,
 ): Promise<Pick<TourDetail, 'hotels' | 'itinerary'>> {

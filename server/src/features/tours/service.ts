@@ -1,7 +1,6 @@
 import {
   createTourSchema,
   getDayCount,
-  getSaudiDate,
   type MemberTour,
   type Tour,
   type TourDetail,
@@ -12,17 +11,18 @@ import type { ServerContext } from '../../context';
 import type { DatabaseClient } from '../../db/query';
 import { runInTransaction } from '../../db/runInTransaction';
 import { ConflictError } from '../../errors';
+import { getToday } from '../../getToday';
 import { parseInput, parsePatch } from '../../plugins/validation';
-import { getTourRoom } from '../../realtime/rooms';
 import { assertAgencyAdmin } from '../agencies/service';
 import type { Actor } from '../auth/Actor';
 import { listMemberIds } from '../membership/queries';
 import { assertTourPermission, assertTourVisible } from '../membership/service';
 import { getLastProgrammeDay } from '../programme/queries';
 
+import { emitTourUpdated } from './emitTourUpdated';
 import {
   getTour,
-  getTourOutline,
+  getHotelsAndItinerary,
   insertTour,
   listMemberTours,
   lockTour,
@@ -31,20 +31,13 @@ import {
 } from './queries';
 import { deriveTourFields, type Stored } from './storedTour';
 
-/** The server's date is the one in Saudi Arabia. */
-export function getToday(context: ServerContext): string {
-  return getSaudiDate(context.getCurrentTime());
-}
-
-/** Tells the tour's connected members to refetch it. Call after the commit. */
-export function emitTourUpdated({ realtime }: ServerContext, tourId: string): void {
-  realtime.io.to(getTourRoom(tourId)).emit('tour:updated', { tourId });
-}
-
 export async function getTourDetail(context: ServerContext, actor: Actor, tourId: string): Promise<TourDetail> {
   await assertTourVisible(context.pool, actor, tourId);
-  const [tour, outline] = await Promise.all([getTour(context.pool, tourId), getTourOutline(context.pool, tourId)]);
-  return { ...deriveTourFields(tour, getToday(context)), ...outline };
+  const [tour, details] = await Promise.all([
+    getTour(context.pool, tourId),
+    getHotelsAndItinerary(context.pool, tourId),
+  ]);
+  return { ...deriveTourFields(tour, getToday(context)), ...details };
 }
 
 export async function getMemberTours(context: ServerContext, actor: Actor): Promise<MemberTour[]> {
@@ -66,7 +59,7 @@ export async function createTour(context: ServerContext, actor: Actor, fields: u
   return broadcastTour(context, tourId);
 }
 
-async function assertFieldsFitTour(client: DatabaseClient, tour: Stored<Tour>, input: TourInput): Promise<void> {
+async function assertNoUpdateConflict(client: DatabaseClient, tour: Stored<Tour>, input: TourInput): Promise<void> {
   if (input.quota < tour.approvedCount) {
     throw new ConflictError(
       'QUOTA_BELOW_APPROVED_COUNT',
@@ -93,7 +86,7 @@ export async function updateTour(
     await assertTourPermission(client, actor, tourId, 'manageTour');
     const tour = await lockTour(client, tourId);
     const input = parsePatch(createTourSchema(getToday(context), tour.endDate), tour, changedFields);
-    await assertFieldsFitTour(client, tour, input);
+    await assertNoUpdateConflict(client, tour, input);
     await updateTourFields(client, tourId, input);
   });
   return broadcastTour(context, tourId);

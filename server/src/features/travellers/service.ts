@@ -6,15 +6,16 @@ import { ForbiddenError, NotFoundError } from '../../errors';
 import { getStaffRoom, getUserRoom } from '../../realtime/rooms';
 import type { Actor } from '../auth/Actor';
 import { assertTourPermission } from '../membership/service';
+import { emitTourUpdated } from '../tours/emitTourUpdated';
 
 import { findTraveller, listTravellers, updateCompanionName } from './queries';
 
 /** Tells the traveller's account holder and the tour's staff to refetch. The event holds no personal data. */
 export function emitTravellerUpdated(
-  { realtime }: ServerContext,
+  context: ServerContext,
   { tourId, userId }: Pick<Traveller, 'tourId' | 'userId'>,
 ): void {
-  realtime.io.to([getUserRoom(userId), getStaffRoom(tourId)]).emit('tour:updated', { tourId });
+  emitTourUpdated(context, tourId, [getUserRoom(userId), getStaffRoom(tourId)]);
 }
 
 export async function getOwnTraveller(client: DatabaseClient, actor: Actor, travellerId: string): Promise<Traveller> {

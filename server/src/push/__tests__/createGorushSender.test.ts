@@ -37,15 +37,15 @@ it('splits tokens into batches of 500', async () => {
   expect(notifications.map(({ tokens }) => tokens.length)).toEqual([500, 1]);
 });
 
-it('separates dead tokens from temporary failures', async () => {
+it('separates invalid tokens from temporary failures', async () => {
   const logs = [
-    { type: 'failed-push', token: 'dead', error: 'Unregistered' },
-    { type: 'failed-push', token: 'busy', error: 'ServiceUnavailable' },
+    { type: 'failed-push', token: 'invalid', error: 'Unregistered' },
+    { type: 'failed-push', token: 'unavailable', error: 'ServiceUnavailable' },
   ];
 
   const { result } = await sendThroughFakeGateway([androidToken], { logs });
 
-  expect(result).toEqual({ invalidTokens: ['dead'], retryTokens: ['busy'] });
+  expect(result).toEqual({ invalidTokens: ['invalid'], retryTokens: ['unavailable'] });
 });
 
 it('rejects when the gateway responds with an error', async () => {

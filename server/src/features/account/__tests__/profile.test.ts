@@ -33,7 +33,7 @@ describe('PATCH /me', () => {
     });
   });
 
-  it('stores a typed e-mail address and phone number in their clean form', async () => {
+  it('stores a typed e-mail address and phone number in normalised form', async () => {
     const pilgrim = await createPilgrim(server);
 
     const response = await pilgrim.patch('/me', {

@@ -72,14 +72,22 @@ describe('DELETE /agency/members/:id', () => {
     expect((await guide.get(`/tours/${tour.id}/content`)).statusCode).toBe(403);
   });
 
-  it("tells an open socket of the removal, and sends it none of the tour's later events", async () => {
+  it("emits the removal to the member's open socket", async () => {
+    const { admin, guide } = await createTourWithGuide();
+    const { getReceivedEvents } = await connectSocket(server, guide);
+
+    await admin.delete(`/agency/members/${guide.id}`);
+
+    expect(await getReceivedEvents('team:updated')).toEqual([{ userId: guide.id }]);
+  });
+
+  it("emits none of the tour's later events to the member's open socket", async () => {
     const { admin, tour, guide } = await createTourWithGuide();
     const { getReceivedEvents } = await connectSocket(server, guide);
 
     await admin.delete(`/agency/members/${guide.id}`);
     await createContentItem(admin, tour, 'announcements');
 
-    expect(await getReceivedEvents('team:updated')).toEqual([{ userId: guide.id }]);
     expect(await getReceivedEvents('announcement:new')).toEqual([]);
   });
 

@@ -17,7 +17,7 @@ const signUp = (fields) =>
   });
 
 describe('POST /auth/signup', () => {
-  it('stores a typed e-mail address in its clean form', async () => {
+  it('stores a typed e-mail address in normalised form', async () => {
     expect((await signUp({ identifier: ' Aİsha@Example.COM ' })).json().user.email).toBe('aisha@example.com');
   });
 

@@ -37,7 +37,7 @@ it('stores only the hash of a 12-character code', async () => {
   expect(Object.values(row).join()).not.toContain(code);
 });
 
-it('admits one of two people who redeem a code together', async () => {
+it('accepts one of two users who redeem a code together', async () => {
   const code = await issueCode(await createAdmin(server));
   const pilgrims = [await createPilgrim(server), await createPilgrim(server)];
 
@@ -64,7 +64,7 @@ it('purges the expired codes only', async () => {
   expect(await listStoredRows(admin)).toMatchObject([{ code_hash: hashToken(currentCode) }]);
 });
 
-it('lapses when its issuer is removed', async () => {
+it('is revoked when its issuer is removed', async () => {
   const admin = await createAdmin(server);
   const issuer = await createAdmin(server, { agencyId: admin.agencyId });
   const code = await issueCode(issuer, 'admin');

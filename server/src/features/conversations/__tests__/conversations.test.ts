@@ -48,9 +48,9 @@ describe('conversation list', () => {
 
   it('returns 403 to a user outside the tour', async () => {
     const { tour } = await createChatTour(server);
-    const outsider = await createPilgrim(server);
+    const nonMember = await createPilgrim(server);
 
-    expect((await outsider.get(`/tours/${tour.id}/conversations`)).statusCode).toBe(403);
+    expect((await nonMember.get(`/tours/${tour.id}/conversations`)).statusCode).toBe(403);
   });
 });
 

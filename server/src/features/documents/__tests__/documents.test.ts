@@ -86,13 +86,21 @@ describe('submission', () => {
 });
 
 describe('resubmission', () => {
-  it('replaces the rejected document and deletes its image', async () => {
+  it('replaces the rejected document', async () => {
     const { admin, pilgrim, tour, passport } = await createSubmittedPassport();
     await admin.post(`/documents/${passport.id}/reject`, { reason: 'Blurred' });
 
     const replacement = await createDocument(pilgrim, tour);
 
     expect((await admin.get(`/tours/${tour.id}/documents`)).json().items).toEqual([replacement]);
+  });
+
+  it("deletes the rejected document's image", async () => {
+    const { admin, pilgrim, tour, passport } = await createSubmittedPassport();
+    await admin.post(`/documents/${passport.id}/reject`, { reason: 'Blurred' });
+
+    await createDocument(pilgrim, tour);
+
     expect(await server.context.fileStorage.openFile(passport.imageKey)).toBeUndefined();
   });
 

@@ -51,7 +51,7 @@ describe('POST /tours/:id/duplicate', () => {
     },
   );
 
-  it('copies no people and no announcements', async () => {
+  it('copies no members and no announcements', async () => {
     const admin = await createAdmin(server);
     const tour = await createPublishedTour(admin);
     await createApprovedPilgrim(admin, tour);

@@ -61,9 +61,9 @@ describe('visibility', () => {
 
   it('returns 403 to another agency’s admin', async () => {
     const { tour } = await createTravellingGroup(server);
-    const outsider = await createAdmin(server);
+    const nonMember = await createAdmin(server);
 
-    expect((await outsider.get(`/tours/${tour.id}/locations`)).statusCode).toBe(403);
+    expect((await nonMember.get(`/tours/${tour.id}/locations`)).statusCode).toBe(403);
   });
 });
 

@@ -49,10 +49,10 @@ it("stores the other messages of a batch, in order, when one sender's account ha
 
 it('authorises each sender of concurrent messages', async () => {
   const { group, pilgrim } = await createChatTour(server);
-  const { pilgrim: outsider } = await createChatTour(server);
+  const { pilgrim: nonMember } = await createChatTour(server);
 
   const results = await Promise.allSettled(
-    [outsider, pilgrim].map(({ id }) => storeMessage(server.context, id, getMessageInput(group), 'internet')),
+    [nonMember, pilgrim].map(({ id }) => storeMessage(server.context, id, getMessageInput(group), 'internet')),
   );
 
   expect(results).toMatchObject([{ reason: { code: 'NOT_FOUND' } }, { value: { senderId: pilgrim.id } }]);

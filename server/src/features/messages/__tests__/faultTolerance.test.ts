@@ -12,7 +12,7 @@ const FAULTS_PER_PHONE = 16;
 const PHONE_FAULTS = ['droppedConnection', 'lostAcknowledgement', 'expiredToken', 'appRestart'];
 const WAIT_OPTIONS = { timeout: 60_000 };
 
-/** It shares the database with the phones' server, but their sockets do not hear its broadcasts. */
+/** It shares the database with the phones' server, but their sockets do not receive its broadcasts. */
 const fixtureServer = setUpTestServer();
 
 async function startRestartableServer(onMessage = () => undefined) {
@@ -74,8 +74,9 @@ it('leaves 5 phones with the same 1,000 messages in the same order, despite faul
       phone.onSend((text) => {
         if (consumeFault(text, 'droppedConnection')) phone.dropConnection();
         if (consumeFault(text, 'appRestart')) queueMicrotask(phone.restartApp);
-        if (consumeFault(text, 'expiredToken'))
+        if (consumeFault(text, 'expiredToken')) {
           void phone.storeAccessToken(signExpiredToken(user)).then(phone.restartApp);
+        }
       });
       return phone;
     }),

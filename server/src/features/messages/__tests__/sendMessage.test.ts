@@ -115,15 +115,23 @@ describe('membership on an open socket', () => {
     expect(await client.getReceivedEvents('message:new')).toMatchObject([{ text: 'After' }]);
   });
 
-  it('neither delivers to nor accepts from a removed pilgrim', async () => {
+  it('delivers no message to a removed pilgrim', async () => {
     const { admin, guide, pilgrim, group } = await createChatTour(server);
     const client = await connectSocket(server, pilgrim);
-
     await admin.post(`/requests/${pilgrim.request.id}/cancel`);
+
     await sendMessage(server, guide, group);
 
     expect(await client.getReceivedEvents('message:new')).toEqual([]);
-    expect((await client.socket.emitWithAck('message:send', getMessageInput(group))).error.code).toBe('NOT_FOUND');
+  });
+
+  it('refuses a message from a removed pilgrim', async () => {
+    const { admin, pilgrim, group } = await createChatTour(server);
+    const { socket } = await connectSocket(server, pilgrim);
+
+    await admin.post(`/requests/${pilgrim.request.id}/cancel`);
+
+    expect((await socket.emitWithAck('message:send', getMessageInput(group))).error.code).toBe('NOT_FOUND');
   });
 
   it('refuses a direct message to a removed pilgrim', async () => {

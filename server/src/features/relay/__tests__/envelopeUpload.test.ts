@@ -129,9 +129,9 @@ it("does not count replays against the sender's rate limit", async () => {
 
 it('returns 403 when the uploader is not a member', async () => {
   const { tour } = await createTravellingGroup(server);
-  const outsider = await createPilgrim(server);
+  const nonMember = await createPilgrim(server);
 
-  expect((await outsider.post('/relay/envelopes', { tourId: tour.id, envelopes: ['00'] })).statusCode).toBe(403);
+  expect((await nonMember.post('/relay/envelopes', { tourId: tour.id, envelopes: ['00'] })).statusCode).toBe(403);
 });
 
 it.each([

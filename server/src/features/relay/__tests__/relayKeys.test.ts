@@ -145,8 +145,8 @@ describe('devices', () => {
 
   it("returns 403 for another agency's admin", async () => {
     const { tour } = await createTravellingGroup(server);
-    const foreignAdmin = await createAdmin(server);
+    const otherAdmin = await createAdmin(server);
 
-    expect((await foreignAdmin.get(`/tours/${tour.id}/relay-keys`)).statusCode).toBe(403);
+    expect((await otherAdmin.get(`/tours/${tour.id}/relay-keys`)).statusCode).toBe(403);
   });
 });

@@ -16,9 +16,9 @@ async function assignToNewTour(admin, user) {
 }
 
 it("returns 404 for another agency's staff", async () => {
-  const foreignStaff = await createStaff(await createAdmin(server));
+  const otherStaff = await createStaff(await createAdmin(server));
 
-  expect((await assignToNewTour(await createAdmin(server), foreignStaff)).statusCode).toBe(404);
+  expect((await assignToNewTour(await createAdmin(server), otherStaff)).statusCode).toBe(404);
 });
 
 it('refuses staff without a phone number', async () => {
