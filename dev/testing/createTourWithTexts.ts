@@ -30,7 +30,7 @@ async function createContent(leader: TestUser, pilgrim: TestUser, tour: Tour, te
     arabicName: name,
     arabicAddress: address,
   });
-  await readBody(setRoom(leader, pilgrim, hotel, roomNumber));
+  await setRoom(leader, pilgrim, hotel, roomNumber);
   await createContentItem(leader, tour, 'programme', { title: name, place: name });
   await createContentItem(leader, tour, 'legs', { carrier: name, number: name, from: name, to: name });
   await createContentItem(leader, tour, 'announcements', { title: name, body });

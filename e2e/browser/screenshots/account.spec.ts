@@ -10,6 +10,7 @@ test('before sign-in', async ({ phone }) => {
   await phone.press('Forgot your password?');
   await phone.fillField('Code from the agency', '7K2M-9QXA-4TBE');
   await phone.fillField('New password', 'a new password');
+  phone.allowErrorStatus(400);
   await phone.press('Save and sign in');
   await phone.captureScreen('account/reset-password', /^This code does not work/);
 });

@@ -25,8 +25,8 @@ defineLoadStateScreenshots([
   {
     name: 'documents/readiness',
     login: 'admin',
-    urlPattern: /shared-files$/,
-    controlNames: ['Documents', /^Who is ready/],
+    urlPattern: /readiness$/,
+    controlNames: [...HUB_CONTROL_NAMES, /^Who is ready/],
   },
   {
     name: 'documents/shared-files',

@@ -127,6 +127,7 @@ test('prayer editor', async ({ phone, server }) => {
   await phone.press('At the top');
   await phone.press(/^Talbiyah/);
   await phone.captureScreen('rituals/form', 'Edit prayer');
+  phone.allowErrorStatus(415);
   await attachRecording(phone, 'page.mp3', Buffer.from('<html></html>'));
   await phone.press('Save');
   await phone.captureScreen('rituals/form-refused', /kind of file/);

@@ -54,5 +54,5 @@ function describeClippedText(elements: HTMLElement[]): string[] {
  * `numberOfLines` is deliberate, and so is a label at the edge of the map.
  */
 export function findClippedText(page: Page): Promise<string[]> {
-  return page.locator('[data-testid="app"] div[dir]:not([data-testid="map"] *)').evaluateAll(describeClippedText);
+  return page.locator('[data-testid="app"] div[dir]:not([data-testid^="pin-"] *)').evaluateAll(describeClippedText);
 }

@@ -9,7 +9,7 @@ export function getTripDetailSteps(t: Translator): ScreenStep[] {
     {
       name: 'announcements',
       login: 'pilgrim',
-      controlNames: [t('common.allCount', { total: 6 })],
+      controlNames: [t('trip.announcements.moreUnread', { total: 5 })],
       expectedText: 'Wheelchairs are ready',
     },
     {

@@ -16,6 +16,8 @@ export interface QueryState<Data> {
 interface QueryBoundaryProps<Data> {
   query: QueryState<Data>;
   skeleton?: ReactElement;
+  /** Shown above the error state. */
+  errorHeader?: ReactElement;
   children: (data: Data) => ReactNode;
 }
 
@@ -23,10 +25,17 @@ interface QueryBoundaryProps<Data> {
 export function QueryBoundary<Data>({
   query,
   skeleton = <ListSkeleton />,
+  errorHeader,
   children,
 }: QueryBoundaryProps<Data>): ReactElement {
   if (query.data !== undefined) {
     return <FadeIn style={FILL_STYLE}>{children(query.data)}</FadeIn>;
   }
-  return query.error ? <ErrorState error={query.error} onRetry={() => void query.refetch()} /> : skeleton;
+  if (!query.error) return skeleton;
+  return (
+    <>
+      {errorHeader}
+      <ErrorState error={query.error} onRetry={() => void query.refetch()} />
+    </>
+  );
 }

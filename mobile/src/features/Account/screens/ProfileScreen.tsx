@@ -1,4 +1,4 @@
-import { createProfileSchema, hasChangedIdentifier, parseEmail, parsePhone } from '@qafila/domain';
+import { createProfileSchema, formatPhone, hasChangedIdentifier, parseEmail, parsePhone } from '@qafila/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -20,7 +20,7 @@ export function ProfileScreen(): ReactElement {
     initialValues: {
       fullName: user.fullName,
       email: user.email ?? '',
-      phone: user.phone ?? '',
+      phone: user.phone ? formatPhone(user.phone) : '',
       currentPassword: '',
       locale: useLocale(),
       region,

@@ -43,7 +43,7 @@ export function HelpCard({ contact, hotel }: { contact: HelpContact; hotel: Hote
           text={joinDetails(staffRole ? t(`common.role.${staffRole}`) : t('help.agency'), name)}
           arabicText={staffRole ? common.ar.role.staff : help.ar.agency}
         />
-        <AppText variant="title" selectable>
+        <AppText variant="title" selectable numberOfLines={1} adjustsFontSizeToFit>
           {formatPhone(phone)}
         </AppText>
       </View>

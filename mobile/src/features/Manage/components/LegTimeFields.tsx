@@ -1,5 +1,10 @@
-import { formatUtcOffset, SAUDI_UTC_OFFSET_MINUTES, type CalendarDate, type OffsetDateTimeParts } from '@qafila/domain';
-import { getWallClock } from '@qafila/domain';
+import {
+  formatUtcOffset,
+  getWallClock,
+  SAUDI_UTC_OFFSET_MINUTES,
+  type CalendarDate,
+  type OffsetDateTimeParts,
+} from '@qafila/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -34,10 +39,10 @@ export function LegTimeFields({ endpoint, defaultDate, value, error, onChange }:
     ...new Set([SAUDI_UTC_OFFSET_MINUTES, deviceOffset, ...UTC_OFFSETS, value.utcOffsetMinutes]),
   ].map((offset) => ({
     value: offset,
-    label: joinDetails(getZoneName(offset), formatLeftToRight(`UTC${formatUtcOffset(offset)}`)),
+    label: joinDetails(formatLeftToRight(`UTC${formatUtcOffset(offset)}`), getZoneName(offset)),
     description: t('manage.leg.timeInZone', { time: getWallClock(now, offset).time }),
   }));
-  const isTimeMissing = value.date !== '' && value.time === '';
+  const isOnlyTimeMissing = value.date !== '' && value.time === '';
 
   return (
     <>
@@ -46,13 +51,13 @@ export function LegTimeFields({ endpoint, defaultDate, value, error, onChange }:
           label={t(`manage.leg.${endpoint}.date`)}
           value={value.date}
           defaultDate={defaultDate}
-          error={isTimeMissing ? undefined : error}
+          error={isOnlyTimeMissing ? undefined : error}
           onChange={(date) => onChange({ ...value, date })}
         />
         <TimeField
           label={t(`manage.leg.${endpoint}.time`)}
           value={value.time}
-          error={isTimeMissing ? error : undefined}
+          error={value.time === '' ? error : undefined}
           onChange={(time) => onChange({ ...value, time })}
         />
       </FieldRow>

@@ -4,7 +4,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ListGroup, ListRow } from '../../../components';
-import { joinDetails } from '../../../utils/joinDetails';
 import { InvitationCodeLink } from '../../Account/components/InvitationCodeLink';
 import { useOwnRequestsQuery } from '../hooks/requestQueries';
 
@@ -18,17 +17,17 @@ export function MyRequestsLink(): ReactElement | null {
 
   const openCount = requests.filter(isOpenRequest).length;
   const bookedTour = requests.find(({ status, tour }) => status === 'approved' && tour.status !== 'finished')?.tour;
-  const summary = joinDetails(
+  const summaryLines = [
     bookedTour && t('nextStep.approvedFor', { tour: bookedTour.title }),
     openCount > 0 && t('requests.openSummary', { total: openCount }),
-  );
+  ].filter(Boolean);
 
   return (
     <ListGroup>
       <ListRow
         icon="paper-plane"
         title={t('requests.title')}
-        subtitle={summary || t('requests.noneOpen')}
+        subtitle={summaryLines.join('\n') || t('requests.noneOpen')}
         onPress={() => navigation.navigate('MyRequests')}
       />
     </ListGroup>

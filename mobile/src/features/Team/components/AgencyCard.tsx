@@ -1,4 +1,4 @@
-import { agencySchema, type Agency } from '@qafila/domain';
+import { agencySchema, formatPhone, type Agency } from '@qafila/domain';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -15,7 +15,7 @@ function AgencyForm({ agency }: { agency: Agency }): ReactElement {
   const { deviceInfo } = useServices();
   const form = useForm({
     schema: agencySchema,
-    initialValues: { name: agency.name, contactPhone: agency.contactPhone, region: deviceInfo.regionCode },
+    initialValues: { name: agency.name, contactPhone: formatPhone(agency.contactPhone), region: deviceInfo.regionCode },
     onSubmit: useAgencyMutation().mutateAsync,
   });
 
@@ -33,7 +33,7 @@ function AgencyForm({ agency }: { agency: Agency }): ReactElement {
 
 export function AgencyCard({ agency }: { agency: Agency }): ReactElement {
   const { t } = useTranslation();
-  const { formatPhone } = useFormatters();
+  const formatters = useFormatters();
   const [isEditing, setIsEditing] = useState(false);
 
   return (
@@ -45,7 +45,7 @@ export function AgencyCard({ agency }: { agency: Agency }): ReactElement {
         <AppText variant="heading" color="onHero">
           {agency.name}
         </AppText>
-        <AppText color="onHero">{formatPhone(agency.contactPhone)}</AppText>
+        <AppText color="onHero">{formatters.formatPhone(agency.contactPhone)}</AppText>
       </View>
       <IconButton
         variant="onHero"

@@ -39,7 +39,7 @@ export function TourDetailScreen({ route }: RouteProps<'TourDetail'>): ReactElem
 
   return (
     <View className="flex-1 bg-background">
-      <QueryBoundary query={tourQuery} skeleton={skeleton}>
+      <QueryBoundary query={tourQuery} skeleton={skeleton} errorHeader={cover}>
         {(tour) => (
           <>
             <ScrollView refreshControl={refreshControl}>

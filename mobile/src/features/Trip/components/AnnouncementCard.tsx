@@ -34,8 +34,11 @@ export function AnnouncementCard({
   return (
     <Card isPadded={false}>
       <View ref={viewRef} testID={`announcement-${announcement.id}`} collapsable={false} className="flex-row gap-3 p-4">
-        <View className="size-10 items-center justify-center rounded-full bg-warningContainer">
-          <Icon name="megaphone" size={20} color="warning" />
+        <View className="-mx-1 min-w-12 items-center gap-2">
+          <View className="size-10 items-center justify-center rounded-full bg-warningContainer">
+            <Icon name="megaphone" size={20} color="warning" />
+          </View>
+          {isUnread && <Badge tone="primary" label={t('trip.announcements.unread')} />}
         </View>
         <View className="flex-1 gap-1">
           <AppText variant="item" direction="auto">
@@ -45,7 +48,6 @@ export function AnnouncementCard({
             {announcement.body}
           </AppText>
           <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1 pt-1">
-            {isUnread && <Badge tone="primary" label={t('trip.announcements.unread')} />}
             <AppText variant="secondary" color="textMuted" className="shrink grow">
               {joinDetails(announcement.authorName, formatTimeAgo(announcement.createdAt, now))}
             </AppText>

@@ -123,8 +123,8 @@ export const ar: Translation<typeof en> = {
     },
     carrier: 'الشركة الناقلة',
     number: 'الرقم (اختياري)',
-    saudiZone: 'السعودية',
-    deviceZone: 'هذا الهاتف',
+    saudiZone: 'توقيت مكة',
+    deviceZone: 'توقيت هذا الهاتف',
     timeInZone: 'الساعة هناك الآن {{time}}',
     departure: {
       title: 'المغادرة',

@@ -103,8 +103,8 @@ export const en = {
     },
     carrier: 'Company',
     number: 'Number (optional)',
-    saudiZone: 'Saudi Arabia',
-    deviceZone: 'This phone',
+    saudiZone: 'same as Makkah',
+    deviceZone: 'same as this phone',
     timeInZone: 'It is {{time}} there now',
     departure: {
       title: 'Departure',

@@ -103,8 +103,8 @@ export const id: Translation<typeof en> = {
     },
     carrier: 'Operator',
     number: 'Nomor (opsional)',
-    saudiZone: 'Arab Saudi',
-    deviceZone: 'Ponsel ini',
+    saudiZone: 'sama dengan Makkah',
+    deviceZone: 'sama dengan ponsel ini',
     timeInZone: 'Di sana sekarang pukul {{time}}',
     departure: {
       title: 'Keberangkatan',

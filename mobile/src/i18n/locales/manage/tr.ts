@@ -107,8 +107,8 @@ export const tr: Translation<typeof en> = {
     },
     carrier: 'Firma',
     number: 'Sefer no (varsa)',
-    saudiZone: 'Suudi Arabistan',
-    deviceZone: 'Bu telefon',
+    saudiZone: 'Mekke ile aynı',
+    deviceZone: 'bu telefonla aynı',
     timeInZone: 'Orada saat şu an {{time}}',
     departure: {
       title: 'Kalkış',

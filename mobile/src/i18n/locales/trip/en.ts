@@ -11,7 +11,7 @@ export const en = {
   comingUp: 'Coming up',
   next: 'Next',
   directionsTo: 'Directions to {{name}}',
-  notAddedYet: 'It will appear here as soon as the tour’s staff add it.',
+  notAddedYet: 'What the tour’s staff add appears here straight away.',
   noPrayers: 'No prayers yet',
   section: {
     today: 'Today',
@@ -33,7 +33,7 @@ export const en = {
   },
   announcements: {
     title: 'Announcements',
-    moreUnread: '{{total}} more unread',
+    moreUnread: '{{total}} more new',
     unread: 'New',
     empty: 'No announcements yet',
     emptyHint: 'News from the tour’s staff appears here and arrives as a notification.',

@@ -37,7 +37,7 @@ export const tr: Translation<typeof en> = {
   },
   announcements: {
     title: 'Duyurular',
-    moreUnread: '{{total}} okunmamış daha',
+    moreUnread: '{{total}} yeni daha',
     unread: 'Yeni',
     empty: 'Henüz duyuru yok',
     emptyHint: 'Görevlilerin duyuruları burada görünür ve bildirim olarak gelir.',

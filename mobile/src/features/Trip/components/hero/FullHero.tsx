@@ -1,8 +1,10 @@
+import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText, ButtonRow, HeroCard } from '../../../../components';
+import { useIsStackedLayout } from '../../../../hooks/useIsStackedLayout';
 import { DocumentsButton } from '../../../Documents/components/DocumentsButton';
 import { canRequestHelp, HelpButton } from '../../../Help/components/HelpButton';
 import { NextPrayerButton } from '../../../Rituals/components/times/NextPrayerButton';
@@ -14,6 +16,7 @@ import { TourSwitcher } from './TourSwitcher';
 
 export function FullHero({ tour, content, clock, now }: SectionProps): ReactElement {
   const { t } = useTranslation();
+  const isStacked = useIsStackedLayout();
   const { title, suffix } = getDayHeadline(t, tour, clock.dayNumber);
 
   return (
@@ -21,8 +24,10 @@ export function FullHero({ tour, content, clock, now }: SectionProps): ReactElem
       <HeroOrnament />
       <View>
         <TourSwitcher tour={tour} />
-        <View className="flex-row flex-wrap items-center justify-between gap-x-3">
-          <View className="shrink flex-row flex-wrap items-baseline gap-x-1.5">
+        <View className={isStacked ? 'items-start' : 'flex-row flex-wrap items-center gap-x-3'}>
+          <View
+            className={clsx('flex-row flex-wrap items-baseline gap-x-1.5', isStacked ? 'w-full' : 'min-w-36 flex-1')}
+          >
             <AppText role="heading" variant={suffix ? 'display' : 'title'} color="onHero">
               {title}
             </AppText>
