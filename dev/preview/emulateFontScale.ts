@@ -1,5 +1,7 @@
 import { Dimensions, type TextProps } from 'react-native';
 
+const TEXT_SELECTOR = '[data-testid="app"] [style*="font-size"]';
+
 interface Fiber {
   type: unknown;
   memoizedProps: TextProps | null;
@@ -27,7 +29,7 @@ function scaleText(element: HTMLElement, fontScale: number): void {
   if (!allowFontScaling) return;
 
   const scale = Math.min(fontScale, maxFontSizeMultiplier ?? fontScale);
-  setTextScale(element, scale);
+  if (scale > 1) setTextScale(element, scale);
   if (!adjustsFontSizeToFit) return;
 
   // The available width is known once the neighbouring text is scaled too.
@@ -37,16 +39,19 @@ function scaleText(element: HTMLElement, fontScale: number): void {
   });
 }
 
-/** Emulates the phone's text size setting, which react-native-web ignores. */
+function listTextElements(node: Node): HTMLElement[] {
+  if (!(node instanceof HTMLElement)) return [];
+  const descendants = Array.from(node.querySelectorAll<HTMLElement>(TEXT_SELECTOR));
+  return node.matches(TEXT_SELECTOR) ? [node, ...descendants] : descendants;
+}
+
+/** Emulates the phone's text size setting and `adjustsFontSizeToFit`, which react-native-web ignores. */
 export function emulateFontScale(fontScale: number): void {
   Dimensions.get('window').fontScale = fontScale;
   Dimensions.addEventListener('change', ({ window }) => (window.fontScale = fontScale));
 
-  const scaledElements = new WeakSet<HTMLElement>();
-  new MutationObserver(() => {
-    document.querySelectorAll<HTMLElement>('[data-testid="app"] [style*="font-size"]').forEach((element) => {
-      if (!scaledElements.has(element)) scaleText(element, fontScale);
-      scaledElements.add(element);
-    });
+  new MutationObserver((mutations) => {
+    const addedNodes = mutations.flatMap((mutation) => Array.from(mutation.addedNodes));
+    for (const element of new Set(addedNodes.flatMap(listTextElements))) scaleText(element, fontScale);
   }).observe(document.body, { childList: true, subtree: true });
 }

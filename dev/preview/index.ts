@@ -13,7 +13,7 @@ import { emulateFontScale } from './emulateFontScale';
 import { previewOptions } from './previewOptions';
 import { registerPreview } from './registerPreview';
 
-if (previewOptions.fontScale > 1) emulateFontScale(previewOptions.fontScale);
+emulateFontScale(previewOptions.fontScale);
 
 registerPreview({
   loadSqlite: async (storage) => createFakeSqlite(await initSqlJs(), storage),

@@ -95,6 +95,7 @@ export function getAdminSteps(t: Translator): ScreenStep[] {
       name: 'document-review',
       controlNames: [back, matchRow(t('documents.review.title')), /^İbrahim Polat/],
       expectedText: t('documents.review.approve'),
+      hasViewer: true,
     },
   ];
 }

@@ -10,6 +10,8 @@ export interface ScreenStep {
   controlNames: (string | RegExp)[];
   /** Is visible once the screen has loaded. */
   expectedText: string | RegExp;
+  /** The document viewer has a skeleton of its own, which outlasts `expectedText`. */
+  hasViewer?: boolean;
 }
 
 /** Opens each step's screen in order, and calls `inspectScreen` on it. */
@@ -18,10 +20,11 @@ export async function visitScreens(
   steps: ScreenStep[],
   inspectScreen: (name: string) => Promise<void>,
 ): Promise<void> {
-  for (const { name, login, controlNames, expectedText } of steps) {
+  for (const { name, login, controlNames, expectedText, hasViewer } of steps) {
     if (login) await phone.signInAs(login);
     for (const controlName of controlNames) await phone.press(controlName);
     await phone.waitForText(expectedText);
+    if (hasViewer) await phone.page.getByRole('progressbar').waitFor({ state: 'hidden' });
     await inspectScreen(name);
   }
 }

@@ -1,20 +1,19 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { IconButton } from '../../../components';
-import { useDirectConversationMutation } from '../hooks/chatMutations';
+import { useOpenDirectChat } from '../hooks/useOpenDirectChat';
 
 export function ChatButton({ tourId, userId, name }: { tourId: string; userId: string; name: string }): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const conversationMutation = useDirectConversationMutation(tourId);
-
-  function openThread(): void {
-    conversationMutation.mutate(userId, (conversationId) => navigation.navigate('Thread', { tourId, conversationId }));
-  }
+  const openDirectChat = useOpenDirectChat(tourId);
 
   return (
-    <IconButton icon="chatbubble" variant="tonal" label={t('chat.messagePerson', { name })} onPress={openThread} />
+    <IconButton
+      icon="chatbubble"
+      variant="tonal"
+      label={t('chat.messagePerson', { name })}
+      onPress={() => openDirectChat(userId)}
+    />
   );
 }

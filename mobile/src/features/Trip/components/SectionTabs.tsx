@@ -1,7 +1,7 @@
 import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 
 import { AppText, Icon, Touchable, type IconName } from '../../../components';
 import { useIsStackedLayout } from '../../../hooks/useIsStackedLayout';
@@ -20,18 +20,14 @@ interface SectionTabsProps {
   onSelect: (section: TripSection) => void;
 }
 
+/** The row wraps instead of scrolling, so that large text never hides the Staff tab. */
 export function SectionTabs({ selectedSection, onSelect }: SectionTabsProps): ReactElement {
   const { t } = useTranslation();
   const isStacked = useIsStackedLayout();
   return (
-    <View className="-mx-5 -mt-2">
-      <View className="absolute inset-x-5 bottom-0 h-px bg-divider" />
-      <ScrollView
-        horizontal
-        role="tablist"
-        showsHorizontalScrollIndicator={false}
-        contentContainerClassName="grow justify-between px-3.5"
-      >
+    <View className="-mx-2.5 -mt-2">
+      <View className="absolute inset-x-2.5 bottom-0 h-px bg-divider" />
+      <View role="tablist" className="flex-row flex-wrap">
         {TRIP_SECTIONS.map((section) => {
           const isSelected = section === selectedSection;
           const color = isSelected ? 'primary' : 'textMuted';
@@ -42,25 +38,22 @@ export function SectionTabs({ selectedSection, onSelect }: SectionTabsProps): Re
               aria-label={t(`trip.section.${section}`)}
               aria-selected={isSelected}
               onPress={() => onSelect(section)}
-              className={clsx(
-                'min-h-12 min-w-12 items-center justify-center pb-1.5 pt-1',
-                isStacked ? 'px-2.5' : 'px-[5px]',
-              )}
+              className="min-h-12 min-w-12 grow items-center justify-center px-1 pb-1.5 pt-1"
             >
-              <Icon name={SECTION_ICONS[section]} size={20} color={color} />
+              {!isStacked && <Icon name={SECTION_ICONS[section]} size={20} color={color} />}
               <AppText variant="secondary" align="center" color={color} weight={isSelected ? 'semibold' : 'regular'}>
                 {t(`trip.section.${section}`)}
               </AppText>
               <View
                 className={clsx(
-                  'absolute inset-x-1 bottom-0 h-[3px] rounded-full bg-primary',
+                  'absolute inset-x-2 bottom-0 h-[3px] rounded-full bg-primary',
                   isSelected ? 'opacity-100' : 'opacity-0',
                 )}
               />
             </Touchable>
           );
         })}
-      </ScrollView>
+      </View>
     </View>
   );
 }

@@ -3,7 +3,7 @@ import type { Translation } from '../../Translation';
 import type { en } from './en';
 
 export const id: Translation<typeof en> = {
-  title: 'Butuh bantuan',
+  title: 'Minta tolong',
   agency: 'Biro travel',
   hotel: 'Hotel',
   passerby: {

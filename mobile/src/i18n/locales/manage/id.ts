@@ -61,7 +61,7 @@ export const id: Translation<typeof en> = {
     startDate: 'Hari pertama',
     endDate: 'Hari terakhir',
     quota: 'Kursi',
-    price: 'Harga dan mata uang',
+    price: 'Harga, mata uang',
     description: 'Deskripsi (opsional)',
     descriptionHint: 'Tuliskan apa saja yang termasuk harga dan jarak hotel ke Masjidil Haram.',
   },

@@ -107,8 +107,8 @@ export const id: Translation<typeof en> = {
       madinah: 'Madinah',
     },
     nextIn: {
-      makkah: 'Berikutnya di Makkah',
-      madinah: 'Berikutnya di Madinah',
+      makkah: 'Salat di Makkah',
+      madinah: 'Salat di Madinah',
     },
     name: {
       fajr: 'Subuh',

@@ -4,7 +4,7 @@ import type { en } from './en';
 
 export const id: Translation<typeof en> = {
   tab: 'Paket',
-  title: 'Temukan umrah Anda',
+  title: 'Pilih umrah Anda',
   browse: 'Lihat paket',
   anyCity: 'Semua kota',
   allMonths: 'Semua bulan',

@@ -75,6 +75,8 @@ export const ar: Translation<typeof en> = {
     empty: 'لا تنقلات بعد',
   },
   staff: {
+    call: 'اتصال',
+    message: 'مراسلة',
     empty: 'لم يُعيَّن مرشد بعد',
     emptyHint: 'حتى ذلك الحين، اتصل بالوكالة.',
   },

@@ -63,6 +63,8 @@ export const en = {
     empty: 'No transport yet',
   },
   staff: {
+    call: 'Call',
+    message: 'Message',
     empty: 'No guide is assigned yet',
     emptyHint: 'Until then, call the agency.',
   },

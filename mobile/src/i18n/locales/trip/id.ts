@@ -65,6 +65,8 @@ export const id: Translation<typeof en> = {
     empty: 'Belum ada transportasi',
   },
   staff: {
+    call: 'Telepon',
+    message: 'Kirim pesan',
     empty: 'Belum ada pembimbing',
     emptyHint: 'Sementara itu, hubungi biro travel.',
   },

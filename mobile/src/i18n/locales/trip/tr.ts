@@ -67,6 +67,8 @@ export const tr: Translation<typeof en> = {
     empty: 'Henüz ulaşım bilgisi yok',
   },
   staff: {
+    call: 'Ara',
+    message: 'Mesaj',
     empty: 'Henüz rehber atanmadı',
     emptyHint: 'O zamana kadar acenteyi arayın.',
   },

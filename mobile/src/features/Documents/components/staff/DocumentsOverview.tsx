@@ -7,7 +7,6 @@ import {
   AppText,
   Button,
   Card,
-  HeroCard,
   ListGroup,
   ListRow,
   ListSkeleton,
@@ -17,6 +16,7 @@ import {
   SectionHeader,
   SkeletonBlock,
 } from '../../../../components';
+import { HubStatRow } from '../../../Manage/components/hub/HubStatRow';
 import { useReadinessQuery } from '../../hooks/documentQueries';
 import { useManifestExport } from '../../hooks/useManifestExport';
 
@@ -42,11 +42,11 @@ export function DocumentsOverview({ tour }: { tour: Tour }): ReactElement {
       <QueryBoundary query={readinessQuery} skeleton={skeleton}>
         {(travellers) => (
           <ScreenScrollView onRefresh={readinessQuery.refetch}>
-            <HeroCard className="flex-row flex-wrap justify-between gap-x-3 gap-y-2 px-6 py-[18px]">
+            <HubStatRow>
               {TRAVEL_REQUIREMENTS.map((requirement) => (
                 <RequirementStat key={requirement} travellers={travellers} requirement={requirement} />
               ))}
-            </HeroCard>
+            </HubStatRow>
             <Button
               icon="cloud-upload"
               label={t('documents.share.title')}

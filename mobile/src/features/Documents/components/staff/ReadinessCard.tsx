@@ -23,7 +23,7 @@ function RequirementTile({ label, stateText, tone, icon, onPress }: RequirementT
       aria-label={`${label}, ${stateText}`}
       disabled={!onPress}
       onPress={onPress}
-      className={clsx('min-h-12 min-w-[30%] max-w-full grow rounded-tile px-2.5 py-1.5', className)}
+      className={clsx('min-h-12 min-w-[26%] max-w-full grow rounded-tile px-2 py-1.5', className)}
     >
       <AppText variant="label" color={color}>
         {label}

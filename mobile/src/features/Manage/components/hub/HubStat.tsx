@@ -5,8 +5,8 @@ import { AppText } from '../../../../components';
 
 export function HubStat({ value, label }: { value: string; label: string }): ReactElement {
   return (
-    <View accessible>
-      <AppText variant="title" color="onHero">
+    <View accessible className="shrink">
+      <AppText variant="title" color="onHero" numberOfLines={1} adjustsFontSizeToFit>
         {value}
       </AppText>
       <AppText variant="secondary" color="onHero">

@@ -2,12 +2,12 @@ import { getDayCount, getTourClock, type MemberTour } from '@qafila/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { HeroCard } from '../../../../components';
 import { useCurrentTime } from '../../../../hooks/useCurrentTime';
 import { RequirementStat } from '../../../Documents/components/staff/RequirementStat';
 import { useTourReadiness } from '../../../Documents/hooks/documentQueries';
 
 import { HubStat } from './HubStat';
+import { HubStatRow } from './HubStatRow';
 
 export function HubStats({ tour }: { tour: MemberTour }): ReactElement {
   const { t } = useTranslation();
@@ -16,7 +16,7 @@ export function HubStats({ tour }: { tour: MemberTour }): ReactElement {
   const travellers = useTourReadiness(tour);
 
   return (
-    <HeroCard className="flex-row flex-wrap justify-between gap-x-3 gap-y-2 px-6 py-[18px]">
+    <HubStatRow>
       <HubStat value={`${tour.approvedCount}/${tour.quota}`} label={t('manage.hub.seatsTaken')} />
       {travellers.length > 0 && <RequirementStat travellers={travellers} requirement="passport" />}
       {dayNumber < 1 ? (
@@ -24,6 +24,6 @@ export function HubStats({ tour }: { tour: MemberTour }): ReactElement {
       ) : (
         <HubStat value={`${Math.min(dayNumber, dayCount)}/${dayCount}`} label={t('manage.hub.tourDay')} />
       )}
-    </HeroCard>
+    </HubStatRow>
   );
 }

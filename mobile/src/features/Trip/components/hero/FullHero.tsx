@@ -26,9 +26,15 @@ export function FullHero({ tour, content, clock, now }: SectionProps): ReactElem
         <TourSwitcher tour={tour} />
         <View className={isStacked ? 'items-start' : 'flex-row flex-wrap items-center gap-x-3'}>
           <View
-            className={clsx('flex-row flex-wrap items-baseline gap-x-1.5', isStacked ? 'w-full' : 'min-w-36 flex-1')}
+            className={clsx('flex-row flex-wrap items-baseline gap-x-1.5', isStacked ? 'w-full' : 'min-w-32 flex-1')}
           >
-            <AppText role="heading" variant={suffix ? 'display' : 'title'} color="onHero">
+            <AppText
+              role="heading"
+              variant={suffix ? 'display' : 'title'}
+              color="onHero"
+              numberOfLines={suffix ? 1 : 2}
+              adjustsFontSizeToFit
+            >
               {title}
             </AppText>
             {suffix ? (
