@@ -72,6 +72,11 @@ export default defineConfig(
       ],
     },
   },
+  {
+    files: ['mobile/src/**/*.{ts,tsx}'],
+    ignores: TEST_FILES,
+    rules: { '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }] },
+  },
   forbidWorkspaces('domain', ['server', 'mobile', 'dev', 'e2e', 'benchmarks']),
   forbidWorkspaces('server', ['mobile', 'dev', 'e2e', 'benchmarks']),
   // The package roots of these libraries would put every locale or icon set into the bundle.

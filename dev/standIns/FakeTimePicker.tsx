@@ -1,6 +1,6 @@
 import { Button, SectionHeader, Sheet } from '@qafila/mobile/src/components';
 import { OptionGrid } from '@qafila/mobile/src/components/datePicker/OptionGrid';
-import type { Option } from '@qafila/mobile/src/components/sheets/OptionSheet';
+import type { Option } from '@qafila/mobile/src/components/sheets/OptionList';
 import type { TimePickerProps } from '@qafila/mobile/src/services/device/timePicker/TimePickerProps';
 import { useState, type ReactElement } from 'react';
 

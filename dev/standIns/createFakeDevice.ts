@@ -1,14 +1,15 @@
 import type { DeviceInfo, DeviceServices } from '@qafila/mobile/src/services/device/DeviceServices';
-import { createObservable } from '@qafila/mobile/src/utils/createObservable';
+import { createObservable, type Observable } from '@qafila/mobile/src/utils/createObservable';
 
 import { createFakeAudioPlayer } from './createFakeAudioPlayer';
-import { createFakeFeedbackServices } from './createFakeFeedbackServices';
-import { createFakeFileServices } from './createFakeFileServices';
-import { createFakeLocationProvider } from './createFakeLocationProvider';
-import { createFakePushGateway } from './createFakePushGateway';
+import { createFakeFeedbackServices, type FakeFeedbackServices } from './createFakeFeedbackServices';
+import { createFakeFileServices, type FakeFileServices } from './createFakeFileServices';
+import { createFakeLocationProvider, type FakeLocationProvider } from './createFakeLocationProvider';
+import { createFakePushGateway, type FakePushGateway } from './createFakePushGateway';
 import type { FakeRadio } from './createFakeRadio';
-import { createFakeRelayTransport } from './createFakeRelayTransport';
+import { createFakeRelayTransport, type FakeRelayTransport } from './createFakeRelayTransport';
 import { createFakeScannerServices } from './createFakeScannerServices';
+import type { FakeTextRecognizer } from './createFakeTextRecognizer';
 import type { FakeDeviceContext } from './FakeDeviceContext';
 import { FakeDocumentView } from './FakeDocumentView';
 import { createFakeKeyValueStorage } from './fakeStorage';
@@ -24,7 +25,23 @@ export interface FakeDeviceOptions
   radio?: FakeRadio;
 }
 
-/** Returns a phone made of stand-ins. Each member of `services` keeps its fake's own type, with its controls. */
+/** The services that tests and the dev panel control. */
+interface ControllableServices
+  extends FakeFileServices, FakeFeedbackServices, Pick<FakeDeviceContext, 'isOnline' | 'isInForeground'> {
+  location: FakeLocationProvider;
+  pushGateway: FakePushGateway;
+  relayTransport: FakeRelayTransport;
+  textRecognizer: FakeTextRecognizer;
+}
+
+export interface FakeDevice extends FakeDeviceContext {
+  services: DeviceServices & ControllableServices;
+  lastOpenedUrl: Observable<string | null>;
+  lastSharedText: Observable<string | null>;
+  clipboardText: Observable<string>;
+  layoutDirection: Observable<'ltr' | 'rtl'>;
+}
+
 export function createFakeDevice({
   deviceId,
   serverUrl,
@@ -33,7 +50,7 @@ export function createFakeDevice({
   generateUuid,
   deviceInfo,
   radio,
-}: FakeDeviceOptions) {
+}: FakeDeviceOptions): FakeDevice {
   const context: FakeDeviceContext = {
     deviceId,
     serverUrl,
@@ -53,7 +70,7 @@ export function createFakeDevice({
   const clipboardText = createObservable('');
   const layoutDirection = createObservable<'ltr' | 'rtl'>('ltr');
 
-  const services = {
+  const services: FakeDevice['services'] = {
     serverUrl,
     sqlite,
     generateUuid,
@@ -81,9 +98,7 @@ export function createFakeDevice({
     setAppearance: () => undefined,
     setLayoutDirection: async (direction) => layoutDirection.setValue(direction),
     TimePicker: FakeTimePicker,
-  } satisfies DeviceServices;
+  };
 
   return { ...context, lastOpenedUrl, lastSharedText, clipboardText, layoutDirection, services };
 }
-
-export type FakeDevice = ReturnType<typeof createFakeDevice>;

@@ -1,6 +1,6 @@
 import type { FeedbackServices, HapticPattern } from '@qafila/mobile/src/services/device/feedback/FeedbackServices';
 
-interface FakeFeedbackServices {
+export interface FakeFeedbackServices {
   haptics: FeedbackServices['haptics'] & { playedPatterns: HapticPattern[] };
   wakeLock: FeedbackServices['wakeLock'] & { isHeld: () => boolean };
 }

@@ -1,14 +1,27 @@
 import type { FileDeviceServices } from '@qafila/mobile/src/services/device/files/FileDeviceServices';
-import { createObservable } from '@qafila/mobile/src/utils/createObservable';
+import { createObservable, type Observable } from '@qafila/mobile/src/utils/createObservable';
 
-import { createFakeFilePicker } from './createFakeFilePicker';
-import { createFakeFileSystem, getFakeFilePath } from './createFakeFileSystem';
-import { createFakeFileTransfer } from './createFakeFileTransfer';
+import { createFakeFilePicker, type FakeFilePicker } from './createFakeFilePicker';
+import { createFakeFileSystem, getFakeFilePath, type FakeFileSystem } from './createFakeFileSystem';
+import { createFakeFileTransfer, type FakeFileTransfer } from './createFakeFileTransfer';
 import type { DeviceStorage } from './fakeStorage';
 
-export function createFakeFileServices(storage: DeviceStorage) {
+interface SharedFileRecord {
+  path: string;
+  mimeType: string;
+  content: Uint8Array;
+}
+
+export interface FakeFileServices extends FileDeviceServices {
+  fileSystem: FakeFileSystem;
+  fileTransfer: FakeFileTransfer;
+  filePicker: FakeFilePicker;
+  shareSheet: FileDeviceServices['shareSheet'] & { lastSharedFile: Observable<SharedFileRecord | null> };
+}
+
+export function createFakeFileServices(storage: DeviceStorage): FakeFileServices {
   const fileSystem = createFakeFileSystem(storage);
-  const lastSharedFile = createObservable<{ path: string; mimeType: string; content: Uint8Array } | null>(null);
+  const lastSharedFile = createObservable<SharedFileRecord | null>(null);
   const shareSheet = {
     lastSharedFile,
     shareFile: async (uri: string, mimeType: string) =>
@@ -28,5 +41,5 @@ export function createFakeFileServices(storage: DeviceStorage) {
       }),
     },
     shareSheet,
-  } satisfies FileDeviceServices;
+  };
 }

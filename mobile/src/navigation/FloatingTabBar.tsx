@@ -1,30 +1,15 @@
-import {
-  BottomTabBarHeightCallbackContext,
-  type BottomTabBarProps,
-  type BottomTabNavigationOptions,
-} from '@react-navigation/bottom-tabs';
+import { BottomTabBarHeightCallbackContext, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { clsx } from 'clsx';
 import { LinearGradient } from 'expo-linear-gradient';
 import { use, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText, Icon, Touchable } from '../components';
+import { AppText, Touchable } from '../components';
 import { useTheme } from '../theme/ThemeProvider';
 import { SHADOWS } from '../theme/tokens';
 
 /** Five labels share the screen's width, so they grow less than other text. */
 const MAX_LABEL_SCALE = 1.2;
-
-type TabIconName = 'today' | 'airplane' | 'briefcase' | 'sync-circle' | 'chatbubbles' | 'map';
-
-export function createTabOptions(title: string, icon: TabIconName): BottomTabNavigationOptions {
-  return {
-    title,
-    tabBarIcon: ({ focused, size }) => (
-      <Icon name={focused ? icon : `${icon}-outline`} size={size} color={focused ? 'primary' : 'textMuted'} />
-    ),
-  };
-}
 
 export function FloatingTabBar({ state, descriptors, navigation, insets }: BottomTabBarProps): ReactElement {
   const { colors } = useTheme();

@@ -13,7 +13,8 @@ import { TourListScreen } from '../features/Tours/screens/TourListScreen';
 import { useTourSelection } from '../features/Trip/hooks/useTourSelection';
 import { MyTripScreen } from '../features/Trip/screens/MyTripScreen';
 
-import { createTabOptions, FloatingTabBar } from './FloatingTabBar';
+import { createTabOptions } from './createTabOptions';
+import { FloatingTabBar } from './FloatingTabBar';
 import type { TabParams } from './types';
 
 const Tab = createBottomTabNavigator<TabParams>();

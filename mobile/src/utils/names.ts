@@ -1,3 +1,5 @@
+import { getTextScript } from './getTextScript';
+
 function splitName(fullName: string): string[] {
   return fullName.trim().split(/\s+/);
 }
@@ -9,6 +11,6 @@ export function getFirstName(fullName: string): string {
 /** Returns the first and last initial. An Arabic name gets one, because two letters would join into a word. */
 export function getInitials(fullName: string): string {
   const [firstInitial = '', ...otherInitials] = splitName(fullName).map((word) => Array.from(word)[0]);
-  if (/[\u0600-\u06FF]/.test(firstInitial)) return firstInitial;
+  if (getTextScript(firstInitial) === 'arabic') return firstInitial;
   return `${firstInitial}${otherInitials.at(-1) ?? ''}`.toUpperCase();
 }

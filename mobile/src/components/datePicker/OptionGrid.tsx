@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '../AppText';
-import type { Option } from '../sheets/OptionSheet';
+import type { Option } from '../sheets/OptionList';
 import { Touchable } from '../Touchable';
 
 interface OptionGridProps {

@@ -1,7 +1,8 @@
 import { useState, type ReactElement } from 'react';
 
 import type { FieldProps } from '../../hooks/useForm';
-import { OptionSheet, type Option } from '../sheets/OptionSheet';
+import type { Option } from '../sheets/OptionList';
+import { OptionSheet } from '../sheets/OptionSheet';
 
 import { PickerField } from './PickerField';
 

@@ -1,4 +1,5 @@
 import type {
+  AccountDeletionInput,
   NotificationKind,
   NotificationPreferences,
   PasswordChangeInput,
@@ -48,6 +49,14 @@ export function usePasswordMutation(): AppMutation<PasswordChangeInput> {
   return useAppMutation({
     mutationFn: (input) => changePassword(http, input),
     getSuccessMessage: () => t('account.password.changed'),
+  });
+}
+
+export function useDeleteAccountMutation(): AppMutation<AccountDeletionInput> {
+  const { t } = useTranslation();
+  return useAppMutation({
+    mutationFn: useSession().deleteAccount,
+    getSuccessMessage: () => t('account.deletion.done'),
   });
 }
 

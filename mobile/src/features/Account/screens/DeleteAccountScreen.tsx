@@ -3,9 +3,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner, FormScreen, ListGroup, ListRow, PasswordField } from '../../../components';
-import { useSession } from '../../../context/SessionContext';
-import { useToast } from '../../../context/ToastContext';
 import { useForm } from '../../../hooks/useForm';
+import { useDeleteAccountMutation } from '../hooks/accountQueries';
 
 const CONSEQUENCES = [
   { name: 'data', icon: 'id-card' },
@@ -15,15 +14,10 @@ const CONSEQUENCES = [
 
 export function DeleteAccountScreen(): ReactElement {
   const { t } = useTranslation();
-  const { deleteAccount } = useSession();
-  const showToast = useToast();
   const form = useForm({
     schema: accountDeletionSchema,
     initialValues: { password: '' },
-    async onSubmit(input) {
-      await deleteAccount(input);
-      showToast(t('account.deletion.done'));
-    },
+    onSubmit: useDeleteAccountMutation().mutateAsync,
   });
 
   return (

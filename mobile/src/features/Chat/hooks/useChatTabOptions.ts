@@ -1,7 +1,7 @@
 import type { BottomTabNavigationOptions } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
 
-import { createTabOptions } from '../../../navigation/FloatingTabBar';
+import { createTabOptions } from '../../../navigation/createTabOptions';
 
 import { useChatTours } from './useChatTours';
 

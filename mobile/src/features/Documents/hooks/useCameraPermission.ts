@@ -16,7 +16,7 @@ export function useCameraPermission(): CameraPermissionState {
   const isActive = useObservable(isInForeground);
   const [permission, setPermission] = useState<CameraPermission | null>(null);
   // Android stays `undetermined` after a first refusal.
-  const [wasRefused, setWasRefused] = useState(false);
+  const [wasDenied, setWasDenied] = useState(false);
 
   useEffect(() => {
     camera.getPermission().then(setPermission, crashReporter.reportError);
@@ -25,8 +25,8 @@ export function useCameraPermission(): CameraPermissionState {
   function requestPermission(): void {
     camera
       .requestPermission()
-      .then((isGranted) => (isGranted ? setPermission('granted') : setWasRefused(true)), crashReporter.reportError);
+      .then((isGranted) => (isGranted ? setPermission('granted') : setWasDenied(true)), crashReporter.reportError);
   }
 
-  return { permission: wasRefused && permission !== 'granted' ? 'denied' : permission, requestPermission };
+  return { permission: wasDenied && permission !== 'granted' ? 'denied' : permission, requestPermission };
 }

@@ -6,7 +6,7 @@ import tr from 'i18n-iso-countries/langs/tr.json';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { Option } from '../../../components/sheets/OptionSheet';
+import type { Option } from '../../../components/sheets/OptionList';
 import { useServices } from '../../../context/ServicesContext';
 import { useLocale } from '../../../i18n/useLocale';
 

@@ -27,12 +27,12 @@ export function PeopleMap({
   MapView,
   hotel,
   people,
-  viewpoint,
+  viewContext,
   selectedUserId,
   onSelect,
 }: PeopleMapProps): ReactElement {
   const { t } = useTranslation();
-  const { now, ownPosition } = viewpoint;
+  const { now, ownPosition } = viewContext;
   const [openPanel, setOpenPanel] = useState<'hotel' | 'list' | null>(null);
   const selectedPerson = people.find(({ userId }) => userId === selectedUserId);
   const selectedHotel = openPanel === 'hotel' ? hotel : undefined;
@@ -62,12 +62,12 @@ export function PeopleMap({
   }
 
   function centerOnUser(): void {
-    const centerOn = (position: Coordinates): void => setRegion(getBoundingRegion([position]));
-    if (ownPosition) centerOn(ownPosition);
-    else requestPosition(centerOn);
+    const centerOnPosition = (position: Coordinates): void => setRegion(getBoundingRegion([position]));
+    if (ownPosition) centerOnPosition(ownPosition);
+    else requestPosition(centerOnPosition);
   }
 
-  const viewProps = { viewpoint, onSelect: selectPerson };
+  const viewProps = { viewContext, onSelect: selectPerson };
 
   function renderCard(): ReactElement {
     if (selectedPerson) return <PersonCard person={selectedPerson} {...viewProps} />;

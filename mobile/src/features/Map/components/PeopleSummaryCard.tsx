@@ -40,7 +40,7 @@ export function PeopleSummaryCard({
   ...rowProps
 }: PeopleViewProps & { onOpenList: () => void }): ReactElement {
   const { t } = useTranslation();
-  const { data: tour } = useMemberTourQuery(rowProps.viewpoint.tourId);
+  const { data: tour } = useMemberTourQuery(rowProps.viewContext.tourId);
   const { height, fontScale } = useWindowDimensions();
   const rowCount = height / fontScale < MIN_TWO_ROW_SCREEN_HEIGHT ? 1 : 2;
   const locatedCount = people.filter(({ position }) => position).length;

@@ -3,7 +3,7 @@ import type { Coordinates } from '@qafila/domain';
 import type { MapPerson } from '../mapPeople';
 
 /** What every view of a person needs besides the person. */
-export interface Viewpoint {
+export interface PeopleViewContext {
   tourId: string;
   now: Date;
   ownPosition: Coordinates | null;
@@ -11,7 +11,7 @@ export interface Viewpoint {
 
 export interface PeopleViewProps {
   people: MapPerson[];
-  viewpoint: Viewpoint;
+  viewContext: PeopleViewContext;
   /** Undefined clears the selection. */
   onSelect: (userId: string | undefined) => void;
 }

@@ -11,7 +11,7 @@ import { formatDistance } from '../formatDistance';
 import { PersonHeading } from './PersonHeading';
 import type { PersonProps } from './PersonRow';
 
-export function PersonCard({ person, viewpoint, onSelect }: PersonProps): ReactElement {
+export function PersonCard({ person, viewContext, onSelect }: PersonProps): ReactElement {
   const { t } = useTranslation();
   const { openDirections } = useExternalLinks();
   const { userId, fullName, phone, position, alert } = person;
@@ -19,7 +19,7 @@ export function PersonCard({ person, viewpoint, onSelect }: PersonProps): ReactE
   return (
     <Card>
       <View className="flex-row items-center gap-3">
-        <PersonHeading person={person} viewpoint={viewpoint} />
+        <PersonHeading person={person} viewContext={viewContext} />
         <View className="-m-3 self-start">
           <IconButton icon="close" variant="text" label={t('common.close')} onPress={() => onSelect(undefined)} />
         </View>
@@ -50,7 +50,7 @@ export function PersonCard({ person, viewpoint, onSelect }: PersonProps): ReactE
           </AppText>
         )}
         {phone ? <CallButton name={fullName} phone={phone} /> : null}
-        <ChatButton tourId={viewpoint.tourId} userId={userId} name={fullName} />
+        <ChatButton tourId={viewContext.tourId} userId={userId} name={fullName} />
       </View>
     </Card>
   );

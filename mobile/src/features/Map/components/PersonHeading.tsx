@@ -7,7 +7,7 @@ import type { Tone } from '../../../theme/tones';
 import { usePersonText } from '../hooks/usePersonText';
 import type { MapPerson, PersonStatus } from '../mapPeople';
 
-import type { Viewpoint } from './PeopleViewProps';
+import type { PeopleViewContext } from './PeopleViewProps';
 
 const STATUS_TONES: Record<PersonStatus, Tone> = {
   needsHelp: 'error',
@@ -17,7 +17,13 @@ const STATUS_TONES: Record<PersonStatus, Tone> = {
 };
 
 /** The avatar and text of a person, for a horizontal container. */
-export function PersonHeading({ person, viewpoint }: { person: MapPerson; viewpoint: Viewpoint }): ReactElement {
+export function PersonHeading({
+  person,
+  viewContext,
+}: {
+  person: MapPerson;
+  viewContext: PeopleViewContext;
+}): ReactElement {
   const { t } = useTranslation();
   const { formatRoleAndDistance, formatLastSeen } = usePersonText();
   const { fullName, status, alert } = person;
@@ -31,13 +37,13 @@ export function PersonHeading({ person, viewpoint }: { person: MapPerson; viewpo
           {alert ? t('help.needsHelp', { name: fullName }) : fullName}
         </AppText>
         <AppText variant="secondary" color="textMuted">
-          {`${formatRoleAndDistance(person, viewpoint.ownPosition)} · `}
+          {`${formatRoleAndDistance(person, viewContext.ownPosition)} · `}
           <AppText
             variant="secondary"
             weight={isRecent ? 'semibold' : 'regular'}
             color={isRecent ? 'success' : 'textMuted'}
           >
-            {formatLastSeen(person, viewpoint.now)}
+            {formatLastSeen(person, viewContext.now)}
           </AppText>
         </AppText>
       </View>

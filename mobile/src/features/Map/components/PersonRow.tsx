@@ -10,10 +10,10 @@ export interface PersonProps extends Omit<PeopleViewProps, 'people'> {
   person: MapPerson;
 }
 
-export function PersonRow({ person, viewpoint, onSelect }: PersonProps): ReactElement {
+export function PersonRow({ person, viewContext, onSelect }: PersonProps): ReactElement {
   return (
     <Touchable onPress={() => onSelect(person.userId)} className="flex-row items-center gap-3">
-      <PersonHeading person={person} viewpoint={viewpoint} />
+      <PersonHeading person={person} viewContext={viewContext} />
     </Touchable>
   );
 }

@@ -43,7 +43,7 @@ export function TourMap({ tour, selectedUserId, onSelect }: TourMapProps): React
 
   const otherMembers = membersQuery.data?.filter(({ userId }) => userId !== session.userId) ?? [];
   const people = getMapPeople(otherMembers, lastPings, alerts, now);
-  const viewProps = { people, viewpoint: { tourId: tour.id, now, ownPosition }, onSelect };
+  const viewProps = { people, viewContext: { tourId: tour.id, now, ownPosition }, onSelect };
 
   if (MapView && membersQuery.data) {
     const hotel = getCurrentHotel(hotels, getTourClock(tour, now).date);

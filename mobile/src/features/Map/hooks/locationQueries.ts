@@ -1,5 +1,5 @@
 import type { LocationPing, VisibleMember } from '@qafila/domain';
-import { queryOptions, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useQuery, type UseQueryOptions, type UseQueryResult } from '@tanstack/react-query';
 import { useCallback } from 'react';
 
 import { useSession } from '../../../context/SessionContext';
@@ -42,12 +42,12 @@ async function syncTourLocations(
   return members;
 }
 
-export function getVisibleMembersQueryOptions(session: Session, tourId: string) {
-  return queryOptions({
+export function getVisibleMembersQueryOptions(session: Session, tourId: string): UseQueryOptions<VisibleMember[]> {
+  return {
     ...PERSISTED_QUERY,
     queryKey: locationKeys.visibleMembers(tourId),
     queryFn: ({ signal }) => syncTourLocations(session, tourId, signal),
-  });
+  };
 }
 
 export function useVisibleMembersQuery(tourId: string): UseQueryResult<VisibleMember[]> {

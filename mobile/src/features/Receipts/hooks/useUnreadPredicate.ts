@@ -12,10 +12,10 @@ export function useUnreadPredicate(): (announcement: Announcement) => boolean {
   const [seenIds, setSeenIds] = useState(() => readSeenAnnouncementIds(database));
 
   useEffect(() => {
-    let hasLeftScreen = false;
-    const unsubscribeBlur = navigation.addListener('blur', () => (hasLeftScreen = true));
+    let wasBlurred = false;
+    const unsubscribeBlur = navigation.addListener('blur', () => (wasBlurred = true));
     const unsubscribeFocus = navigation.addListener('focus', () => {
-      if (hasLeftScreen) setSeenIds(readSeenAnnouncementIds(database));
+      if (wasBlurred) setSeenIds(readSeenAnnouncementIds(database));
     });
     return () => {
       unsubscribeBlur();

@@ -1,5 +1,5 @@
 import { getSigningPublicKey, MINUTE_MS, type RelayKeys } from '@qafila/domain';
-import { queryOptions, skipToken, useQuery } from '@tanstack/react-query';
+import { skipToken, useQuery, type UseQueryOptions } from '@tanstack/react-query';
 
 import { useServices } from '../../../context/ServicesContext';
 import { useSession } from '../../../context/SessionContext';
@@ -20,13 +20,13 @@ export const relayQueryKeys = {
 };
 
 /** A query, so that concurrent callers share one key generation. It must never be persisted. */
-function getSigningKeyQueryOptions(services: DeviceServices, userId: string) {
-  return queryOptions({
+function getSigningKeyQueryOptions(services: DeviceServices, userId: string): UseQueryOptions<string> {
+  return {
     queryKey: relayQueryKeys.signingKey,
     queryFn: () => getOrCreateSigningKey(services, userId),
     staleTime: 'static',
     gcTime: Infinity,
-  });
+  };
 }
 
 async function fetchKeysWithOwnDevice(services: DeviceServices, session: Session, tourId: string): Promise<RelayKeys> {

@@ -24,12 +24,12 @@ export function useOfflinePrayerAudio(): void {
   });
 
   // One at a time, so that a weak connection completes some files instead of starting all of them.
-  const downloadAll = useCallback(async () => {
+  const downloadRecordings = useCallback(async () => {
     for (const key of keys) await files.downloadFile('audio', key).catch(reportUnexpectedError);
   }, [files, keys, reportUnexpectedError]);
 
-  useEffect(() => void downloadAll(), [downloadAll]);
-  useCatchUp(() => void downloadAll());
+  useEffect(() => void downloadRecordings(), [downloadRecordings]);
+  useCatchUp(() => void downloadRecordings());
 
   useEffect(() => {
     if (areToursLoaded && isComplete) files.deleteFilesExcept('audio', keys);

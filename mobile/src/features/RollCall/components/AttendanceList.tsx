@@ -28,13 +28,13 @@ export function AttendanceList({ rollCall, parties }: { rollCall: RollCall; part
     [parties, searchText, presentIdsSnapshot],
   );
 
-  function searchAndSort(text: string): void {
+  function applySearchText(text: string): void {
     setSearchText(text);
     setPresentIdsSnapshot(attendance.presentIds.getValue());
   }
 
   function showMissingFirst(): void {
-    searchAndSort('');
+    applySearchText('');
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }
 
@@ -49,7 +49,7 @@ export function AttendanceList({ rollCall, parties }: { rollCall: RollCall; part
         keyExtractor={({ key }) => key}
         header={
           <>
-            <SearchField label={t('rollCall.search')} value={searchText} onChange={searchAndSort} />
+            <SearchField label={t('rollCall.search')} value={searchText} onChange={applySearchText} />
             {groups.length === 0 && <NoMatchingTravellers />}
           </>
         }

@@ -1,5 +1,5 @@
 import type { RoomAssignment, RoomInput, RosterParty } from '@qafila/domain';
-import { queryOptions, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useQuery, type UseQueryOptions, type UseQueryResult } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
 import { useSession } from '../../../context/SessionContext';
@@ -14,20 +14,20 @@ const rosterKeys = {
   ownRooms: (tourId: string) => [...tripKeys.tour(tourId), 'ownRooms'],
 };
 
-export function getRosterQueryOptions(http: HttpClient, tourId: string) {
-  return queryOptions({
+export function getRosterQueryOptions(http: HttpClient, tourId: string): UseQueryOptions<RosterParty[]> {
+  return {
     ...PERSISTED_QUERY,
     queryKey: rosterKeys.parties(tourId),
     queryFn: () => fetchRoster(http, tourId),
-  });
+  };
 }
 
-export function getOwnRoomsQueryOptions(http: HttpClient, tourId: string) {
-  return queryOptions({
+export function getOwnRoomsQueryOptions(http: HttpClient, tourId: string): UseQueryOptions<RoomAssignment[]> {
+  return {
     ...PERSISTED_QUERY,
     queryKey: rosterKeys.ownRooms(tourId),
     queryFn: () => fetchOwnRooms(http, tourId),
-  });
+  };
 }
 
 export function useRosterQuery(tourId: string): UseQueryResult<RosterParty[]> {

@@ -2,7 +2,7 @@ import type { AgencyRole, StaffRole } from '@qafila/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { OptionList } from '../../../components/sheets/OptionSheet';
+import { OptionList } from '../../../components/sheets/OptionList';
 import type { FieldProps } from '../../../hooks/useForm';
 
 type Role = AgencyRole | StaffRole;

@@ -1,5 +1,11 @@
 import type { TourDetail, TourFilter, TourFilterOptions, TourSummary } from '@qafila/domain';
-import { useInfiniteQuery, useQuery, type UseInfiniteQueryResult, type UseQueryResult } from '@tanstack/react-query';
+import {
+  useInfiniteQuery,
+  useQuery,
+  useQueryClient,
+  type UseInfiniteQueryResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 
 import { useSession } from '../../../context/SessionContext';
 import { fetchTourDetail, fetchTourFilterOptions, fetchTourPage } from '../../../services/api/tours';
@@ -30,6 +36,12 @@ export function useTourListQuery(filter: TourListFilter): UseInfiniteQueryResult
     getNextPageParam: (page) => page.nextCursor,
     select: ({ pages }) => pages.flatMap((page) => page.items),
   });
+}
+
+/** Returns a function that refetches the list together with its filter options. */
+export function useTourListRefresh(): () => Promise<void> {
+  const queryClient = useQueryClient();
+  return () => queryClient.invalidateQueries({ queryKey: tourKeys.all });
 }
 
 export function useTourFilterOptionsQuery(): UseQueryResult<TourFilterOptions> {

@@ -1,4 +1,3 @@
-import { useQueryClient } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -8,15 +7,14 @@ import { MyRequestsLink } from '../../Requests/components/MyRequestsLink';
 import { TourCard } from '../components/TourCard';
 import { TourFilterBar } from '../components/TourFilterBar';
 import { TourListSkeleton } from '../components/TourListSkeleton';
-import { EMPTY_TOUR_FILTER, isFilterActive, tourKeys, useTourListQuery } from '../hooks/tourQueries';
+import { EMPTY_TOUR_FILTER, isFilterActive, useTourListQuery, useTourListRefresh } from '../hooks/tourQueries';
 
 export function TourListScreen(): ReactElement {
   const { t } = useTranslation();
-  const queryClient = useQueryClient();
   const [filter, setFilter] = useState(EMPTY_TOUR_FILTER);
   const toursQuery = useTourListQuery(filter);
 
-  const refreshTours = (): Promise<void> => queryClient.invalidateQueries({ queryKey: tourKeys.all });
+  const refreshTours = useTourListRefresh();
   const loadNextPage = (): void => void toursQuery.fetchNextPage({ cancelRefetch: false });
 
   const emptyState = isFilterActive(filter) ? (

@@ -1,4 +1,4 @@
-import type { PropsWithChildren, ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState, QueryBoundary, ScreenScrollView, type Action, type IconName } from '../../../components';
@@ -14,12 +14,8 @@ interface NoTourStateProps {
   action?: Action;
 }
 
-/** The body of a screen that needs a tour and has none. `children` go above the empty state. */
-export function NoTourState({
-  action,
-  children,
-  ...emptyStateProps
-}: PropsWithChildren<NoTourStateProps>): ReactElement {
+/** The body of a screen that needs a tour and has none. */
+export function NoTourState({ action, ...emptyStateProps }: NoTourStateProps): ReactElement {
   const { t } = useTranslation();
   const { openTours } = useTabNavigation();
   const toursQuery = useMemberToursQuery();
@@ -30,7 +26,6 @@ export function NoTourState({
     <QueryBoundary query={toursQuery}>
       {() => (
         <ScreenScrollView onRefresh={toursQuery.refetch}>
-          {children}
           <EmptyState {...emptyStateProps} action={action ?? toursAction} />
         </ScreenScrollView>
       )}

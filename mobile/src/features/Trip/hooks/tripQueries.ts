@@ -1,5 +1,5 @@
 import type { MemberTour, TourContent } from '@qafila/domain';
-import { queryOptions, useQuery, type QueryKey, type UseQueryResult } from '@tanstack/react-query';
+import { useQuery, type QueryKey, type UseQueryOptions, type UseQueryResult } from '@tanstack/react-query';
 
 import type { QueryState } from '../../../components';
 import { useSession } from '../../../context/SessionContext';
@@ -23,12 +23,12 @@ export function getTourDependentKeys(tourId: string): QueryKey[] {
   return [tripKeys.memberTours, tripKeys.tour(tourId), tourKeys.detail(tourId)];
 }
 
-export function getTourContentQueryOptions(http: HttpClient, tourId: string) {
-  return queryOptions({
+export function getTourContentQueryOptions(http: HttpClient, tourId: string): UseQueryOptions<TourContent> {
+  return {
     ...PERSISTED_QUERY,
     queryKey: tripKeys.content(tourId),
     queryFn: ({ client, queryKey }) => fetchTourContent(http, tourId, client.getQueryData<TourContent>(queryKey)),
-  });
+  };
 }
 
 export function useMemberToursQuery(): UseQueryResult<MemberTour[]> {

@@ -3,10 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText, Button } from '../../../../components';
-import { useConfirm } from '../../../../context/ConfirmContext';
-import { useSession } from '../../../../context/SessionContext';
 import type { ApiErrorCode } from '../../../../services/api/ApiError';
-import { discardMessage, retryMessage } from '../../../../services/chat/unsentMessages';
+import { useFailedMessage } from '../../hooks/useFailedMessage';
 
 interface FailedMessageActionsProps {
   messageId: string;
@@ -15,23 +13,12 @@ interface FailedMessageActionsProps {
 
 export function FailedMessageActions({ messageId, errorCode }: FailedMessageActionsProps): ReactElement {
   const { t } = useTranslation();
-  const session = useSession();
-  const requestConfirmation = useConfirm();
+  const { retrySending, confirmDiscard } = useFailedMessage(messageId);
 
   function getFailureReason(): string {
     if (errorCode === 'FORBIDDEN' || errorCode === 'NOT_FOUND') return t('chat.failure.noAccess');
     if (errorCode === 'VALIDATION_FAILED') return t('chat.failure.invalid');
     return t(`errors.${errorCode}`, t('errors.INTERNAL_ERROR'));
-  }
-
-  async function handleDiscard(): Promise<void> {
-    const isConfirmed = await requestConfirmation({
-      title: t('chat.discard.title'),
-      message: t('chat.discard.message'),
-      confirmLabel: t('chat.discard.action'),
-      isDestructive: true,
-    });
-    if (isConfirmed) discardMessage(session, messageId);
   }
 
   return (
@@ -45,15 +32,9 @@ export function FailedMessageActions({ messageId, errorCode }: FailedMessageActi
           size="compact"
           icon="trash-outline"
           label={t('chat.discard.action')}
-          onPress={handleDiscard}
+          onPress={confirmDiscard}
         />
-        <Button
-          variant="tonal"
-          size="compact"
-          icon="refresh"
-          label={t('common.retry')}
-          onPress={() => retryMessage(session, messageId)}
-        />
+        <Button variant="tonal" size="compact" icon="refresh" label={t('common.retry')} onPress={retrySending} />
       </View>
     </View>
   );

@@ -3,11 +3,10 @@ import { useTranslation } from 'react-i18next';
 
 import { Button, ButtonRow, Screen } from '../../../../components';
 import { useServices } from '../../../../context/ServicesContext';
-import { useAppMutation } from '../../../../hooks/useAppMutation';
-import { prepareImage } from '../../../../services/files/pickFiles';
 import { joinDetails } from '../../../../utils/joinDetails';
 import { useCameraPermission } from '../../hooks/useCameraPermission';
 import type { DocumentDraft } from '../../hooks/useDocumentDraft';
+import { useScanMutation } from '../../hooks/useScanMutation';
 
 import { CameraAccessNotice } from './CameraAccessNotice';
 import { CameraCapture } from './CameraCapture';
@@ -22,26 +21,18 @@ interface ScannerProps {
 
 export function Scanner({ draft, travellerName, onContinue }: ScannerProps): ReactElement {
   const { t } = useTranslation();
-  const services = useServices();
+  const { filePicker } = useServices();
   const { permission, requestPermission } = useCameraPermission();
   const [hasCameraError, setHasCameraError] = useState(false);
   const [isUnreadable, setIsUnreadable] = useState(false);
 
-  const scanMutation = useAppMutation({
-    async mutationFn(getImageUri: () => Promise<string | null>) {
-      const sourceUri = await getImageUri();
-      if (sourceUri === null) return;
-      const { uri } = await prepareImage(services, sourceUri);
-      if (await draft.scanPhoto(uri)) onContinue();
-      else setIsUnreadable(true);
-    },
-  });
+  const scanMutation = useScanMutation(draft, (isReadable) => (isReadable ? onContinue() : setIsUnreadable(true)));
 
   const heading = {
     title: t('documents.scan'),
     subtitle: joinDetails(t('documents.step', { number: 1 }), travellerName),
   };
-  const pickPhoto = (): void => scanMutation.mutate(services.filePicker.pickImage);
+  const pickPhoto = (): void => scanMutation.mutate(filePicker.pickImage);
   const manualEntryButton = (
     <Button variant="outline" size="compact" label={t('documents.scanner.typeDetails')} onPress={onContinue} />
   );

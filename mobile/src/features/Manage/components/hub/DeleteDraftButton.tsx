@@ -10,7 +10,7 @@ export function DeleteDraftButton({ tourId }: { tourId: string }): ReactElement 
   const navigation = useNavigation();
   const deleteMutation = useDeleteDraftMutation(tourId);
 
-  function leaveHub(): void {
+  function closeHubScreen(): void {
     if (navigation.isFocused()) navigation.goBack();
   }
 
@@ -20,7 +20,7 @@ export function DeleteDraftButton({ tourId }: { tourId: string }): ReactElement 
       label={t('drafts.deletion.action')}
       confirmation={{ title: t('drafts.deletion.title'), message: t('drafts.deletion.message') }}
       isLoading={deleteMutation.isPending}
-      onConfirm={() => deleteMutation.mutate(undefined, leaveHub)}
+      onConfirm={() => deleteMutation.mutate(undefined, closeHubScreen)}
     />
   );
 }

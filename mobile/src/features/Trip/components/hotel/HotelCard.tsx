@@ -1,19 +1,16 @@
-import { getHolyCity, getNightCount, type CalendarDate, type Hotel } from '@qafila/domain';
+import { getNightCount, type CalendarDate, type Hotel } from '@qafila/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { AppText, Badge, Card, Cover, type CoverName } from '../../../../components';
+import { AppText, Badge, Card, Cover } from '../../../../components';
 import { useFormatters } from '../../../../i18n/useFormatters';
 import { joinDetails } from '../../../../utils/joinDetails';
 import { OwnRoomTile } from '../../../Roster/components/OwnRoomTile';
 import { formatHotelAddress } from '../../formatHotelAddress';
 
+import { getHotelCover } from './getHotelCover';
 import { HotelButtons } from './HotelButtons';
-
-export function getHotelCover(hotel: Hotel): CoverName {
-  return getHolyCity(hotel) === 'madinah' ? 'madinahDawn' : 'makkahDay';
-}
 
 function DateTile({ label, date }: { label: string; date: CalendarDate }): ReactElement {
   const { formatWeekdayDate } = useFormatters();

@@ -5,7 +5,7 @@ import { Cover, ListGroup, ListRow } from '../../../../components';
 import { useFormatters } from '../../../../i18n/useFormatters';
 import { joinDetails } from '../../../../utils/joinDetails';
 
-import { getHotelCover } from './HotelCard';
+import { getHotelCover } from './getHotelCover';
 
 interface HotelRowProps {
   hotel: Hotel;
