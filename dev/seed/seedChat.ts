@@ -3,6 +3,7 @@ import { readFile } from 'node:fs/promises';
 import type { Conversation } from '@qafila/domain';
 
 import {
+  assertSuccess,
   createMessage,
   getDirectConversation,
   getGroupConversation,
@@ -22,7 +23,7 @@ async function seedMessages(context: SeedContext, conversation: Conversation, pl
   for (const [minutesAgo, sender, text, fields] of plans) {
     context.setMinutesAgo(minutesAgo);
     const { sequence } = await createMessage(sender, conversation, { text, ...fields });
-    await sender.put(`/conversations/${conversation.id}/read-marker`, { sequence });
+    await assertSuccess(sender.put(`/conversations/${conversation.id}/read-marker`, { sequence }));
   }
 }
 

@@ -1,6 +1,6 @@
 import type { TourContent } from '@qafila/domain';
 
-import { readBody } from '../testing';
+import { assertSuccess, readBody } from '../testing';
 import { reportReceipts, setRoom } from '../testing/guideFixtures';
 
 import type { SeedContext, SeededTour } from './SeedContext';
@@ -17,7 +17,7 @@ export async function seedGuideTools(
   if (!firstHotel) throw new Error(`Expected a hotel in tourId=${tour.id}`);
 
   for (const [index, pilgrim] of pilgrims.entries()) {
-    await setRoom(leader, pilgrim, firstHotel, String(FIRST_ROOM_NUMBER + index));
-    await reportReceipts(pilgrim, index % 5 === 0 ? announcements.slice(1) : announcements);
+    await assertSuccess(setRoom(leader, pilgrim, firstHotel, String(FIRST_ROOM_NUMBER + index)));
+    await assertSuccess(reportReceipts(pilgrim, index % 5 === 0 ? announcements.slice(1) : announcements));
   }
 }

@@ -19,10 +19,13 @@ export interface TestApi {
   sendRequest: (request: TestRequest) => Promise<TestResponse>;
 }
 
+export async function assertSuccess(pendingResponse: Promise<TestResponse>): Promise<void> {
+  const { statusCode, rawPayload } = await pendingResponse;
+  if (statusCode >= 300) throw new Error(`Unexpected statusCode=${statusCode}: ${rawPayload}`);
+}
+
 /** Returns the JSON body of a successful response, and throws for any other. */
 export async function readBody<Body>(pendingResponse: Promise<TestResponse>): Promise<Body> {
-  const response = await pendingResponse;
-  if (response.statusCode >= 300)
-    throw new Error(`Unexpected statusCode=${response.statusCode}: ${response.rawPayload}`);
-  return response.json();
+  await assertSuccess(pendingResponse);
+  return (await pendingResponse).json();
 }
