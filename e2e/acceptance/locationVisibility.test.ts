@@ -29,10 +29,15 @@ it('shows a pilgrim only staff pins', async () => {
   expect(await findPinNames(phone)).toEqual(['Yusuf Kaya']);
 });
 
-it('shows staff every member, in grey after 15 minutes', async () => {
+it('shows staff every member', async () => {
   const phone = await openMap((await createSharingGroup()).leader);
 
   expect(await findPinNames(phone)).toEqual(['Aisha Demir', 'Omar Şahin']);
+});
+
+it('shows a pin in grey after 15 minutes', async () => {
+  const phone = await openMap((await createSharingGroup()).leader);
+
   expect(await findPinNames(phone, 'pin-stalePilgrim')).toEqual(['Omar Şahin']);
 });
 

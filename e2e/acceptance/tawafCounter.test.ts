@@ -34,12 +34,19 @@ it('shows 7/7 and finished after eight taps, also after a restart', async () => 
   expect(await phone.findByText('7/7')).toBeOnTheScreen();
 });
 
-it('signals each circuit by touch and by speech, and the seventh differently', async () => {
+it('signals each circuit by touch, and the seventh differently', async () => {
   const phone = await openCounter();
 
   await tapCounter(phone, 7);
 
   expect(phone.device.services.haptics.playedPatterns).toEqual([...Array(6).fill('count'), 'finish']);
+});
+
+it('announces each circuit to the screen reader, and the seventh as finished', async () => {
+  const phone = await openCounter();
+
+  await tapCounter(phone, 7);
+
   expect(AccessibilityInfo.announceForAccessibility.mock.calls.slice(-2)).toEqual([
     ['6 of 7 circuits done'],
     ['7 of 7 circuits done. Tawaf finished'],
