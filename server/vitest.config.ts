@@ -5,7 +5,6 @@ import { WAIT_OPTIONS } from './src/test-utils/waitOptions.ts';
 export default defineConfig({
   test: {
     globalSetup: 'src/test-utils/setUpTestRun.ts',
-    reporters: 'minimal',
     testTimeout: 60_000,
     hookTimeout: 60_000,
     expect: { poll: WAIT_OPTIONS },
