@@ -9,6 +9,7 @@ async function startOfflineRollCall() {
   await createApprovedPilgrim(admin, tour, { fullName: 'Fatma Koç', companions: 2 });
   await uploadPing(otherPilgrim, tour);
   const phone = await startPhone(server, leader);
+  await phone.waitForCachedText('"programme"');
   await phone.waitForCachedText('"rooms"');
   await phone.waitForCachedText('visibleMembers');
   phone.setOnline(false);

@@ -7,6 +7,7 @@ import { startPhone } from './support/startPhone';
 it('finds Şahin as "sahin" and calls him, offline, in a roster that was never opened', async () => {
   const { leader, otherPilgrim } = await createTravellingGroup(server);
   const phone = await startPhone(server, leader);
+  await phone.waitForCachedText('"programme"');
   await phone.waitForCachedText('"rooms"');
   phone.setOnline(false);
   phone.restartApp();

@@ -11,6 +11,7 @@ export async function openGroupThread(phone: Phone): Promise<void> {
 export async function startPhoneOnGroupThread(server: { url: string }, user: TestUser): Promise<Phone> {
   const phone = await startPhone(server, user);
   await openGroupThread(phone);
+  await phone.waitForCachedText('memberTours');
   return phone;
 }
 
