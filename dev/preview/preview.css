@@ -9,6 +9,17 @@
   text-align: left !important;
 }
 
+/* Yoga measures Text within its parent's width, and lets it shrink below its longest word. */
+:where(div[dir]) {
+  min-width: 0;
+  max-width: 100%;
+}
+
+/* A browser scrolls an `overflow: hidden` container to reveal a focused control, which would lift the sheet. */
+[role='dialog'] [style*='overflow: hidden'] {
+  overflow: clip !important;
+}
+
 input,
 textarea {
   outline: none;

@@ -56,7 +56,7 @@ it('counts an older announcement once the pilgrim opens the full list', async ()
   await createContentItem(leader, tour, 'announcements');
   const phone = await startPhone(server, pilgrim);
 
-  await phone.press('1 more new');
+  await phone.press('+1 new');
 
   await waitForServerReceipt(leader, pilgrim, oldestAnnouncement);
 });

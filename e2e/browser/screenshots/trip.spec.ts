@@ -5,7 +5,7 @@ import { test } from '../support/test';
 test('active tour', async ({ phone }) => {
   await phone.signInAs('pilgrim');
   await phone.captureScreen('trip/today', 'Walk to the Haram');
-  await phone.press('5 more new');
+  await phone.press('+5 new');
   await phone.captureScreen('trip/announcements', 'Meal times');
   await phone.press('Back');
   await phone.press('All days');

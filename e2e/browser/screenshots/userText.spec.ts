@@ -64,7 +64,7 @@ function getAdminSteps({ admin }): ScreenStep[] {
     { name: 'readiness', controlNames: ['Back', /^Documents/, /^Who is ready/], expectedText: 'Rejected' },
     { name: 'shared-files', controlNames: ['Back', /^Shared files/], expectedText: /Whole group/ },
     { name: 'document-queue', controlNames: ['Back', /^Document review/], expectedText: 'In review 1' },
-    { name: 'document-review', controlNames: [/Passport ·/], expectedText: 'Surname' },
+    { name: 'document-review', controlNames: [/Passport ·/], expectedText: 'Surname', hasViewer: true },
   ];
 }
 

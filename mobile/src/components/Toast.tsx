@@ -13,19 +13,19 @@ export interface ToastProps {
   tone: 'success' | 'error';
 }
 
-/** Appears at the top, clear of the keyboard, the tab bar and footer buttons. Touches pass through it. */
+/** Appears at the top, clear of the back button, the keyboard, the tab bar and footer buttons. Touches pass through it. */
 export function Toast({ message, tone }: ToastProps): ReactElement {
   const insets = useSafeAreaInsets();
   return (
-    <View className="absolute inset-x-4" style={{ top: insets.top + 4, pointerEvents: 'none' }}>
+    <View className="absolute end-4 start-[76px] items-end" style={{ top: insets.top + 2, pointerEvents: 'none' }}>
       <FadeIn>
         <View
           role="alert"
-          className="flex-row items-center gap-3 rounded-card border border-divider bg-surface p-2.5"
+          className="max-w-full flex-row items-center gap-3 rounded-card bg-navy py-2 pe-4 ps-2"
           style={SHADOWS.floating}
         >
           <IconTile icon={tone === 'success' ? 'checkmark-circle' : 'alert-circle'} tone={tone} />
-          <AppText weight="semibold" className="flex-1">
+          <AppText weight="semibold" color="onHero" className="shrink">
             {message}
           </AppText>
         </View>

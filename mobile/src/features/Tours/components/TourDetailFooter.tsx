@@ -35,16 +35,16 @@ export function TourDetailFooter({ tour }: { tour: TourDetail }): ReactElement {
       {!hasRequest && tour.status !== 'published' && (
         <Banner tone="warning" message={t(`tours.unavailable.${isFull ? 'full' : tour.status}`)} />
       )}
-      <View className="flex-row items-center gap-3">
-        <View className="flex-[2]">
-          <AppText variant="heading" numberOfLines={2}>
+      <View className="flex-row flex-wrap items-center gap-3">
+        <View className="max-w-full grow">
+          <AppText variant="heading" numberOfLines={3}>
             {tour.priceText}
           </AppText>
           <AppText variant="secondary" color="textMuted" numberOfLines={1}>
             {tour.agencyName}
           </AppText>
         </View>
-        <View className="flex-[3]">
+        <View className="max-w-full grow">
           <Button
             label={t('requests.requestToJoin')}
             isDisabled={hasRequest || tour.status !== 'published'}

@@ -23,7 +23,7 @@ export function TourHeading({ tour, detail, badge }: TourHeadingProps): ReactEle
       <Cover name={getTourCover(tour.id)} className="size-12 rounded-tile" />
       <View className="flex-1 gap-0.5">
         <View className="flex-row items-start justify-between gap-2">
-          <AppText variant="item" className="flex-1">
+          <AppText variant="item" numberOfLines={3} className="flex-1">
             {tour.title}
           </AppText>
           {!isStacked && <View className="max-w-[55%]">{badge}</View>}

@@ -33,7 +33,7 @@ export const en = {
   },
   announcements: {
     title: 'Announcements',
-    moreUnread: '{{total}} more new',
+    moreUnread: '+{{total}} new',
     unread: 'New',
     empty: 'No announcements yet',
     emptyHint: 'News from the tour’s staff appears here and arrives as a notification.',

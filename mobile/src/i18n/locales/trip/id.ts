@@ -35,7 +35,7 @@ export const id: Translation<typeof en> = {
   },
   announcements: {
     title: 'Pengumuman',
-    moreUnread: '{{total}} baru lagi',
+    moreUnread: '+{{total}} baru',
     unread: 'Baru',
     empty: 'Belum ada pengumuman',
     emptyHint: 'Kabar dari petugas tampil di sini dan dikirim sebagai notifikasi.',

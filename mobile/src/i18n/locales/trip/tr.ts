@@ -37,7 +37,7 @@ export const tr: Translation<typeof en> = {
   },
   announcements: {
     title: 'Duyurular',
-    moreUnread: '{{total}} yeni daha',
+    moreUnread: '+{{total}} yeni',
     unread: 'Yeni',
     empty: 'Henüz duyuru yok',
     emptyHint: 'Görevlilerin duyuruları burada görünür ve bildirim olarak gelir.',
