@@ -9,8 +9,9 @@
   text-align: left !important;
 }
 
-/* Yoga measures Text within its parent's width, and lets it shrink below its longest word. */
+/* Yoga measures Text within its parent's width, and shrinks it only on request, then also below its longest word. */
 :where(div[dir]) {
+  flex-shrink: 0;
   min-width: 0;
   max-width: 100%;
 }

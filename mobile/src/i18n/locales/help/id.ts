@@ -3,7 +3,7 @@ import type { Translation } from '../../Translation';
 import type { en } from './en';
 
 export const id: Translation<typeof en> = {
-  title: 'Minta tolong',
+  title: 'Bantu saya',
   agency: 'Biro travel',
   hotel: 'Hotel',
   passerby: {
