@@ -4,12 +4,13 @@ import type { TestApi } from '@qafila/dev/testing';
 import { createInProcessApi } from '@qafila/dev/testing/createInProcessApi';
 import { registerFixtureRoutes } from '@qafila/dev/testing/registerFixtureRoutes';
 import { runOnce } from 'graphile-worker';
-import { afterEach, beforeAll } from 'vitest';
+import { afterEach, beforeAll, vi } from 'vitest';
 
 import type { Server } from '../app';
 import { getWorkerOptions } from '../jobs/startJobWorker';
 
 import { copyTemplateDatabase } from './copyTemplateDatabase';
+import { WAIT_OPTIONS } from './waitOptions';
 
 export interface TestServer extends Server, TestApi {
   url: string;
@@ -21,6 +22,13 @@ export interface TestServer extends Server, TestApi {
   advanceClock: (durationMs: number) => void;
   /** Sets the server's clock to noon in Saudi Arabia on `date`, until the end of the test. */
   setDate: (date: string) => void;
+}
+
+async function runPendingJobs({ context }: Server): Promise<void> {
+  await runOnce(getWorkerOptions(context));
+  // runOnce does not await the statement that records a job's result and releases its lock.
+  const sql = 'SELECT FROM graphile_worker.jobs WHERE locked_at IS NOT NULL';
+  await vi.waitUntil(async () => (await context.pool.query(sql)).rowCount === 0, WAIT_OPTIONS);
 }
 
 /** Gives the test file a server on an empty database. The returned object is filled in before the first test. */
@@ -41,7 +49,7 @@ export function setUpTestServer(options: DevServerOptions = {}): TestServer {
       url: await server.app.listen({ host: '127.0.0.1', port: 0 }),
       databaseUrl,
       pushSender,
-      runPendingJobs: () => runOnce(getWorkerOptions(server.context)),
+      runPendingJobs: () => runPendingJobs(server),
       advanceClock: (durationMs: number) => void (clockOffsetMs += durationMs),
       setDate: (date: string) => void (clockOffsetMs = Date.parse(`${date}T12:00:00+03:00`) - Date.now()),
     });
