@@ -69,8 +69,8 @@ describe('review', () => {
 
     await admin.put(`/tours/${tour.id}/staff/${guide.id}`, { staffRole: 'guide', canReviewDocs: false });
 
-    await phone.findByText('This did not load');
-    expect(phone.queryByText('U22222222')).toBeNull();
+    await phone.waitForTextRemoval('U22222222');
+    expect(await phone.findByText('This did not load')).toBeOnTheScreen();
   });
 
   it('shares the manifest as a file that starts with the UTF-8 byte order mark', async () => {
