@@ -13,6 +13,7 @@ import {
   createOptionalTextField,
   createTextField,
   createTimeField,
+  createUuidField,
   isRecord,
   LIMITS,
   parseCoordinatePair,
@@ -83,6 +84,8 @@ export const transportLegSchema = createObjectSchema({
 export type TransportLegInput = InferType<typeof transportLegSchema>;
 
 export const announcementSchema = createObjectSchema({
+  /** The client's id for a new announcement, which makes a repeated request harmless. */
+  id: allowNull(createUuidField()),
   title: createTextField(LIMITS.nameLength),
   body: createTextField(LIMITS.bodyLength),
 });

@@ -8,6 +8,10 @@ export const ANNOUNCEMENT_COLUMNS = `id, tour_id AS "tourId", author_id AS "auth
   (SELECT full_name FROM users WHERE users.id = author_id) AS "authorName",
   title, body, format_instant(created_at) AS "createdAt"`;
 
+export async function isAnnouncementStored(client: DatabaseClient, announcementId: string): Promise<boolean> {
+  return (await queryOptionalRow(client, 'SELECT id FROM announcements WHERE id = $1', [announcementId])) !== undefined;
+}
+
 export function insertAnnouncement(
   client: DatabaseClient,
   announcement: AnnouncementInput & { tourId: string; authorId: string },
@@ -15,9 +19,10 @@ export function insertAnnouncement(
 ): Promise<Announcement> {
   return queryRow(
     client,
-    `INSERT INTO announcements (tour_id, author_id, title, body, created_at) VALUES ($1, $2, $3, $4, $5)
+    `INSERT INTO announcements (id, tour_id, author_id, title, body, created_at)
+     VALUES (coalesce($1, gen_random_uuid()), $2, $3, $4, $5, $6)
      RETURNING ${ANNOUNCEMENT_COLUMNS}`,
-    [announcement.tourId, announcement.authorId, announcement.title, announcement.body, now],
+    [announcement.id, announcement.tourId, announcement.authorId, announcement.title, announcement.body, now],
   );
 }
 

@@ -9,8 +9,9 @@ import { assertItemCapacity } from '../content/queries';
 import { changeTourContent } from '../content/service';
 import { listMemberIds } from '../membership/queries';
 
-import { insertAnnouncement, updateAnnouncement } from './queries';
+import { insertAnnouncement, isAnnouncementStored, updateAnnouncement } from './queries';
 
+/** A repeated `input.id`, as after a lost response, edits the stored announcement. */
 export async function addAnnouncement(
   context: ServerContext,
   actor: Actor,
@@ -18,13 +19,16 @@ export async function addAnnouncement(
   input: AnnouncementInput,
 ): Promise<Announcement> {
   const announcement = await changeTourContent(context, actor, tourId, async (client) => {
+    if (input.id && (await isAnnouncementStored(client, input.id))) {
+      return updateAnnouncement(client, { tourId, itemId: input.id }, input);
+    }
     await assertItemCapacity(client, 'announcements', tourId);
     const memberIds = await listMemberIds(client, tourId);
     await enqueuePush(client, {
       kind: 'announcement',
       userIds: memberIds.filter((userId) => userId !== actor.userId),
       target: { screen: 'today', tourId },
-      getText: () => input,
+      getText: () => ({ title: input.title, body: input.body }),
     });
     return insertAnnouncement(client, { ...input, tourId, authorId: actor.userId }, context.getCurrentTime());
   });

@@ -1,8 +1,9 @@
 import { announcementSchema } from '@qafila/domain';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner, TextField } from '../../../components';
+import { useServices } from '../../../context/ServicesContext';
 import { useForm } from '../../../hooks/useForm';
 import type { RouteProps } from '../../../navigation/types';
 import { ContentFormScreen } from '../components/ContentFormScreen';
@@ -11,11 +12,12 @@ import { useSaveContentMutation } from '../hooks/contentMutations';
 export function AnnouncementFormScreen({ route }: RouteProps<'AnnouncementForm'>): ReactElement {
   const { tourId, announcement } = route.params;
   const { t } = useTranslation();
+  const [newId] = useState(useServices().generateUuid);
   const isNew = !announcement;
   const path = { tourId, collection: 'announcements', itemId: announcement?.id } as const;
   const form = useForm({
     schema: announcementSchema,
-    initialValues: { title: announcement?.title ?? '', body: announcement?.body ?? '' },
+    initialValues: { id: announcement?.id ?? newId, title: announcement?.title ?? '', body: announcement?.body ?? '' },
     onSubmit: useSaveContentMutation(path, isNew ? t('manage.announcement.sent') : undefined).mutateAsync,
   });
 
