@@ -8,11 +8,9 @@ interface TimelineProps {
   items: ProgrammeItem[];
   clock: TourClock;
   nextItem: ProgrammeItem | undefined;
-  /** Gives each row an edit button in place of directions. */
-  onEdit?: (item: ProgrammeItem) => void;
 }
 
-export function Timeline({ items, clock, nextItem, onEdit }: TimelineProps): ReactElement {
+export function Timeline({ items, clock, nextItem }: TimelineProps): ReactElement {
   return (
     <View>
       {items.map((item) => (
@@ -21,7 +19,6 @@ export function Timeline({ items, clock, nextItem, onEdit }: TimelineProps): Rea
           item={item}
           isNext={item.id === nextItem?.id}
           minutesUntilStart={getMinutesUntilItem(item, clock)}
-          onEdit={onEdit}
         />
       ))}
     </View>

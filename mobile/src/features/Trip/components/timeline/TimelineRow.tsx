@@ -18,7 +18,8 @@ interface TimelineRowProps {
   item: ProgrammeItem;
   isNext: boolean;
   minutesUntilStart: number;
-  onEdit?: (item: ProgrammeItem) => void;
+  /** Gives the row an edit button instead of directions. */
+  onEdit?: () => void;
 }
 
 function getTimelineState({ isNext, minutesUntilStart }: TimelineRowProps): TimelineState {
@@ -72,11 +73,7 @@ export function TimelineRow(props: TimelineRowProps): ReactElement {
           </View>
         </View>
         {onEdit && (
-          <IconButton
-            icon="create-outline"
-            label={t('common.editItem', { name: item.title })}
-            onPress={() => onEdit(item)}
-          />
+          <IconButton icon="create-outline" label={t('common.editItem', { name: item.title })} onPress={onEdit} />
         )}
         {!onEdit && coordinates && (
           <IconButton
