@@ -3,11 +3,9 @@ import type { ExpoConfig } from 'expo/config';
 import { getFirebaseConfig } from './config/firebase';
 import permissionPrompts from './config/permissionPrompts.json';
 import packageJson from './package.json';
+import brandColors from './src/theme/brandColors.json';
 
 const APPLICATION_ID = 'app.qafila.mobile';
-const BRAND_COLOR = '#0369A1';
-const DARK_BRAND_COLOR = '#7CD4FD';
-const SPLASH_COLOR = '#1E3560';
 /** Android only. Without it the Map tab shows a list. */
 const GOOGLE_MAPS_API_KEY = process.env.GOOGLE_MAPS_API_KEY || undefined;
 /** EAS sets it on its build machines. */
@@ -35,7 +33,7 @@ const config: ExpoConfig = {
   platforms: ['ios', 'android'],
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
-  primaryColor: BRAND_COLOR,
+  primaryColor: brandColors.primary,
   updates: { enabled: false },
   icon: './assets/images/icon.png',
   locales: permissionPrompts,
@@ -63,23 +61,23 @@ const config: ExpoConfig = {
       'android.permission.SYSTEM_ALERT_WINDOW',
       'android.permission.WRITE_EXTERNAL_STORAGE',
     ],
-    adaptiveIcon: { foregroundImage: './assets/images/adaptive-icon.png', backgroundColor: BRAND_COLOR },
+    adaptiveIcon: { foregroundImage: './assets/images/adaptive-icon.png', backgroundColor: brandColors.primary },
   },
   plugins: [
     ...firebase.plugins,
     [
       'expo-splash-screen',
-      { image: './assets/images/splash-icon.png', imageWidth: 200, backgroundColor: SPLASH_COLOR },
+      { image: './assets/images/splash-icon.png', imageWidth: 200, backgroundColor: brandColors.deepNavy },
     ],
     [
       'expo-notifications',
-      { icon: './assets/images/notification-icon.png', color: BRAND_COLOR, defaultChannel: 'default' },
+      { icon: './assets/images/notification-icon.png', color: brandColors.primary, defaultChannel: 'default' },
     ],
     ['react-native-ble-plx', { modes: ['central', 'peripheral'] }],
     ['expo-camera', { recordAudioAndroid: false, barcodeScannerEnabled: false }],
     ['expo-secure-store', { faceIDPermission: false }],
     'expo-image-picker',
-    ['./plugins/withAndroidAccentColor', { lightColor: BRAND_COLOR, darkColor: DARK_BRAND_COLOR }],
+    ['./plugins/withAndroidAccentColor', { lightColor: brandColors.primary, darkColor: brandColors.darkPrimary }],
     './plugins/withBackupExclusion',
     './plugins/withoutBackgroundFetch',
     './plugins/withoutDuplicateLocationPermissions',

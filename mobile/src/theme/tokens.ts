@@ -1,8 +1,11 @@
 /* The design tokens. They feed Tailwind (`bg-surface`, `rounded-card`), Paper and React Navigation. */
 
+// JSON, because app.config.ts reads these too and cannot import TypeScript.
+import brandColors from './brandColors.json';
+
 const SHARED_COLORS = {
-  heroStart: '#0369A1',
-  heroEnd: '#1E3560',
+  heroStart: brandColors.primary,
+  heroEnd: brandColors.deepNavy,
   onHero: '#FFFFFF',
   onHeroAccent: '#FDE3A0',
   onHeroInfo: '#B9E6FE',
@@ -22,7 +25,7 @@ export const LIGHT_COLORS = {
   textMuted: '#475467',
   divider: '#EAECF0',
   outline: '#D0D5DD',
-  primary: '#0369A1',
+  primary: brandColors.primary,
   onPrimary: '#FFFFFF',
   primaryContainer: '#E0F2FE',
   success: '#067647',
@@ -45,7 +48,7 @@ export const DARK_COLORS: ThemeColors = {
   textMuted: '#B0B8C6',
   divider: '#263143',
   outline: '#475467',
-  primary: '#7CD4FD',
+  primary: brandColors.darkPrimary,
   onPrimary: '#062C41',
   primaryContainer: '#0B3A57',
   success: '#75E0A7',
