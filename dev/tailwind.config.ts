@@ -1,3 +1,3 @@
 import appConfig from '@qafila/mobile/tailwind.config';
 
-export default { ...appConfig, content: [...appConfig.content, './{preview,standIns}/**/*.tsx'] };
+export default { ...appConfig, content: [...appConfig.content, './{preview,fakes}/**/*.tsx'] };

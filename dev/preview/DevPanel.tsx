@@ -2,7 +2,7 @@ import { useObservable } from '@qafila/mobile/src/hooks/useObservable';
 import type { ReactElement } from 'react';
 import { ScrollView, Text } from 'react-native';
 
-import { PERMISSION_NAMES } from '../standIns/FakeDeviceContext';
+import { PERMISSION_NAMES } from '../fakes/FakeDeviceContext';
 import { TEST_LOGINS } from '../testLogins';
 
 import type { PreviewPhone } from './createPreviewPhone';

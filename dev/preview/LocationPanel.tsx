@@ -1,8 +1,8 @@
 import { HOLY_CITY_COORDINATES } from '@qafila/domain';
 import type { ReactElement } from 'react';
 
-import type { FakeLocationProvider } from '../standIns/createFakeLocationProvider';
-import { offsetCoordinates } from '../standIns/map/projection';
+import type { FakeLocationProvider } from '../fakes/createFakeLocationProvider';
+import { offsetCoordinates } from '../fakes/map/projection';
 
 import { PanelButton, PanelSection, PanelSwitch } from './panelControls';
 

@@ -1,8 +1,8 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { Text } from 'react-native';
 
-import type { FakePushGateway } from '../standIns/createFakePushGateway';
-import type { DeliveredPush } from '../standIns/DeliveredPush';
+import type { FakePushGateway } from '../fakes/createFakePushGateway';
+import type { DeliveredPush } from '../fakes/DeliveredPush';
 
 import { PanelButton, PanelSection } from './panelControls';
 

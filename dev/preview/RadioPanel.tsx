@@ -3,7 +3,7 @@ import type { WritableObservable } from '@qafila/mobile/src/utils/createObservab
 import type { ReactElement } from 'react';
 import { Pressable, Text, View } from 'react-native';
 
-import type { FakeRelayTransport } from '../standIns/createFakeRelayTransport';
+import type { FakeRelayTransport } from '../fakes/createFakeRelayTransport';
 
 import { PanelSection, PanelSwitch } from './panelControls';
 

@@ -1,4 +1,4 @@
-import { createFakeRadio, type Advertisement, type FakeRadio } from '../standIns/createFakeRadio';
+import { createFakeRadio, type Advertisement, type FakeRadio } from '../fakes/createFakeRadio';
 
 type RadioMessage =
   | { type: 'scan' }

@@ -2,7 +2,7 @@ import type { FileDeviceServices } from '@qafila/mobile/src/services/device/file
 import type { PickedFile } from '@qafila/mobile/src/services/device/files/FilePicker';
 import { JPEG_QUALITY, type EncodedImage } from '@qafila/mobile/src/services/device/files/ImageEncoder';
 
-import { getFakeFilePath, type FakeFileSystem } from '../standIns/createFakeFileSystem';
+import { getFakeFilePath, type FakeFileSystem } from '../fakes/createFakeFileSystem';
 
 function openFileChooser(mimeTypes: readonly string[]): Promise<File | undefined> {
   return new Promise((resolve) => {

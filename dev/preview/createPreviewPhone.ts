@@ -7,10 +7,10 @@ import { createObservable, type Observable } from '@qafila/mobile/src/utils/crea
 import { randomUUID } from 'expo-crypto';
 import { getLocales } from 'expo-localization';
 
-import { createFakeDevice, type FakeDevice } from '../standIns/createFakeDevice';
-import type { FakeRadio } from '../standIns/createFakeRadio';
-import type { DeviceStorage } from '../standIns/fakeStorage';
-import { storeLogin } from '../standIns/storeLogin';
+import { createFakeDevice, type FakeDevice } from '../fakes/createFakeDevice';
+import type { FakeRadio } from '../fakes/createFakeRadio';
+import type { DeviceStorage } from '../fakes/fakeStorage';
+import { storeLogin } from '../fakes/storeLogin';
 import { TEST_PASSWORD } from '../testLogins';
 
 import { loadDeviceStorage } from './loadDeviceStorage';
@@ -26,7 +26,7 @@ export interface PreviewHost {
 
 export interface PreviewPhone {
   device: FakeDevice;
-  /** The device's stand-ins, with the host's services. */
+  /** The device's fakes, with the host's services. */
   services: DeviceServices;
   /** Incremented to restart the app. */
   launchCount: Observable<number>;

@@ -4,7 +4,7 @@ import './preview.css';
 
 import initSqlJs from 'sql.js/dist/sql-asm.js';
 
-import { createFakeSqlite } from '../standIns/createFakeSqlite';
+import { createFakeSqlite } from '../fakes/createFakeSqlite';
 
 import { BrowserDocumentView } from './BrowserDocumentView';
 import { createBroadcastRadio } from './createBroadcastRadio';

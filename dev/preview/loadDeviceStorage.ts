@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
-import type { DeviceStorage } from '../standIns/fakeStorage';
+import type { DeviceStorage } from '../fakes/fakeStorage';
 
 /** Loads one phone's entries into memory, and writes each change through to AsyncStorage. */
 export async function loadDeviceStorage(deviceId: string): Promise<DeviceStorage> {

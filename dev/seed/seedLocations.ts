@@ -1,6 +1,6 @@
 import { HOLY_CITY_COORDINATES, type Tour } from '@qafila/domain';
 
-import { offsetCoordinates, type Offset } from '../standIns/map/projection';
+import { offsetCoordinates, type Offset } from '../fakes/map/projection';
 import type { TestUser } from '../testing';
 import { uploadPing } from '../testing/locationFixtures';
 

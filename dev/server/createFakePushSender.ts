@@ -1,6 +1,6 @@
 import type { PushSender } from '@qafila/server/src/push/PushSender';
 
-import type { DeliveredPush } from '../standIns/DeliveredPush';
+import type { DeliveredPush } from '../fakes/DeliveredPush';
 
 export interface FakePushSender extends PushSender {
   deliveredPushes: DeliveredPush[];

@@ -1,11 +1,11 @@
 import type { UploadedFile } from '@qafila/domain';
 
-import { encodeMultipartFile, MULTIPART_CONTENT_TYPE } from '../standIns/encodeMultipartFile';
+import { encodeMultipartFile, MULTIPART_CONTENT_TYPE } from '../fakes/encodeMultipartFile';
 
 import { readBody, type TestResponse } from './TestApi';
 import type { TestUser } from './userFixtures';
 
-export { createSamplePng, createSilentMp3 } from '../standIns/sampleFiles';
+export { createSamplePng, createSilentMp3 } from '../fakes/sampleFiles';
 
 export function postFile(user: TestUser, content: Uint8Array, fileName = 'file'): Promise<TestResponse> {
   const body = Buffer.from(encodeMultipartFile(content, fileName));

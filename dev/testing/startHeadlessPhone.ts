@@ -9,9 +9,9 @@ import { createSession, type Session, type SessionServices } from '@qafila/mobil
 import { createObservable, type Unsubscribe } from '@qafila/mobile/src/utils/createObservable';
 import initSqlJs from 'sql.js';
 
-import { createFakeFileServices } from '../standIns/createFakeFileServices';
-import { createFakeSqlite } from '../standIns/createFakeSqlite';
-import { createFakeKeyValueStorage } from '../standIns/fakeStorage';
+import { createFakeFileServices } from '../fakes/createFakeFileServices';
+import { createFakeSqlite } from '../fakes/createFakeSqlite';
+import { createFakeKeyValueStorage } from '../fakes/fakeStorage';
 
 import type { TestUser } from './userFixtures';
 

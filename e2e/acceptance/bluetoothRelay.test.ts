@@ -1,4 +1,4 @@
-import { createFakeRadio } from '@qafila/dev/standIns/createFakeRadio';
+import { createFakeRadio } from '@qafila/dev/fakes/createFakeRadio';
 import { createTravellingGroup, getGroupConversation, listMessages, readBody } from '@qafila/dev/testing';
 import { openAccountDatabase } from '@qafila/mobile/src/db/accountDatabase';
 import { act, waitFor } from '@testing-library/react-native';

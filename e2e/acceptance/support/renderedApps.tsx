@@ -1,4 +1,4 @@
-import type { FakeDevice } from '@qafila/dev/standIns/createFakeDevice';
+import type { FakeDevice } from '@qafila/dev/fakes/createFakeDevice';
 import { App } from '@qafila/mobile/src/App';
 import { render, screen } from '@testing-library/react-native';
 import type { ReactElement } from 'react';

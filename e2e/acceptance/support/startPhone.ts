@@ -1,5 +1,5 @@
-import type { FakeDevice, FakeDeviceOptions } from '@qafila/dev/standIns/createFakeDevice';
-import { storeLogin } from '@qafila/dev/standIns/storeLogin';
+import type { FakeDevice, FakeDeviceOptions } from '@qafila/dev/fakes/createFakeDevice';
+import { storeLogin } from '@qafila/dev/fakes/storeLogin';
 import type { TestUser } from '@qafila/dev/testing';
 import { openAccountDatabase } from '@qafila/mobile/src/db/accountDatabase';
 import { readStoredValue } from '@qafila/mobile/src/services/local/keyValueStore';

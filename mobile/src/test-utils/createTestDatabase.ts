@@ -1,4 +1,4 @@
-import { createFakeSqlite } from '@qafila/dev/standIns/createFakeSqlite';
+import { createFakeSqlite } from '@qafila/dev/fakes/createFakeSqlite';
 import initSqlJs from 'sql.js';
 
 import { openAccountDatabase, type AccountDatabase } from '../db/accountDatabase';

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
-import { createFakeDevice, type FakeDevice, type FakeDeviceOptions } from '@qafila/dev/standIns/createFakeDevice';
-import { createFakeSqlite } from '@qafila/dev/standIns/createFakeSqlite';
+import { createFakeDevice, type FakeDevice, type FakeDeviceOptions } from '@qafila/dev/fakes/createFakeDevice';
+import { createFakeSqlite } from '@qafila/dev/fakes/createFakeSqlite';
 import initSqlJs from 'sql.js';
 
 /** Returns a phone with empty storage. Without a `serverUrl` it is offline. */

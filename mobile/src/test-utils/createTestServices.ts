@@ -1,6 +1,6 @@
-import { createFakeFileServices } from '@qafila/dev/standIns/createFakeFileServices';
-import { createFakeSqlite } from '@qafila/dev/standIns/createFakeSqlite';
-import { createFakeKeyValueStorage } from '@qafila/dev/standIns/fakeStorage';
+import { createFakeFileServices } from '@qafila/dev/fakes/createFakeFileServices';
+import { createFakeSqlite } from '@qafila/dev/fakes/createFakeSqlite';
+import { createFakeKeyValueStorage } from '@qafila/dev/fakes/fakeStorage';
 import initSqlJs from 'sql.js';
 
 import { createObservable } from '../utils/createObservable';

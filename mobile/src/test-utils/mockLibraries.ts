@@ -1,4 +1,4 @@
-/* The UI libraries' own mocks. Device features need none: tests hand in the stand-ins from dev/. */
+/* The UI libraries' own mocks. Device features need none: tests hand in the fakes from dev/. */
 jest.mock('react-native-worklets', () => require('react-native-worklets/lib/module/mock'));
 jest.mock('react-native-reanimated', () => ({
   ...require('react-native-reanimated/mock'),

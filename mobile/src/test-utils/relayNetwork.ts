@@ -1,8 +1,8 @@
 import { randomBytes, randomUUID } from 'node:crypto';
 
-import { createFakeRadio } from '@qafila/dev/standIns/createFakeRadio';
-import { createFakeRelayTransport } from '@qafila/dev/standIns/createFakeRelayTransport';
-import { createFakeSqlite } from '@qafila/dev/standIns/createFakeSqlite';
+import { createFakeRadio } from '@qafila/dev/fakes/createFakeRadio';
+import { createFakeRelayTransport } from '@qafila/dev/fakes/createFakeRelayTransport';
+import { createFakeSqlite } from '@qafila/dev/fakes/createFakeSqlite';
 import {
   encodeEnvelope,
   getEnvelopeId,

@@ -1,4 +1,4 @@
-import type { DeliveredPush } from '@qafila/dev/standIns/DeliveredPush';
+import type { DeliveredPush } from '@qafila/dev/fakes/DeliveredPush';
 import type { TestUser } from '@qafila/dev/testing';
 
 import type { TestServer } from './setUpTestServer';

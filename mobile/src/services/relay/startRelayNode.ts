@@ -13,7 +13,7 @@ import { startUploader } from './startUploader';
  */
 export function startRelayNode(options: RelayNodeOptions): Unsubscribe {
   const receiver = createReceiver(options);
-  const stopTransport = options.transport.start(getRelayServiceUuid(options.tourId), receiver.receiveFragment);
+  const stopTransport = options.transport.startTransport(getRelayServiceUuid(options.tourId), receiver.receiveFragment);
   const stopForwarder = startForwarder(options);
   const stopUploader = startUploader(options);
 

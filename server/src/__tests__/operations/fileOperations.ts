@@ -1,4 +1,4 @@
-import { encodeMultipartFile, MULTIPART_CONTENT_TYPE } from '@qafila/dev/standIns/encodeMultipartFile';
+import { encodeMultipartFile, MULTIPART_CONTENT_TYPE } from '@qafila/dev/fakes/encodeMultipartFile';
 
 import { createContentItem, createSilentMp3, uploadFile } from '../../test-utils';
 

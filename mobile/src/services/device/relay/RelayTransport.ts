@@ -23,7 +23,7 @@ export interface RelayTransport {
   /** The phones in range that advertise the same service. */
   peerIds: Observable<string[]>;
   /** Advertises and scans whenever Bluetooth is usable, until the returned function is called. May prompt the user. */
-  start: (serviceUuid: string, onFragment: FragmentListener) => Unsubscribe;
+  startTransport: (serviceUuid: string, onFragment: FragmentListener) => Unsubscribe;
   /** Connects, runs `transfer` and disconnects. Rejects with a RelayConnectionError when the connection fails. */
   runWithConnection: (peerId: string, transfer: (connection: RelayConnection) => Promise<void>) => Promise<void>;
 }

@@ -74,7 +74,7 @@ export function createNativeRelayTransport(reportError: (error: unknown) => void
   return {
     status,
     peerIds,
-    start(serviceUuid, onFragment) {
+    startTransport(serviceUuid, onFragment) {
       currentServiceUuid = serviceUuid;
       const subscriptions = [
         peripheral?.addListener('onWrite', ({ centralId, valueBase64 }) => {

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { createFakeLocationProvider } from '@qafila/dev/standIns/createFakeLocationProvider';
+import { createFakeLocationProvider } from '@qafila/dev/fakes/createFakeLocationProvider';
 import { MINUTE_MS } from '@qafila/domain';
 
 import { createTestServices } from '../../../test-utils/createTestServices';

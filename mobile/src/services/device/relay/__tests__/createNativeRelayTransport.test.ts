@@ -52,7 +52,7 @@ const createBleError = (errorCode) => new BleError({ errorCode }, { [errorCode]:
 
 async function startTransport(onFragment = jest.fn()) {
   const transport = createNativeRelayTransport(reportError);
-  const stopTransport = transport.start(SERVICE_UUID, onFragment);
+  const stopTransport = transport.startTransport(SERVICE_UUID, onFragment);
   await flushPromises();
   return { ...transport, stopTransport };
 }

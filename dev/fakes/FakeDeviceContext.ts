@@ -4,7 +4,7 @@ import type { DeviceStorage } from './fakeStorage';
 
 export const PERMISSION_NAMES = ['notifications', 'camera', 'location', 'bluetooth'] as const;
 
-/** The state of one fake phone, which its stand-ins share and which tests and the dev panel change. */
+/** The state of one fake phone, which its fakes share and which tests and the dev panel change. */
 export interface FakeDeviceContext {
   deviceId: string;
   serverUrl: string;

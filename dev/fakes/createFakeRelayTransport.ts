@@ -48,7 +48,7 @@ export function createFakeRelayTransport(
     return Math.hypot(x - position.getValue().x, y - position.getValue().y) <= radio.rangeMeters.getValue();
   }
 
-  function start(serviceUuid: string, receiveFragment: FragmentListener): Unsubscribe {
+  function startTransport(serviceUuid: string, receiveFragment: FragmentListener): Unsubscribe {
     function updatePeripheral(): void {
       status.setValue(getAdapterStatus());
       const advertisement = { serviceUuid, position: position.getValue() };
@@ -96,7 +96,7 @@ export function createFakeRelayTransport(
   return {
     status,
     peerIds,
-    start,
+    startTransport,
     runWithConnection: (peerId, transfer) => openConnection(peerId).then(transfer),
     radio,
     position,
