@@ -1,25 +1,30 @@
 import { AppText, Icon, Touchable, type IconName } from '@qafila/mobile/src/components';
-import type { MapPin, PinKind } from '@qafila/mobile/src/services/device/map/MapViewProps';
+import type { MapPin, MapViewProps, PinKind } from '@qafila/mobile/src/services/device/map/MapViewProps';
 import { PIN_COLORS } from '@qafila/mobile/src/theme/pinColors';
 import { SHADOWS } from '@qafila/mobile/src/theme/tokens';
 import { joinDetails } from '@qafila/mobile/src/utils/joinDetails';
 import { getFirstName, getInitials } from '@qafila/mobile/src/utils/names';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import type { Offset } from './projection';
 
 const PIN_ICONS: Partial<Record<PinKind, IconName>> = { alert: 'help-buoy', hotel: 'bed', dropped: 'location' };
 
-interface FakeMapPinProps {
-  pin: MapPin;
-  /** From the centre of the map view. */
-  offset: Offset;
+/** The offset is from the centre of the map view. */
+interface FakeMapPinProps extends MapPin, Offset {
   isSelected: boolean;
-  onPress: () => void;
+  onPress: MapViewProps['onPressPin'];
 }
 
-export function FakeMapPin({ pin, offset, isSelected, onPress }: FakeMapPinProps): ReactElement {
+/** Memoised, as the native marker is. */
+export const FakeMapPin = memo(function FakeMapPin({
+  x,
+  y,
+  isSelected,
+  onPress,
+  ...pin
+}: FakeMapPinProps): ReactElement {
   const icon = PIN_ICONS[pin.kind];
   // A label on each pilgrim would hide the map.
   const isProminent = isSelected || (pin.kind !== 'pilgrim' && pin.kind !== 'stalePilgrim');
@@ -29,11 +34,11 @@ export function FakeMapPin({ pin, offset, isSelected, onPress }: FakeMapPinProps
     <Touchable
       testID={`pin-${pin.kind}`}
       aria-label={joinDetails(pin.title, pin.description)}
-      onPress={onPress}
+      onPress={() => onPress?.(pin.id)}
       className="absolute size-12 items-center justify-center"
       style={{
         zIndex: Number(isProminent) + Number(isSelected),
-        transform: [{ translateX: offset.x }, { translateY: offset.y }],
+        transform: [{ translateX: x }, { translateY: y }],
       }}
     >
       {isSelected && <View className="absolute size-16 rounded-full bg-progress/25" />}
@@ -60,4 +65,4 @@ export function FakeMapPin({ pin, offset, isSelected, onPress }: FakeMapPinProps
       )}
     </Touchable>
   );
-}
+});

@@ -81,10 +81,10 @@ export function FakeMapView({
       {pins.map((pin) => (
         <FakeMapPin
           key={pin.id}
-          pin={pin}
-          offset={getCenterOffset(pin)}
+          {...pin}
+          {...getCenterOffset(pin)}
           isSelected={pin.id === selectedPinId}
-          onPress={() => onPressPin?.(pin.id)}
+          onPress={onPressPin}
         />
       ))}
       {ownOffset && (

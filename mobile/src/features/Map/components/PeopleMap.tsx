@@ -55,11 +55,15 @@ export function PeopleMap({
     onSelect(userId);
   }
 
-  function selectPin(pinId: string): void {
-    if (pinId !== hotel?.id) return selectPerson(pinId);
-    onSelect(undefined);
-    setOpenPanel('hotel');
-  }
+  // Stable, because the markers are memoised.
+  const selectPin = useCallback(
+    (pinId: string): void => {
+      const isHotelPin = pinId === hotel?.id;
+      onSelect(isHotelPin ? undefined : pinId);
+      setOpenPanel(isHotelPin ? 'hotel' : null);
+    },
+    [hotel, onSelect],
+  );
 
   function centerOnUser(): void {
     const centerOnPosition = (position: Coordinates): void => setRegion(getBoundingRegion([position]));

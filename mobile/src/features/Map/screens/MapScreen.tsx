@@ -1,6 +1,6 @@
 import { getActiveWindow, getTourClock, type MemberTour } from '@qafila/domain';
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
-import type { ReactElement } from 'react';
+import { useCallback, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { TabScreen } from '../../../components';
@@ -43,16 +43,10 @@ export function MapScreen({ route, navigation }: BottomTabScreenProps<TabParams,
   const { t } = useTranslation();
   const { currentTour } = useTourSelection();
   const tour = useMapTour();
+  const selectUser = useCallback((userId: string | undefined) => navigation.setParams({ userId }), [navigation]);
 
   if (tour) {
-    return (
-      <TourMap
-        key={tour.id}
-        tour={tour}
-        selectedUserId={route.params?.userId}
-        onSelect={(userId) => navigation.setParams({ userId })}
-      />
-    );
+    return <TourMap key={tour.id} tour={tour} selectedUserId={route.params?.userId} onSelect={selectUser} />;
   }
 
   return (

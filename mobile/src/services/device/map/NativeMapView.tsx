@@ -1,33 +1,11 @@
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import MapView, { Marker, type LatLng, type MapMarker, type Region } from 'react-native-maps';
+import MapView, { type LatLng, type Region } from 'react-native-maps';
 
-import alertImage from '../../../../assets/images/markers/alert.png';
-import droppedImage from '../../../../assets/images/markers/dropped.png';
-import hotelImage from '../../../../assets/images/markers/hotel.png';
-import pilgrimImage from '../../../../assets/images/markers/pilgrim.png';
-import staffImage from '../../../../assets/images/markers/staff.png';
-import stalePilgrimImage from '../../../../assets/images/markers/stalePilgrim.png';
-import staleStaffImage from '../../../../assets/images/markers/staleStaff.png';
 import { useTheme } from '../../../theme/ThemeProvider';
 
-import type { MapRegion, MapViewProps, PinKind } from './MapViewProps';
-
-/** Images, because marker child views are clipped on the New Architecture and `pinColor` cannot be grey. */
-const MARKERS: Record<PinKind, { image: number; zIndex: number }> = {
-  stalePilgrim: { image: stalePilgrimImage, zIndex: 1 },
-  pilgrim: { image: pilgrimImage, zIndex: 2 },
-  hotel: { image: hotelImage, zIndex: 3 },
-  staleStaff: { image: staleStaffImage, zIndex: 4 },
-  staff: { image: staffImage, zIndex: 5 },
-  dropped: { image: droppedImage, zIndex: 6 },
-  alert: { image: alertImage, zIndex: 7 },
-};
-
-const SELECTED_Z_INDEX = 8;
-
-/** Apple Maps centres an image on its coordinate; this moves the tip of the 52-point marker there. */
-const MARKER_CENTER_OFFSET = { x: 0, y: -26 };
+import type { MapRegion, MapViewProps } from './MapViewProps';
+import { PinMarker } from './PinMarker';
 
 function convertRegion({ lat, lng, latSpan, lngSpan }: MapRegion): Region {
   return { latitude: lat, longitude: lng, latitudeDelta: latSpan, longitudeDelta: lngSpan };
@@ -44,17 +22,12 @@ function ThemedMapView({
 }: MapViewProps): ReactElement {
   const { isDark } = useTheme();
   const mapRef = useRef<MapView>(null);
-  const selectedMarkerRef = useRef<MapMarker>(null);
   // Google Maps accepts neither padding nor camera moves before it is ready.
   const [isReady, setIsReady] = useState(false);
 
   useEffect(() => {
     if (isReady) mapRef.current?.animateToRegion(convertRegion(region));
   }, [isReady, region]);
-
-  useEffect(() => {
-    if (isReady) selectedMarkerRef.current?.showCallout();
-  }, [isReady, selectedPinId]);
 
   function reportMapPress({ latitude, longitude }: LatLng): void {
     onPressMap({ lat: latitude, lng: longitude });
@@ -79,19 +52,8 @@ function ThemedMapView({
         if (nativeEvent.action !== 'marker-press') reportMapPress(nativeEvent.coordinate);
       }}
     >
-      {pins.map(({ id, kind, lat, lng, title, description }) => (
-        <Marker
-          key={id}
-          ref={id === selectedPinId ? selectedMarkerRef : undefined}
-          image={MARKERS[kind].image}
-          zIndex={id === selectedPinId ? SELECTED_Z_INDEX : MARKERS[kind].zIndex}
-          coordinate={{ latitude: lat, longitude: lng }}
-          centerOffset={MARKER_CENTER_OFFSET}
-          title={title}
-          description={description}
-          stopPropagation
-          onPress={() => onPressPin?.(id)}
-        />
+      {pins.map((pin) => (
+        <PinMarker key={pin.id} {...pin} isSelected={isReady && pin.id === selectedPinId} onPress={onPressPin} />
       ))}
     </MapView>
   );

@@ -2,8 +2,8 @@ import { readdir, stat } from 'node:fs/promises';
 import { request as createRequest } from 'node:http';
 import path from 'node:path';
 
-import { getFileDirectory } from '@qafila/dev/server/fileDirectory';
 import { encodeMultipartFile, MULTIPART_CONTENT_TYPE } from '@qafila/dev/fakes/encodeMultipartFile';
+import { getFileDirectory } from '@qafila/dev/server/fileDirectory';
 import { createHttpApi } from '@qafila/dev/testing/createHttpApi';
 import { FILE_SIZE_LIMIT_BYTES } from '@qafila/domain';
 import sharp from 'sharp';

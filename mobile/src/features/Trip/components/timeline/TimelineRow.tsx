@@ -27,12 +27,22 @@ function getTimelineState({ isNext, minutesUntilStart }: TimelineRowProps): Time
   return minutesUntilStart < 0 ? 'past' : 'later';
 }
 
+function CountdownBadge({ minuteCount }: { minuteCount: number }): ReactElement {
+  const countdownText = useCountdownText(minuteCount);
+  return (
+    <View className="rounded-full bg-primary px-2.5 py-1">
+      <AppText variant="label" weight="semibold" color="onPrimary">
+        {countdownText}
+      </AppText>
+    </View>
+  );
+}
+
 export function TimelineRow(props: TimelineRowProps): ReactElement {
   const { item, isNext, minutesUntilStart, onEdit } = props;
   const { t } = useTranslation();
   const { fontScale } = useWindowDimensions();
   const { openDirections } = useExternalLinks();
-  const countdownText = useCountdownText(minutesUntilStart);
   const coordinates = getCoordinates(item);
   const state = getTimelineState(props);
 
@@ -58,13 +68,7 @@ export function TimelineRow(props: TimelineRowProps): ReactElement {
             {item.title}
           </AppText>
           <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
-            {isNext && (
-              <View className="rounded-full bg-primary px-2.5 py-1">
-                <AppText variant="label" weight="semibold" color="onPrimary">
-                  {countdownText}
-                </AppText>
-              </View>
-            )}
+            {isNext && <CountdownBadge minuteCount={minutesUntilStart} />}
             {item.place ? (
               <AppText variant="secondary" color="textMuted" className="shrink">
                 {item.place}
