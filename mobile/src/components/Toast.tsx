@@ -17,15 +17,15 @@ export interface ToastProps {
 export function Toast({ message, tone }: ToastProps): ReactElement {
   const insets = useSafeAreaInsets();
   return (
-    <View className="absolute end-4 start-[76px] items-end" style={{ top: insets.top + 2, pointerEvents: 'none' }}>
+    <View className="absolute end-4 start-[76px]" style={{ top: insets.top + 2, pointerEvents: 'none' }}>
       <FadeIn>
         <View
           role="alert"
-          className="max-w-full flex-row items-center gap-3 rounded-card bg-navy py-2 pe-4 ps-2"
+          className="flex-row items-center gap-3 rounded-card bg-navy py-2 pe-4 ps-2"
           style={SHADOWS.floating}
         >
           <IconTile icon={tone === 'success' ? 'checkmark-circle' : 'alert-circle'} tone={tone} />
-          <AppText weight="semibold" color="onHero" className="shrink">
+          <AppText weight="semibold" color="onHero" className="flex-1">
             {message}
           </AppText>
         </View>
