@@ -28,15 +28,18 @@ function scaleText(element: HTMLElement, fontScale: number): void {
   const { allowFontScaling = true, maxFontSizeMultiplier, adjustsFontSizeToFit } = getTextProps(element);
   if (!allowFontScaling) return;
 
-  const scale = Math.min(fontScale, maxFontSizeMultiplier ?? fontScale);
+  let scale = Math.min(fontScale, maxFontSizeMultiplier ?? fontScale);
   if (scale > 1) setTextScale(element, scale);
-  if (!adjustsFontSizeToFit) return;
 
-  // The available width is known once the neighbouring text is scaled too.
-  requestAnimationFrame(() => {
+  function shrinkToFit(): void {
     const { clientWidth, scrollWidth } = element;
-    if (scrollWidth > clientWidth) setTextScale(element, (scale * (clientWidth - 1)) / scrollWidth);
-  });
+    if (clientWidth === 0 || scrollWidth <= clientWidth) return;
+    scale *= (clientWidth - 1) / scrollWidth;
+    setTextScale(element, scale);
+  }
+
+  // A resize inside the observer's callback would log an error, so it waits for the next frame.
+  if (adjustsFontSizeToFit) new ResizeObserver(() => requestAnimationFrame(shrinkToFit)).observe(element);
 }
 
 function listTextElements(node: Node): HTMLElement[] {
