@@ -1,5 +1,7 @@
 import { createPasswordProtectedPdf } from '@qafila/dev/specimens/createSpecimenPdf';
+import { createDocument } from '@qafila/dev/testing/documentFixtures';
 import { createTourWithParty } from '@qafila/dev/testing/travellerFixtures';
+import { addCalendarDays } from '@qafila/domain';
 
 import { defineLoadStateScreenshots } from '../support/defineLoadStateScreenshots';
 import { openSharedFile } from '../support/openSharedFile';
@@ -136,6 +138,17 @@ test('a pilgrim without a tour', async ({ phone }) => {
 test('a password-protected file', async ({ phone, server }) => {
   await openSharedFile(phone, server, await createPasswordProtectedPdf());
   await phone.captureScreen('documents/viewer-password', 'This file has a password');
+});
+
+test('a passport that a later end date has made too short', async ({ phone, server }) => {
+  const { admin, tour, pilgrim } = await createTourWithParty(server);
+  await admin.post(`/tours/${tour.id}/close`);
+  await createDocument(pilgrim, tour, { expiryDate: addCalendarDays(tour.endDate, 180) });
+  await admin.patch(`/tours/${tour.id}`, { endDate: addCalendarDays(tour.endDate, 1) });
+  await phone.signInAs(pilgrim);
+  await phone.press('Account');
+  await phone.press(/^Documents/);
+  await phone.captureScreen('documents/party-expiring', 'Send the renewed document');
 });
 
 defineLoadStateScreenshots([
